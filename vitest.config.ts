@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const project = (name: string, include: string[], options = {}) => ({
+    test: {
+        name,
+        include,
+        testTimeout: 60_000,
+        hookTimeout: 120_000,
+        expect: { poll: { timeout: 15_000 } },
+        ...options,
+    },
+});
+
+const withPostgres = { globalSetup: 'backend/test/support/postgresSetup.ts' };
+
+export default defineConfig({
+    test: {
+        projects: [
+            project('node', ['{backend,contract}/test/**/*.test.ts'], { exclude: ['**/*.postgres.test.ts'] }),
+            project(
+                'postgres',
+                ['backend/test/{controller,repository}/**/*.test.ts', 'backend/test/**/*.postgres.test.ts'],
+                withPostgres,
+            ),
+            project('browser', ['e2e/browser/**/*.test.ts'], { testTimeout: 180_000 }),
+            project('network', ['e2e/network/**/*.test.ts'], { testTimeout: 300_000 }),
+        ],
+    },
+});
