@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import type { Endpoints } from './endpoint';
+import { byId, clientId, id, instant, listOf, pageQuery, text } from './fields';
+import { limits } from './limits';
+import { role } from './roles';
+
+export const commentTarget = z.enum(['diary', 'post']);
+export type CommentTarget = z.infer<typeof commentTarget>;
+
+export const comment = z.object({
+    id,
+    target_type: commentTarget,
+    target_id: id,
+    author_id: id,
+    /** Null for a relative who no longer shares a resident with the asker. */
+    author_name: z.string().nullable(),
+    author_role: role.nullable(),
+    /** Null once its author's data is erased. */
+    text: z.string().nullable(),
+    created_at: instant,
+});
+export type Comment = z.infer<typeof comment>;
+
+export const newComment = z.object({ client_id: clientId, text: text(limits.commentText) });
+export type NewComment = z.output<typeof newComment>;
+
+/** The comment calls on the item at `path`. */
+export const commentEndpointsAt = (path: string) =>
+    ({
+        list: {
+            method: 'GET',
+            path: `${path}/comments`,
+            summary: 'List comments, oldest first',
+            access: 'member',
+            params: byId,
+            query: pageQuery,
+            response: listOf(comment),
+        },
+        create: {
+            method: 'POST',
+            path: `${path}/comments`,
+            summary: 'Add a comment',
+            access: 'member',
+            params: byId,
+            body: newComment,
+            response: comment,
+            status: 201,
+        },
+    }) as const satisfies Endpoints;
+export type CommentEndpoints = ReturnType<typeof commentEndpointsAt>;
+
+export const diaryCommentEndpoints = commentEndpointsAt('/diary/:id');

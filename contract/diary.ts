@@ -1,0 +1,199 @@
+import * as z from 'zod';
+import type { Endpoints } from './endpoint';
+import type { Refusals } from './errors';
+import { byId, clientId, day, id, instant, listOf, nothing, optionalText, pageQuery, text } from './fields';
+import { limits } from './limits';
+
+export const diaryRefusals = {
+    edit_window_closed: [409, 'An entry can be changed for 24 hours. Write a new one, or ask an admin.'],
+    version_conflict: [409, 'Someone else changed this entry meanwhile.'],
+    entry_withdrawn: [409, 'This entry was withdrawn.'],
+    photo_not_expected: [409, 'This entry is not waiting for a photo.'],
+    reason_required: [400, 'Give a reason for this change.'],
+    same_resident: [400, 'Choose a different resident.'],
+} as const satisfies Refusals;
+
+export const category = z.enum(['mood', 'meal', 'activity', 'health_note', 'other'], 'Choose a category.');
+export type Category = z.infer<typeof category>;
+
+export const entry = z.object({
+    id,
+    /** Shown to the author alone. */
+    client_id: z.string().nullable(),
+    resident_id: id,
+    author_id: id,
+    author_name: z.string(),
+    category,
+    /** Null once withdrawn. */
+    text: z.string().nullable(),
+    /** For staff, what a withdrawn entry said. */
+    withdrawn_text: z.string().nullable(),
+    photo_key: z.string().nullable(),
+    photo_pending: z.boolean(),
+    staff_only: z.boolean(),
+    occurred_at: instant,
+    time_uncertain: z.boolean(),
+    created_at: instant,
+    editable_until: instant,
+    edited_at: instant.nullable(),
+    withdrawn_at: instant.nullable(),
+    version: z.number(),
+    comment_count: z.number(),
+});
+export type Entry = z.infer<typeof entry>;
+
+export const entryText = text(limits.entryText);
+export const reason = text(limits.reason);
+
+// Any string passes, since a wrong clock must never get a note refused.
+const deviceInstant = z.string().max(100).nullish();
+
+/** Times are on the device's clock; the server shifts them by its own clock less `device_time`. */
+export const newEntry = z.object({
+    client_id: clientId,
+    category,
+    text: entryText,
+    staff_only: z.boolean().default(false),
+    /** When it happened. */
+    occurred_at: deviceInstant,
+    /** When Save was pressed, if that is later than `occurred_at`. */
+    saved_at: deviceInstant,
+    /** When this request was sent. */
+    device_time: deviceInstant,
+    photo_key: id.nullish(),
+    /** Declares one photo that will follow through `attachPhoto`. */
+    photo_pending: z.boolean().default(false),
+});
+export type NewEntry = z.output<typeof newEntry>;
+
+/** Repeating the change that made the current version succeeds and changes nothing, so a retry is safe. */
+export const entryChange = z.object({
+    version: z.int32().min(1),
+    text: entryText.optional(),
+    category: category.optional(),
+    staff_only: z.boolean().optional(),
+    photo_key: id.nullish(),
+    photo_pending: z.boolean().optional(),
+    reason: optionalText(limits.reason),
+});
+export type EntryChange = z.output<typeof entryChange>;
+
+export const entryVersion = z.object({
+    version: z.number(),
+    change: z.enum(['written', 'edited', 'withdrawn', 'refiled']),
+    changed_by: id,
+    changed_by_name: z.string(),
+    changed_at: instant,
+    reason: z.string().nullable(),
+    category,
+    text: z.string(),
+    photo_key: z.string().nullable(),
+    staff_only: z.boolean(),
+});
+export type EntryVersion = z.infer<typeof entryVersion>;
+
+export const diaryQuery = pageQuery.extend({
+    /** Every word must occur, in any case and with any accents. */
+    q: optionalText(limits.searchText),
+    category: category.optional(),
+    /** Starts the list at the end of this day in the home's time zone. */
+    until: day.optional(),
+});
+export type DiaryQuery = z.output<typeof diaryQuery>;
+
+export const handoverQuery = pageQuery.extend({
+    hours: z.coerce
+        .number<number>()
+        .pipe(z.literal([12, 24]))
+        .default(12),
+});
+export type HandoverQuery = z.output<typeof handoverQuery>;
+
+/** A resident, with the entries that happened or arrived within the hours asked for. */
+export const handoverRow = z.object({ id, name: z.string(), room: z.string().nullable(), entries: z.array(entry) });
+export type HandoverRow = z.infer<typeof handoverRow>;
+
+export const diaryEndpoints = {
+    list: {
+        method: 'GET',
+        path: '/residents/:id/diary',
+        summary: 'List or search a resident’s diary, newest first',
+        access: 'member',
+        params: byId,
+        query: diaryQuery,
+        response: listOf(entry),
+    },
+    create: {
+        method: 'POST',
+        path: '/residents/:id/diary',
+        summary: 'Write an entry; the same client_id again gives the same entry',
+        access: 'member',
+        params: byId,
+        body: newEntry,
+        response: entry,
+        status: 201,
+    },
+    markRead: {
+        method: 'PUT',
+        path: '/residents/:id/diary/read',
+        summary: 'Mark the entries received up to a time as read',
+        access: 'member',
+        params: byId,
+        body: z.object({ read_until: instant }),
+        response: nothing,
+    },
+    read: { method: 'GET', path: '/diary/:id', summary: 'One entry', access: 'member', params: byId, response: entry },
+    change: {
+        method: 'PATCH',
+        path: '/diary/:id',
+        summary: 'Edit an entry, keeping the earlier version',
+        access: 'member',
+        params: byId,
+        body: entryChange,
+        response: entry,
+    },
+    attachPhoto: {
+        method: 'PUT',
+        path: '/diary/:id/photo',
+        summary: 'Deliver the photo declared at Save, or give it up with null; this is not an edit',
+        access: 'member',
+        params: byId,
+        body: z.object({ photo_key: id.nullable() }),
+        response: entry,
+    },
+    withdraw: {
+        method: 'POST',
+        path: '/diary/:id/withdraw',
+        summary: 'Withdraw an entry',
+        access: 'member',
+        params: byId,
+        body: z.object({ reason }),
+        response: entry,
+    },
+    refile: {
+        method: 'POST',
+        path: '/diary/:id/refile',
+        summary: 'Withdraw an entry and file its copy on the right resident; answers with the copy',
+        access: 'member',
+        params: byId,
+        body: z.object({ resident_id: id, reason }),
+        response: entry,
+    },
+    listVersions: {
+        method: 'GET',
+        path: '/diary/:id/versions',
+        summary: 'List an entry’s versions, oldest first, the current one included',
+        access: 'member',
+        params: byId,
+        query: pageQuery,
+        response: listOf(entryVersion),
+    },
+    handover: {
+        method: 'GET',
+        path: '/handover',
+        summary: 'Every resident’s last 12 or 24 hours',
+        access: 'staff',
+        query: handoverQuery,
+        response: listOf(handoverRow),
+    },
+} as const satisfies Endpoints;

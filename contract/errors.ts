@@ -1,0 +1,25 @@
+import * as z from 'zod';
+
+/** Each area lists its refusals as `code: [HTTP status, message]`. */
+export type Refusals = Record<string, readonly [status: number, message: string]>;
+
+export const commonRefusals = {
+    bad_input: [400, 'Some of the input is not valid.'],
+    signed_out: [401, 'Sign in again.'],
+    not_allowed: [403, 'You are not allowed to do this.'],
+    consent_required: [403, 'Give your consent first.'],
+    not_found: [404, 'This does not exist, or you may not see it.'],
+    resident_archived: [409, 'This resident is archived, so their record is read-only.'],
+    too_large: [413, 'This is too large.'],
+    too_many_tries: [429, 'Too many tries. Wait a little and try again.'],
+    server_error: [500, 'Something went wrong on the server.'],
+    unavailable: [503, 'The server cannot reach its database. Try again shortly.'],
+} as const satisfies Refusals;
+
+/** `fields` maps each refused field's name to what is wrong with it. */
+export const errorBody = z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBody>;

@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import type { Endpoints } from './endpoint';
+import { byId, clientId, email, id, instant, listOf, nothing, optionalText, pageQuery } from './fields';
+import { limits } from './limits';
+import { role } from './roles';
+
+export const newInvite = z
+    .object({
+        client_id: clientId,
+        email,
+        role,
+        resident_ids: z.array(id).max(200).default([]),
+        display_name: optionalText(limits.name),
+        /** The answer to an `address_was_member` refusal. */
+        same_person: z.boolean().optional(),
+    })
+    .refine((invite) => invite.role !== 'resident' || invite.resident_ids.length === 1, {
+        path: ['resident_ids'],
+        error: 'Choose the one resident who will sign in.',
+    });
+export type NewInvite = z.output<typeof newInvite>;
+
+export const invite = z.object({
+    id,
+    email: z.string(),
+    role,
+    display_name: z.string().nullable(),
+    resident_ids: z.array(id),
+    created_at: instant,
+    expires_at: instant,
+});
+export type Invite = z.infer<typeof invite>;
+
+/** The code is shown only here and in the mail; the server keeps its hash. */
+export const sentInvite = invite.extend({ code: z.string() });
+export type SentInvite = z.infer<typeof sentInvite>;
+
+export const inviteEndpoints = {
+    create: {
+        method: 'POST',
+        path: '/invites',
+        summary: 'Invite an address; this replaces its earlier invite',
+        access: 'admin',
+        body: newInvite,
+        response: sentInvite,
+        status: 201,
+    },
+    list: {
+        method: 'GET',
+        path: '/invites',
+        summary: 'List unused invites, expired ones included',
+        access: 'admin',
+        query: pageQuery,
+        response: listOf(invite),
+    },
+    resend: {
+        method: 'POST',
+        path: '/invites/:id/resend',
+        summary: 'Send a new code that lasts 14 days',
+        access: 'admin',
+        params: byId,
+        response: sentInvite,
+    },
+    revoke: {
+        method: 'DELETE',
+        path: '/invites/:id',
+        summary: 'Revoke an unused invite',
+        access: 'admin',
+        params: byId,
+        response: nothing,
+    },
+} as const satisfies Endpoints;

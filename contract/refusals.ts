@@ -1,0 +1,16 @@
+import { authRefusals } from './auth';
+import { diaryRefusals } from './diary';
+import { commonRefusals } from './errors';
+import { mediaRefusals } from './media';
+import { memberRefusals } from './members';
+
+export const refusals = {
+    ...commonRefusals,
+    ...authRefusals,
+    ...memberRefusals,
+    ...diaryRefusals,
+    ...mediaRefusals,
+};
+export type ErrorCode = keyof typeof refusals;
+
+export const isErrorCode = (code: string): code is ErrorCode => Object.hasOwn(refusals, code);

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import type { Endpoints } from './endpoint';
+import { instant } from './fields';
+
+export const serverWarning = z.enum(['certificate_expiring', 'mail_not_sent', 'mail_failing', 'no_relay']);
+export type ServerWarning = z.infer<typeof serverWarning>;
+
+export const serverStatus = z.object({ warnings: z.array(serverWarning), certificate_expires_at: instant });
+export type ServerStatus = z.infer<typeof serverStatus>;
+
+export const statusEndpoints = {
+    health: {
+        method: 'GET',
+        path: '/health',
+        summary: 'Answers 200 when the server is ready',
+        access: 'public',
+        response: z.object({ status: z.literal('ok') }),
+    },
+    read: {
+        method: 'GET',
+        path: '/status',
+        summary: 'What the server’s operator should attend to',
+        access: 'admin',
+        response: serverStatus,
+    },
+} as const satisfies Endpoints;
