@@ -1,12 +1,39 @@
 import * as z from 'zod';
+import { comment } from './comments';
+import { entry, entryVersion } from './diary';
 import type { Endpoints } from './endpoint';
-import { byId, day } from './fields';
+import { byId, day, id, instant } from './fields';
+import { role } from './roles';
 
 /** Both days are included, in the home's time zone. */
 export const exportQuery = z
     .object({ from: day, to: day, format: z.enum(['pdf', 'json']).default('pdf') })
     .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The last day comes before the first.' });
 export type ExportQuery = z.output<typeof exportQuery>;
+
+export const MAX_EXPORTED_ENTRIES = 20_000;
+
+export const exportedEntry = entry
+    .omit({ client_id: true, resident_id: true, withdrawn_text: true, editable_until: true, comment_count: true })
+    .extend({
+        /** Oldest first, the current one included. Empty unless the asker is staff. */
+        versions: z.array(entryVersion),
+        comments: z.array(comment.omit({ target_type: true, target_id: true })),
+    });
+export type ExportedEntry = z.infer<typeof exportedEntry>;
+
+/** The JSON file, and what the PDF is printed from. Entries are oldest first. */
+export const diaryExport = z.object({
+    format_version: z.literal(1),
+    facility: z.object({ id, name: z.string(), time_zone: z.string() }),
+    resident: z.object({ id, name: z.string(), room: z.string().nullable() }),
+    from: day,
+    to: day,
+    exported_at: instant,
+    exported_by: z.object({ id, name: z.string(), role }),
+    entries: z.array(exportedEntry),
+});
+export type DiaryExport = z.infer<typeof diaryExport>;
 
 export const diaryExportEndpoints = {
     download: {
