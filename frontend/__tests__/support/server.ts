@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+async function callHost(...call) {
+    const sent = request(process.env.TEST_SERVER_BRIDGE, { method: 'POST', agent: false }).end(JSON.stringify(call));
+    const [response] = await once(sent, 'response');
+    const { result, error } = JSON.parse(await text(response));
+    if (error) throw new Error(error);
+    return result;
+}
+
+/** A new home on the run's server. Each member has `get`, `post`, `patch`, `put` and `delete`. */
+export async function createHome(options = {}) {
+    const home = await callHost('createHome', options);
+    for (const member of Object.values(home).filter((part) => part?.tokens)) {
+        for (const method of ['get', 'post', 'patch', 'put', 'delete']) {
+            member[method] = (...args) => callHost('request', member.id, method, ...args);
+        }
+    }
+    return home;
+}
+
+/** Runs as the database's owner, to back-date rows. */
+export const sql = (statement, values = []) => callHost('sql', statement, values);
+
+export const mailedCode = (email) => callHost('mailedCode', email);

@@ -1,0 +1,30 @@
+const https = require('node:https');
+const { join } = require('node:path');
+
+const ca = process.env.TEST_SERVER_CA;
+https.globalAgent = new https.Agent({ ca, keepAlive: false });
+
+// By its path, since the package's entry for phones only throws.
+const NodeSocket = require(join(require.resolve('ws/package.json'), '../index.js'));
+globalThis.WebSocket = class extends NodeSocket {
+    constructor(url, protocols) {
+        super(url, protocols, { ca });
+    }
+};
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
+jest.mock('expo-secure-store', () => require('./secureStore'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// Expo's own mocks of these do no cryptography. Its web builds do, on Node's WebCrypto.
+jest.mock('../../../../node_modules/expo-crypto/build/ExpoCrypto', () =>
+    require('../../../../node_modules/expo-crypto/build/ExpoCrypto.web'),
+);
+jest.mock('../../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES', () =>
+    require('../../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.web'),
+);
+jest.mock('expo-file-system', () => require('./fileSystem').withNetwork(jest.requireActual('expo-file-system')));

@@ -1,0 +1,6 @@
+const { once } = require('node:events');
+
+module.exports = async () => {
+    globalThis.serverHost.disconnect();
+    await once(globalThis.serverHost, 'exit');
+};

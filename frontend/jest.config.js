@@ -1,0 +1,40 @@
+const { join } = require('node:path');
+
+const inPackages = (path) => join(__dirname, '../node_modules', path);
+
+function project(displayName, platform, extension) {
+    const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+    const [scripts, [transformer, options]] = Object.entries(preset.transform).find(
+        ([, use]) => use[0] === 'babel-jest',
+    );
+    return {
+        ...preset,
+        displayName,
+        testMatch: [`<rootDir>/__tests__/**/*.test.${extension}`],
+        transform: {
+            ...preset.transform,
+            [scripts]: [transformer, { ...options, presets: [require.resolve('babel-preset-expo')] }],
+        },
+        transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+            pattern.replace('(?!(', '(?!(@noble|'),
+        ),
+        moduleNameMapper: {
+            ...preset.moduleNameMapper,
+            // Their phone builds need XMLHttpRequest or ES modules, and Jest has neither.
+            '^axios$': inPackages('axios/dist/node/axios.cjs'),
+            '^lucide-react-native/icons/(.*)$': inPackages('lucide-react-native/dist/cjs/icons/$1.js'),
+        },
+        setupFiles: [...preset.setupFiles, '<rootDir>/__tests__/support/standIns/install.js'],
+        setupFilesAfterEnv: ['<rootDir>/__tests__/support/aroundEach.js'],
+    };
+}
+
+module.exports = {
+    // Screens (.tsx) run as each phone; plain modules (.ts) run once.
+    projects: [project('ios', 'ios', 'tsx'), project('android', 'android', 'tsx'), project('plain', 'ios', 'ts')],
+    globalSetup: '<rootDir>/__tests__/support/startServer.js',
+    globalTeardown: '<rootDir>/__tests__/support/stopServer.js',
+    testTimeout: 120_000,
+    // The app's socket and timers live as long as the app, and nothing closes an app.
+    forceExit: true,
+};
