@@ -1,0 +1,52 @@
+import { accessEvent, itemEvent, type Envelope } from '@carehome/contract/events';
+import { AppState } from 'react-native';
+import { useConnectionStore } from '../store/connectionStore';
+import { accounts } from './AccountService';
+import { inBackground } from './Background';
+import { connection } from './ConnectionService';
+import { checkIdle, startIdleLock } from './IdleLock';
+import { socket } from './SocketService';
+
+function catchUp(): void {
+    inBackground(accounts.refreshMembers());
+    const account = accounts.active();
+    if (account) inBackground(account.data.recheck());
+}
+
+function followEvent(message: Envelope): void {
+    const account = accounts.active();
+    if (!account) return;
+    if (message.type === 'access.changed') inBackground(accounts.dropCachedFiles(account));
+    if (message.type === 'ready' || message.type === 'access.changed') catchUp();
+    if (message.type === 'resident.changed') inBackground(account.data.recheck(accessEvent.parse(message).resident_id));
+    if (message.type === 'diary.withdrawn') inBackground(account.data.recheck(itemEvent.parse(message).resident_id));
+}
+
+/** Starts everything that runs as long as the app does, and answers with the function that stops it. */
+export function startDevice(): () => void {
+    const foreground = AppState.addEventListener('change', (state) => {
+        checkIdle();
+        if (state !== 'active') return;
+        connection.check();
+        socket.wake();
+    });
+    const followAccount = () => socket.use(accounts.active()?.tokens ?? null);
+    const stops = [
+        () => foreground.remove(),
+        () => socket.use(null),
+        accounts.onChange(followAccount),
+        socket.subscribe(followEvent),
+        socket.onLoss(() => connection.check()),
+        useConnectionStore.subscribe(({ state }) => {
+            if (state !== 'online') return;
+            socket.wake();
+            catchUp();
+            inBackground(accounts.settle());
+        }),
+        connection.start(),
+        accounts.start(),
+        startIdleLock(),
+    ];
+    followAccount();
+    return () => stops.forEach((stop) => stop());
+}
