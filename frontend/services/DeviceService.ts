@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useConnectionStore } from '../store/connectionStore';
 import { accounts } from './AccountService';
 import { inBackground } from './Background';
+import { startBrowserPage } from './BrowserPage';
 import { connection } from './ConnectionService';
 import { checkIdle, startIdleLock } from './IdleLock';
 import { socket } from './SocketService';
@@ -46,6 +47,7 @@ export function startDevice(): () => void {
         connection.start(),
         accounts.start(),
         startIdleLock(),
+        startBrowserPage(),
     ];
     followAccount();
     return () => stops.forEach((stop) => stop());

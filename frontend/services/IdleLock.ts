@@ -18,6 +18,8 @@ export function noteActivity(): void {
     touchedAt = Date.now();
 }
 
+export const untouchedFor = (): number => Date.now() - touchedAt;
+
 export function startIdleLock(): () => void {
     const timer = setInterval(checkIdle, CHECK_MS);
     return () => clearInterval(timer);

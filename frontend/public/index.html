@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+        />
+        <meta name="robots" content="noindex" />
+        <title>Care Home</title>
+        <link rel="manifest" href="/manifest.json" />
+        <link rel="apple-touch-icon" href="/icon.png" />
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            body {
+                margin: 0;
+                overflow: hidden;
+                background: #f8f9fb;
+            }
+            #root {
+                display: flex;
+            }
+            @media (prefers-color-scheme: dark) {
+                body {
+                    background: #0d111b;
+                    color: #ffffff;
+                }
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>Care Home needs JavaScript. Turn it on for this site and reload the page.</noscript>
+        <div id="root"></div>
+    </body>
+</html>
