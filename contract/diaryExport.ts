@@ -18,7 +18,7 @@ export const exportedEntry = entry
     .extend({
         /** Oldest first, the current one included. Empty unless the asker is staff. */
         versions: z.array(entryVersion),
-        comments: z.array(comment.omit({ target_type: true, target_id: true })),
+        comments: z.array(comment),
     });
 export type ExportedEntry = z.infer<typeof exportedEntry>;
 
