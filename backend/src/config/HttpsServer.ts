@@ -1,11 +1,17 @@
 import { limits } from '@carehome/contract/limits';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+    LogController,
+    type FastifyBaseLogger,
+    type FastifyInstance,
+    type FastifyReply,
+    type FastifyRequest,
+} from 'fastify';
 import { constants, randomBytes } from 'node:crypto';
 import type { SecureContextOptions } from 'node:tls';
 import type { Certificates } from './Certificates';
 import type { Logger } from './Logger';
 import { limitBodyTime, limitJsonBodies, SLOW_CLIENT_MS } from './RequestLimits';
-import { addSecurityHeaders } from './SecurityHeaders';
+import { securityHeadersFor } from './SecurityHeaders';
 import type { Settings } from './Settings';
 
 const HOUR = 60 * 60 * 1000;
@@ -28,6 +34,14 @@ export const TLS_RULES = {
     secureOptions: constants.SSL_OP_NO_RENEGOTIATION,
 } satisfies SecureContextOptions;
 
+/** The router refuses these before any hook runs, and Fastify's own answer would repeat the address. */
+function refuseBadAddress(_error: Error, request: FastifyRequest, reply: FastifyReply) {
+    reply
+        .code(400)
+        .headers(securityHeadersFor(request))
+        .send({ code: 'bad_input', message: 'This address is not valid.' });
+}
+
 export async function createHttpsApp(
     settings: Settings,
     certificates: Certificates,
@@ -48,6 +62,7 @@ export async function createHttpsApp(
         loggerInstance: log as FastifyBaseLogger,
         logController: new LogController({ disableRequestLogging: true }),
         childLoggerFactory: (logger) => logger,
+        frameworkErrors: refuseBadAddress,
     });
 
     // A new context starts from Node's defaults, so the rules go in again. Open connections keep the old one.
@@ -56,7 +71,10 @@ export async function createHttpsApp(
     const ticketRotation = setInterval(() => app.server.setTicketKeys(randomBytes(48)), HOUR).unref();
     app.addHook('onClose', async () => clearInterval(ticketRotation));
 
-    addSecurityHeaders(app, settings);
+    app.addHook('onRequest', (request, reply, done) => {
+        reply.headers(securityHeadersFor(request));
+        done();
+    });
     limitJsonBodies(app);
     limitBodyTime(app, slowClientMs.body);
     return app;

@@ -62,7 +62,7 @@ export async function openLocalAuthority(dataDir: string, host: string, log: Log
         if (published) log.warn(`The local CA has changed, to cover ${host}. Devices must trust ${caFile} again.`);
     }
 
-    const newLeaf = () => issueLeaf(authority, { commonName: host.slice(0, 64), names, ...validFor(LEAF_DAYS) });
+    const newLeaf = () => issueLeaf(authority, { commonName: 'Care Home server', names, ...validFor(LEAF_DAYS) });
 
     async function currentPair(): Promise<KeyPair> {
         let leaf = await readOrIssue(leafFile, newLeaf);

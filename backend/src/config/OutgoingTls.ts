@@ -17,7 +17,7 @@ export function explainTlsFailure(error: unknown, caSetting: string): string | u
     // nodemailer overwrites the code, which leaves OpenSSL's message.
     const clue = error instanceof Error ? `${codeOf(error)} ${error.message}` : '';
     if (/certificate has expired|certificate is not yet valid/.test(clue)) return 'its certificate is out of date';
-    if (/does not match certificate/.test(clue)) return 'its certificate is for another name';
+    if (/does not match certificate|subtree violation/.test(clue)) return 'its certificate is for another name';
     if (/self.signed certificate|unable to (verify|get)|certificate signature failure/.test(clue)) {
         return `its certificate comes from an unknown CA (name a private one in ${caSetting})`;
     }

@@ -1,5 +1,4 @@
-import type { FastifyInstance } from 'fastify';
-import type { Settings } from './Settings';
+import type { FastifyRequest } from 'fastify';
 
 const LOCALHOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
 const TWO_YEARS = 2 * 365 * 24 * 60 * 60;
@@ -38,11 +37,6 @@ export const WEB_APP_HEADERS = {
     'x-frame-options': 'DENY',
 };
 
-export function addSecurityHeaders(app: FastifyInstance, settings: Settings): void {
-    app.addHook('onRequest', (request, reply, done) => {
-        // HSTS on localhost would force HTTPS on every other program that the computer serves.
-        const isLocalhost = settings.isLocalhost && LOCALHOST.test(request.headers.host ?? '');
-        reply.headers(isLocalhost ? ON_EVERY_ANSWER : WITH_HSTS);
-        done();
-    });
-}
+/** HSTS on localhost would force HTTPS on every other program that the computer serves. */
+export const securityHeadersFor = (request: FastifyRequest) =>
+    LOCALHOST.test(request.host) ? ON_EVERY_ANSWER : WITH_HSTS;

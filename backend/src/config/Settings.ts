@@ -35,7 +35,14 @@ const listOf = (item: z.ZodType<string, string>) =>
         .transform((value) => value.split(/[\s,]+/).filter(Boolean))
         .pipe(z.array(item).min(1, 'lists nothing'));
 const urlWhere = (holds: (url: URL) => boolean) => (value: string) => URL.canParse(value) && holds(new URL(value));
-const hasSoundEscapes = (value: string) => !/%(?![0-9a-f]{2})/i.test(value);
+
+function hasSoundEscapes(value: string) {
+    try {
+        return Boolean(decodeURIComponent(value));
+    } catch {
+        return false;
+    }
+}
 
 const variables = z.object({
     HOST: z
