@@ -2,7 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium, type Browser, type BrowserContext, type LaunchOptions, type Page } from 'playwright-core';
-import { mailedCode, type TestServer } from '../../backend/test/support/TestServer';
+import { mailedCode } from '../../backend/test/support/TestHome';
+import type { TestServer } from '../../backend/test/support/TestServer';
 import type { Link } from './Link';
 
 const SIZES = {
@@ -58,11 +59,12 @@ export class App {
 
     /** From the sign-in screen, as a member who has signed in before. */
     async signIn({ email }: { email: string }) {
+        const since = this.site.server.output().length;
         await this.page.getByLabel('E-mail address').fill(email);
         await this.page.getByRole('button', { name: /Send.*code/ }).click();
         const code = this.page.getByRole('textbox', { name: /^(Sign-in code|Code)/ });
         await code.waitFor();
-        await code.fill(await mailedCode(this.site.server, email));
+        await code.fill(await mailedCode(this.site.server, email, since));
         await this.page.getByRole('button', { name: 'Sign in', exact: true }).click();
         await this.page.waitForURL((url) => !['/', '/sign-in'].includes(url.pathname));
     }

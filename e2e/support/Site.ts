@@ -1,6 +1,7 @@
 import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
-import { createHome, startServer, type TestServer } from '../../backend/test/support/TestServer';
+import { createHome } from '../../backend/test/support/TestHome';
+import { startServer, type TestServer } from '../../backend/test/support/TestServer';
 import { App, type AppOptions } from './App';
 import { chromiumArgs, findChromium, trustedKeys } from './Chromium';
 import { Link } from './Link';

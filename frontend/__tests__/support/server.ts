@@ -10,12 +10,14 @@ async function callHost(...call) {
     return result;
 }
 
-/** A new home on the run's server. Each member has `get`, `post`, `patch`, `put` and `delete`. */
+/** A new home on the run's server. Each member has `get`, `post`, `patch`, `put` and `delete`, also under `must`. */
 export async function createHome(options = {}) {
     const home = await callHost('createHome', options);
     for (const member of Object.values(home).filter((part) => part?.tokens)) {
+        member.must = {};
         for (const method of ['get', 'post', 'patch', 'put', 'delete']) {
             member[method] = (...args) => callHost('request', member.id, method, ...args);
+            member.must[method] = (...args) => callHost('must', member.id, method, ...args);
         }
     }
     return home;
@@ -23,5 +25,8 @@ export async function createHome(options = {}) {
 
 /** Runs as the database's owner, to back-date rows. */
 export const sql = (statement, values = []) => callHost('sql', statement, values);
+
+/** The tokens of a new session for a member. */
+export const newSession = (email) => callHost('newSession', email);
 
 export const mailedCode = (email) => callHost('mailedCode', email);

@@ -2,7 +2,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { createHome, mailedCode, startServer } from '../../../backend/test/support/TestServer';
+import { createHome, mailedCode, signIn } from '../../../backend/test/support/TestHome';
+import { startServer } from '../../../backend/test/support/TestServer';
 
 const server = await startServer();
 const clients = new Map();
@@ -19,6 +20,8 @@ const calls = {
         );
     },
     request: (memberId, method, ...args) => clients.get(memberId)[method](...args),
+    must: (memberId, method, ...args) => clients.get(memberId).must[method](...args),
+    newSession: async (email) => (await signIn(server, email)).tokens,
     sql: (text, values) => server.sql(text, values),
     mailedCode: (email) => mailedCode(server, email),
 };

@@ -1,0 +1,33 @@
+import { act, cleanup, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { join } from 'node:path';
+import { accounts } from '../../services/AccountService';
+import { useSession } from '../../store/sessionStore';
+import { newSession } from './server';
+import { setOnline } from './standIns/netInfo';
+
+/** Gives the app a session of its own, so that signing out leaves the test's client for that member working. */
+export async function signIn({ email }) {
+    const tokens = await newSession(email);
+    await act(() => accounts.signIn(tokens));
+}
+
+/** Renders the real routes at `path`, signed in as `member` unless that is null. */
+export async function openApp(member, path = '/') {
+    const app = renderRouter(join(__dirname, '../../app'), { initialUrl: member ? '/' : path });
+    jest.useRealTimers();
+    await waitFor(() => expect(useSession.getState().status).not.toBe('starting'));
+    if (!member) return app;
+
+    await signIn(member);
+    await waitFor(() => expect(['/', '/sign-in']).not.toContain(app.getPathname()));
+    if (path !== '/') act(() => router.navigate(path));
+    return app;
+}
+
+afterEach(async () => {
+    cleanup();
+    setOnline(true);
+    await accounts.signOut();
+});
