@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { radius } from '../styles/scales';
+import { themedStyles } from '../styles/themedStyles';
+import { AppText } from './AppText';
+
+export function CountBadge({ count }: { count: number }) {
+    const styles = useStyles();
+    if (count === 0) return null;
+    return (
+        <View style={styles.badge}>
+            <AppText variant="caption" tone="onAction" bold>
+                {count > 99 ? '99+' : count}
+            </AppText>
+        </View>
+    );
+}
+
+const useStyles = themedStyles(({ colors, type }) => ({
+    badge: {
+        minWidth: type.caption.lineHeight + 4,
+        paddingHorizontal: 7,
+        paddingVertical: 2,
+        alignItems: 'center',
+        borderRadius: radius.pill,
+        backgroundColor: colors.action,
+    },
+}));

@@ -1,0 +1,9 @@
+export default {
+    loadFailed: 'This could not be loaded',
+    notAllowed: 'You are not allowed to do this.',
+    timeout: 'The server took too long to answer. Try again.',
+    unreachable: 'The server cannot be reached. Check your connection and try again.',
+    certificate: 'The server’s certificate is not trusted, so nothing was sent. Tell the home’s admin.',
+    not_api: 'Something other than the home’s server answered. If this Wi-Fi has a login page, open it and try again.',
+    unexpected: 'Something went wrong. Try again.',
+} as const;

@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+export const HOME = '/diary';
+
+/** A screen opened by a link has nothing behind it, so it leads Home. */
+export function goBack(): void {
+    if (router.canGoBack()) router.back();
+    else router.replace(HOME);
+}
