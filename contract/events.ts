@@ -14,6 +14,8 @@ export const closeCodes = {
     sessionEnded: 4003,
     badMessage: 4400,
     overLimit: 4429,
+    /** The server could not check the session just now. */
+    tryAgain: 1013,
 } as const;
 
 /** An item that changed. Events carry ids only, and go only to members who may read the item. */
