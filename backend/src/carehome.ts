@@ -1,0 +1,54 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { description, version } from '../../package.json';
+import { demoSettings, prepareDemo } from './command/DemoCommand';
+import { explainFailure } from './command/Failure';
+import { runOperatorTask } from './command/OperatorChannel';
+import type { OperatorTask } from './command/OperatorTasks';
+import { serve } from './command/ServeCommand';
+import { loadSettings } from './config/Settings';
+
+const run = async (task: OperatorTask, input: unknown) =>
+    console.log(await runOperatorTask(loadSettings(process.env), task, input));
+
+program
+    .name('carehome')
+    .description(`${description}.\nSettings come from the environment; see docs/technical/settings.md.`)
+    .version(version);
+
+program
+    .command('serve')
+    .description('serve the API and the web app')
+    .action(() => serve(loadSettings(process.env)));
+
+program
+    .command('demo')
+    .description('serve a fictional home, kept apart from your own data')
+    .action(() => serve(demoSettings(process.env), prepareDemo));
+
+program
+    .command('add-facility')
+    .description('create a home and invite its first admin; the last line is the invite code')
+    .requiredOption('--name <name>', 'the home’s name')
+    .requiredOption('--time-zone <zone>', 'such as Europe/London')
+    .requiredOption('--admin-email <address>', 'the first admin’s address')
+    .action(({ name, timeZone, adminEmail }) =>
+        run('addFacility', { name, time_zone: timeZone, admin_email: adminEmail }),
+    );
+
+program
+    .command('invite-admin')
+    .description('invite a new admin to a home whose admins are locked out; the last line is the invite code')
+    .requiredOption('--email <address>', 'an address that no member has yet')
+    .option('--facility <name or id>', 'needed when there are several homes')
+    .action((options) => run('inviteAdmin', options));
+
+// Whatever this process creates is a health record or a key.
+process.umask(0o077);
+
+try {
+    await program.parseAsync();
+} catch (error) {
+    console.error(explainFailure(error) ?? error);
+    process.exit(1);
+}

@@ -1,0 +1,19 @@
+import { authEndpoints } from '@carehome/contract/auth';
+import { endSession, listOwnSessions } from '../repository/SessionRepository';
+import { purgeSignInData } from '../repository/system/SignInRepository';
+import { setUpFirstFacility } from '../service/FacilityService';
+import { refreshSession, requestCode, verifyCode } from '../service/SignInService';
+import { done, type Wiring } from './Route';
+
+export function wireAuth({ route, core, jobs }: Wiring): void {
+    route(authEndpoints.setUp, ({ body }) => setUpFirstFacility(core, body));
+    route(authEndpoints.requestCode, ({ body }) => requestCode(core, body.email).then(done));
+    route(authEndpoints.verify, ({ body }) => verifyCode(core, body));
+    route(authEndpoints.refresh, ({ body }) => refreshSession(core, body.refresh_token));
+    route(authEndpoints.signOut, ({ db, actor }) => endSession(db, actor.sessionId).then(done));
+    route(authEndpoints.listSessions, ({ db, query }) => listOwnSessions(db, query));
+    route(authEndpoints.endSession, ({ db, params }) => endSession(db, params.id).then(done));
+
+    jobs.add({ name: 'purge sign-in data', everySeconds: 600, run: () => purgeSignInData(core.database.system) });
+    jobs.add({ name: 'purge mail files', everySeconds: 60, run: () => core.mail.purgeExpired() });
+}

@@ -1,0 +1,29 @@
+import { auditEndpoints } from '@carehome/contract/audit';
+import { meEndpoints } from '@carehome/contract/me';
+import { memberEndpoints } from '@carehome/contract/members';
+import { listAuditLog } from '../repository/AuditRepository';
+import {
+    changeMember,
+    giveConsent,
+    listMembers,
+    readMe,
+    readMember,
+    removeMember,
+    restoreMember,
+} from '../repository/MemberRepository';
+import { changeAddress } from '../service/AddressService';
+import type { Wiring } from './Route';
+
+export function wireMembers({ route, core }: Wiring): void {
+    route(meEndpoints.read, ({ db }) => readMe(db));
+    route(meEndpoints.consent, ({ db, body }) => giveConsent(db, body.display_name).then(() => readMe(db)));
+
+    route(memberEndpoints.list, ({ db, query }) => listMembers(db, query));
+    route(memberEndpoints.read, ({ db, params }) => readMember(db, params.id));
+    route(memberEndpoints.change, ({ db, params, body }) => changeMember(db, params.id, body));
+    route(memberEndpoints.changeAddress, ({ db, params, body }) => changeAddress(core, db, params.id, body.email));
+    route(memberEndpoints.remove, ({ db, params }) => removeMember(db, params.id));
+    route(memberEndpoints.restore, ({ db, params }) => restoreMember(db, params.id));
+
+    route(auditEndpoints.list, ({ db, query }) => listAuditLog(db, query));
+}

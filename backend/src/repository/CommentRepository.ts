@@ -1,0 +1,34 @@
+import type { Comment, CommentTarget, NewComment } from '@carehome/contract/comments';
+import type { PageQuery } from '@carehome/contract/fields';
+import sql from 'sql-template-tag';
+import type { Queryable } from '../config/Database';
+import { createOnce, isVisible, readPage } from './Queries';
+
+const TARGET_TABLES: Record<CommentTarget, string> = { diary: 'diary_entries', post: 'posts' };
+
+export const commentColumns = sql`
+    id, target_type, target_id, author_id,
+    (select display_name from members where id = comments.author_id) as author_name,
+    (select role from members where id = comments.author_id) as author_role,
+    text, created_at`;
+
+export const listComments = (db: Queryable, target: CommentTarget, targetId: string, page: PageQuery) =>
+    readPage<Comment>(
+        db,
+        {
+            select: sql`select ${commentColumns} from comments where target_id = ${targetId}`,
+            order: ['created_at', 'id'],
+            direction: 'asc',
+            parent: isVisible(TARGET_TABLES[target], targetId),
+        },
+        page,
+    );
+
+export const createComment = (db: Queryable, target: CommentTarget, targetId: string, comment: NewComment) =>
+    createOnce<Comment>(db, {
+        table: 'comments',
+        owner: 'author_id',
+        clientId: comment.client_id,
+        values: { target_type: target, target_id: targetId, text: comment.text },
+        returning: commentColumns,
+    });

@@ -1,0 +1,171 @@
+import type {
+    DiaryQuery,
+    Entry,
+    EntryChange,
+    EntryVersion,
+    HandoverQuery,
+    HandoverRow,
+    NewEntry,
+} from '@carehome/contract/diary';
+import { timesOfEntry } from '@carehome/contract/diaryRules';
+import type { PageQuery } from '@carehome/contract/fields';
+import { foldForSearch } from '@carehome/contract/text';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import type { Queryable } from '../config/Database';
+import { Refusal } from '../security/Refusal';
+import { assignments, createOnce, findOne, isVisible, readOne, readPage } from './Queries';
+
+export const entryColumns = sql`
+    id, case when author_id = (select app.member_id()) then client_id end as client_id, resident_id, author_id,
+    (select display_name from members where id = diary_entries.author_id) as author_name,
+    category, text,
+    case when withdrawn_at is not null then (
+        select text from diary_versions where entry_id = diary_entries.id and version = diary_entries.version - 1
+    ) end as withdrawn_text,
+    photo_key, photo_due_from is not null as photo_pending, staff_only, occurred_at, time_uncertain, created_at,
+    app.editable_until(created_at, first_received_at) as editable_until, edited_at, withdrawn_at, version,
+    (select count(*) from comments where target_id = diary_entries.id) as comment_count`;
+
+/** The instant at which a day ends in the home's time zone. */
+export const endOfDay = (day: string): Sql =>
+    sql`(select (${day}::text::date + 1)::timestamp at time zone time_zone from facilities)`;
+
+const photoDueFrom = (pending: boolean) => sql`case when ${pending}::boolean then app.member_id() end`;
+
+const holdsEveryWord = (search: string) => sql`
+    0 < all (select strpos(search_text, word) from unnest(${foldForSearch(search).split(' ')}::text[]) word)`;
+
+export const listEntries = (db: Queryable, residentId: string, { q, category, until, ...page }: DiaryQuery) =>
+    readPage<Entry>(
+        db,
+        {
+            select: sql`
+                select ${entryColumns} from diary_entries where resident_id = ${residentId}
+                ${category ? sql`and category = ${category}` : empty}
+                ${until ? sql`and occurred_at < ${endOfDay(until)}` : empty}
+                ${q ? sql`and ${holdsEveryWord(q)}` : empty}`,
+            order: ['occurred_at', 'id'],
+            direction: 'desc',
+            parent: isVisible('residents', residentId),
+        },
+        page,
+    );
+
+export const readEntry = (db: Queryable, id: string) =>
+    readOne<Entry>(db, sql`select ${entryColumns} from diary_entries where id = ${id}`);
+
+export function createEntry(db: Queryable, residentId: string, entry: NewEntry) {
+    const { occurredAt, savedAt, uncertain } = timesOfEntry(entry, Date.now());
+    const orReceipt = (time: string | null) => sql`coalesce(${time}::timestamptz, now())`;
+    return createOnce<Entry>(db, {
+        table: 'diary_entries',
+        owner: 'author_id',
+        clientId: entry.client_id,
+        values: {
+            resident_id: residentId,
+            category: entry.category,
+            text: entry.text,
+            search_text: foldForSearch(entry.text),
+            staff_only: entry.staff_only,
+            photo_key: entry.photo_key ?? null,
+            photo_due_from: photoDueFrom(entry.photo_pending && !entry.photo_key),
+            occurred_at: orReceipt(occurredAt),
+            saved_at: orReceipt(savedAt),
+            time_uncertain: uncertain,
+        },
+        returning: entryColumns,
+    });
+}
+
+const updateEntry = (db: Queryable, id: string, values: Record<string, unknown>) =>
+    readOne<Entry>(db, sql`update diary_entries set ${assignments(values)} where id = ${id} returning ${entryColumns}`);
+
+export const changeEntry = (db: Queryable, id: string, change: EntryChange) =>
+    updateEntry(db, id, {
+        based_on_version: change.version,
+        change_reason: change.reason,
+        category: change.category,
+        text: change.text,
+        search_text: change.text && foldForSearch(change.text),
+        staff_only: change.staff_only,
+        // A declared photo takes the place of the one before it.
+        photo_key: change.photo_pending ? null : change.photo_key,
+        photo_due_from: change.photo_pending === undefined ? undefined : photoDueFrom(change.photo_pending),
+    });
+
+export async function withdrawEntry(db: Queryable, id: string, reason: string, refileTo?: string): Promise<Entry> {
+    // The time only marks the update as a withdrawal; the trigger stamps the real one.
+    await updateEntry(db, id, { withdrawn_at: sql`'infinity'`, change_reason: reason, refile_to: refileTo });
+    // The update's own answer cannot see the version that it wrote.
+    return readEntry(db, id);
+}
+
+export async function refileEntry(db: Queryable, id: string, residentId: string, reason: string): Promise<Entry> {
+    await withdrawEntry(db, id, reason, residentId);
+    const copy = await findOne<Entry>(
+        db,
+        sql`select ${entryColumns} from diary_entries where refiled_from = ${id} and resident_id = ${residentId}`,
+    );
+    if (!copy) throw new Refusal('entry_withdrawn');
+    return copy;
+}
+
+async function requireStaff(db: Queryable, entryId: string): Promise<void> {
+    const { staff } = await readOne<{ staff: boolean }>(
+        db,
+        sql`select app.is_staff() as staff from diary_entries where id = ${entryId}`,
+    );
+    if (!staff) throw new Refusal('not_allowed');
+}
+
+/** The photo follows its entry to the right resident if the entry was refiled meanwhile. */
+export async function attachPhoto(db: Queryable, id: string, photoKey: string | null): Promise<Entry> {
+    await requireStaff(db, id);
+    const entryOrCopy = sql`(id = ${id} or refiled_from = ${id}) and withdrawn_at is null`;
+    await db.query(sql`
+        update diary_entries set photo_key = ${photoKey}, photo_due_from = null
+        where ${entryOrCopy} and photo_due_from = app.member_id()`);
+
+    const entry = await findOne<Entry>(db, sql`select ${entryColumns} from diary_entries where ${entryOrCopy}`);
+    if (!entry) throw new Refusal('entry_withdrawn');
+    if (entry.photo_key !== photoKey || entry.photo_pending) throw new Refusal('photo_not_expected');
+    return entry;
+}
+
+export async function listVersions(db: Queryable, id: string, page: PageQuery) {
+    await requireStaff(db, id);
+    const select = sql`select * from diary_history where entry_id = ${id}`;
+    return readPage<EntryVersion>(db, { select, order: ['version'], direction: 'asc' }, page);
+}
+
+export async function markRead(db: Queryable, residentId: string, readUntil: string): Promise<void> {
+    await readOne(
+        db,
+        sql`
+            insert into diary_reads (resident_id, read_until)
+            select id, least(${readUntil}::timestamptz, now()) from residents where id = ${residentId}
+            on conflict (member_id, resident_id)
+                do update set read_until = greatest(diary_reads.read_until, excluded.read_until)
+            returning resident_id`,
+    );
+}
+
+/** Goes by time of receipt, which is never before the time it happened, so that a late note is not missed. */
+export const listHandover = (db: Queryable, { hours, ...page }: HandoverQuery) =>
+    readPage<HandoverRow>(
+        db,
+        {
+            select: sql`
+                select id, name, room, (
+                    select coalesce(json_agg(recent order by occurred_at desc, id desc), '[]')
+                    from (
+                        select ${entryColumns} from diary_entries
+                        where resident_id = residents.id and created_at > (select now() - make_interval(hours => ${hours}))
+                    ) recent
+                ) as entries
+                from residents where archived_at is null`,
+            order: ['name', 'id'],
+            direction: 'asc',
+        },
+        page,
+    );

@@ -1,0 +1,36 @@
+import type { PageQuery } from '@carehome/contract/fields';
+import type { Invite, NewInvite } from '@carehome/contract/invites';
+import sql from 'sql-template-tag';
+import type { Queryable } from '../config/Database';
+import { readOne, readPage } from './Queries';
+
+export const inviteColumns = sql`id, email, role, display_name, resident_ids, created_at, expires_at`;
+
+export const listInvites = (db: Queryable, page: PageQuery) =>
+    readPage<Invite>(
+        db,
+        { select: sql`select ${inviteColumns} from invites`, order: ['created_at', 'id'], direction: 'desc' },
+        page,
+    );
+
+export const saveInvite = (db: Queryable, invite: NewInvite, codeHash: string) =>
+    readOne<Invite>(
+        db,
+        sql`
+            insert into invites (email, role, display_name, resident_ids, same_person, code_hash)
+            values (${invite.email}, ${invite.role}, ${invite.display_name ?? null}, ${invite.resident_ids}::uuid[],
+                ${invite.same_person ?? null}, ${codeHash})
+            on conflict (email, facility_id) where used_at is null do update
+            set role = excluded.role, display_name = excluded.display_name, resident_ids = excluded.resident_ids,
+                same_person = excluded.same_person, code_hash = excluded.code_hash, expires_at = default
+            returning ${inviteColumns}`,
+    );
+
+export const renewInvite = (db: Queryable, id: string, codeHash: string) =>
+    readOne<Invite>(
+        db,
+        sql`update invites set code_hash = ${codeHash}, expires_at = default where id = ${id} returning ${inviteColumns}`,
+    );
+
+export const revokeInvite = (db: Queryable, id: string) =>
+    readOne<Invite>(db, sql`delete from invites where id = ${id} returning ${inviteColumns}`);

@@ -1,0 +1,26 @@
+import type { Session } from '@carehome/contract/auth';
+import type { PageQuery } from '@carehome/contract/fields';
+import sql from 'sql-template-tag';
+import type { Queryable } from '../config/Database';
+import { readOne, readPage } from './Queries';
+
+export const listOwnSessions = (db: Queryable, page: PageQuery) =>
+    readPage<Session>(
+        db,
+        {
+            select: sql`
+                select id, device_name, created_at, last_used_at, id = app.session_id() as current
+                from sessions where member_id = (select app.member_id())`,
+            order: ['created_at', 'id'],
+            direction: 'desc',
+        },
+        page,
+    );
+
+export async function endSession(db: Queryable, id: string): Promise<void> {
+    await readOne(db, sql`delete from sessions where id = ${id} returning id`);
+}
+
+/** Refuses an ended session or a lesser role, as every statement does. */
+export const identify = (db: Queryable) =>
+    readOne<{ member_id: string; facility_id: string }>(db, sql`select app.member_id(), app.facility_id()`);

@@ -1,0 +1,15 @@
+import type { Core } from '../service/Core';
+import { countHit } from '../repository/system/SignInRepository';
+import { Refusal } from './Refusal';
+
+export interface Rate {
+    name: string;
+    hits: number;
+    seconds: number;
+}
+
+/** Counts by address or session, never by IP address: a whole home shares one. All servers share the count. */
+export async function throttle({ database, signer }: Core, rate: Rate, subject: string): Promise<void> {
+    const hits = await countHit(database.system, signer.sign('throttle', rate.name, subject), rate.seconds);
+    if (hits > rate.hits) throw new Refusal('too_many_tries');
+}

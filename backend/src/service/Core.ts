@@ -1,0 +1,48 @@
+import type { Database } from '../config/Database';
+import { prepareDataFolder } from '../config/DataFolder';
+import { openEmbeddedDatabase } from '../config/EmbeddedDatabase';
+import { MIGRATIONS_DIR } from '../config/Installation';
+import { createLogger, type Logger } from '../config/Logger';
+import { postgresOptions } from '../config/PostgresConnection';
+import { openPostgresDatabase } from '../config/PostgresDatabase';
+import { loadSecret } from '../config/Secret';
+import type { Settings } from '../config/Settings';
+import { migrate } from '../repository/system/MigrationRepository';
+import { Signer } from '../security/Signer';
+import { TokenIssuer } from '../security/TokenIssuer';
+import { createMailService, type MailService } from './MailService';
+
+/** What the server and the operator's commands both stand on. */
+export interface Core {
+    settings: Settings;
+    log: Logger;
+    database: Database;
+    signer: Signer;
+    tokens: TokenIssuer;
+    mail: MailService;
+    close(): Promise<void>;
+}
+
+export async function openCore(settings: Settings): Promise<Core> {
+    const log = createLogger();
+    await prepareDataFolder(settings);
+    const signer = new Signer(await loadSecret(settings));
+    const database = settings.databaseUrl
+        ? await openPostgresDatabase(postgresOptions(settings), log)
+        : await openEmbeddedDatabase(settings.dataDir, log);
+    await migrate(database.system, MIGRATIONS_DIR);
+    const mail = createMailService(settings, log);
+
+    return {
+        settings,
+        log,
+        database,
+        signer,
+        tokens: new TokenIssuer(signer),
+        mail,
+        async close() {
+            await mail.close();
+            await database.close();
+        },
+    };
+}
