@@ -11,12 +11,17 @@ const project = (name: string, include: string[], options = {}) => ({
     },
 });
 
-const withPostgres = { globalSetup: 'backend/test/support/postgresSetup.ts' };
+const withPostgres = {
+    globalSetup: 'backend/test/support/postgresSetup.ts',
+    setupFiles: 'backend/test/support/usePostgres.ts',
+};
 
 export default defineConfig({
     test: {
         projects: [
-            project('node', ['{backend,contract}/test/**/*.test.ts'], { exclude: ['**/*.postgres.test.ts'] }),
+            project('node', ['{backend,contract}/test/**/*.test.ts', 'e2e/outbox/**/*.test.ts'], {
+                exclude: ['**/*.postgres.test.ts'],
+            }),
             project(
                 'postgres',
                 ['backend/test/{controller,repository}/**/*.test.ts', 'backend/test/**/*.postgres.test.ts'],

@@ -1,0 +1,78 @@
+import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { freePort } from './waiting';
+
+const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+
+/** Debian keeps the server's programs off the PATH. */
+export const postgresProgram = (name) =>
+    existsSync(DEBIAN_VERSIONS) ? join(DEBIAN_VERSIONS, readdirSync(DEBIAN_VERSIONS).sort().at(-1), 'bin', name) : name;
+
+function run(name, ...args) {
+    // PostgreSQL refuses to run as root.
+    const [command, ...prefix] =
+        process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--', postgresProgram(name)] : [postgresProgram(name)];
+    execFileSync(command, [...prefix, ...args], { cwd: tmpdir(), stdio: ['ignore', 'ignore', 'pipe'] });
+}
+
+/** A throwaway PostgreSQL on loopback. `url` is its superuser's. */
+export async function startPostgres(settings = {}) {
+    const folder = mkdtempSync(join(tmpdir(), 'carehome-postgres-'));
+    chmodSync(folder, 0o777);
+    const data = join(folder, 'data');
+    const port = await freePort();
+    const options = Object.entries({
+        port,
+        listen_addresses: '127.0.0.1',
+        unix_socket_directories: folder,
+        max_connections: 300,
+        ...settings,
+    })
+        .map(([name, value]) => `-c ${name}=${value}`)
+        .join(' ');
+    const control = (...args) => run('pg_ctl', '-D', data, '-l', join(folder, 'log'), '-o', options, '-w', ...args);
+
+    run('initdb', '-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+    control('start');
+    const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
+    // Servers that start side by side on different databases would race to create it.
+    await runStatements(url, [['create role carehome_member nologin']]);
+    return {
+        url,
+        restart: () => control('-m', 'fast', 'restart'),
+        stop() {
+            control('-m', 'immediate', 'stop');
+            rmSync(folder, { recursive: true, force: true });
+        },
+    };
+}
+
+/** Runs `[text, values]` pairs on one connection and answers with the last one's rows. */
+export async function runStatements(url, statements, { transaction = false } = {}) {
+    const client = new pg.Client(url);
+    await client.connect();
+    try {
+        let rows;
+        if (transaction) await client.query('begin');
+        for (const [text, values] of statements) ({ rows } = await client.query(text, values));
+        if (transaction) await client.query('commit');
+        return rows;
+    } finally {
+        await client.end();
+    }
+}
+
+/** An empty database whose owner is no superuser, as an operator would make it. Answers with its address. */
+export async function createDatabase(superuserUrl) {
+    const name = `home_${randomBytes(6).toString('hex')}`;
+    await runStatements(superuserUrl, [
+        [`create role ${name} login createrole`],
+        [`grant carehome_member to ${name}`],
+        [`create database ${name} owner ${name}`],
+    ]);
+    return Object.assign(new URL(superuserUrl), { username: name, pathname: name }).href;
+}

@@ -1,0 +1,113 @@
+import { execFile, fork } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createDatabase, runStatements } from './Postgres';
+import { freePort, waitFor } from './waiting';
+
+export const ROOT = join(import.meta.dirname, '../../..');
+export const COMMAND = join(ROOT, 'dist/server/carehome.js');
+
+/** Runs the built `carehome` command to its end. */
+export const carehome = (args, env) =>
+    new Promise((resolve) =>
+        execFile(
+            process.execPath,
+            [COMMAND, ...args],
+            { env: { PATH: process.env.PATH, ...env } },
+            (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr }),
+        ),
+    );
+
+/**
+ * Runs the built server as a process of its own, on a free port and a new data folder.
+ * Give a second server the first one's `dataDir` and `env.DATABASE_URL` to have two on one database.
+ */
+export async function startServer({ env: extra = {}, dataDir: givenDir, command = 'serve', nodeOptions = [] } = {}) {
+    const scratch = mkdtempSync(join(tmpdir(), 'carehome-test-'));
+    const dataDir = givenDir ?? join(scratch, 'data');
+    const env = { PATH: process.env.PATH, PORT: String(await freePort()), DATA_DIR: dataDir, ...extra };
+    if (process.env.TEST_POSTGRES_URL && !('DATABASE_URL' in env))
+        env.DATABASE_URL = await createDatabase(process.env.TEST_POSTGRES_URL);
+
+    let child;
+    let output = '';
+    let lastQuestion = 0;
+    const hasExited = () => child.exitCode !== null || child.signalCode !== null;
+
+    async function launch() {
+        const before = output.length;
+        child = fork(COMMAND, [command], {
+            env,
+            cwd: ROOT,
+            execArgv: [
+                '--enable-source-maps',
+                '--import',
+                join(import.meta.dirname, 'embeddedProbe.mjs'),
+                ...nodeOptions,
+            ],
+            silent: true,
+            serialization: 'advanced',
+        }).setMaxListeners(0);
+        for (const stream of [child.stdout, child.stderr])
+            stream.setEncoding('utf8').on('data', (text) => (output += text));
+        await waitFor(
+            () => output.includes('is ready at', before) || (hasExited() && child.stderr.closed),
+            'the server to start',
+            120_000,
+        );
+        if (hasExited()) throw new Error(`The server did not start:\n${output.slice(before)}`);
+    }
+
+    async function end(signal) {
+        if (hasExited()) return;
+        child.kill(signal);
+        await once(child, 'exit');
+    }
+
+    const askEmbedded = (statements) =>
+        new Promise((resolve, reject) => {
+            const question = ++lastQuestion;
+            child.on('message', function hear({ id, rows, error }) {
+                if (id !== question) return;
+                child.off('message', hear);
+                return error ? reject(Object.assign(new Error(error.message), error)) : resolve(rows);
+            });
+            child.send({ id: question, statements });
+        });
+
+    /** Runs `[text, values]` pairs in one transaction, as the owner, and answers with the last one's rows. */
+    const transaction = (statements) =>
+        env.DATABASE_URL ? runStatements(env.DATABASE_URL, statements, { transaction: true }) : askEmbedded(statements);
+
+    await launch();
+    const caFile = /^(\/.*ca\.pem)$/m.exec(output)?.[1];
+    return {
+        url: env.PUBLIC_URL ?? `https://localhost:${env.PORT}`,
+        port: Number(env.PORT),
+        env,
+        dataDir,
+        caFile,
+        ca: caFile && readFileSync(caFile, 'utf8'),
+        pid: () => child.pid,
+        output: () => output,
+        transaction,
+        sql: (text, values) => transaction([[text, values]]),
+        /** Plain SQL as the restricted role, in this member's session. */
+        sqlAs: (member, text, values) => transaction([actingAs(member), [text, values]]),
+        kill: (signal = 'SIGKILL') => end(signal),
+        /** Starts again on the same port and folder. */
+        async restart() {
+            await end('SIGTERM');
+            await launch();
+        },
+        async stop() {
+            await end('SIGKILL');
+            rmSync(scratch, { recursive: true, force: true });
+        },
+    };
+}
+
+/** The statement after which a `transaction` runs as this member. */
+export const actingAs = (member) => [`select internal.become(m) from members m where id = $1`, [member.id]];
