@@ -58,6 +58,7 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
         ...formik,
         /** What went wrong with the last try, unless it shows beside a field. */
         failure,
+        dismissFailure: () => setFailure(null),
         /** Whether leaving now would lose something typed. */
         unsaved: formik.dirty && formik.values !== submitted,
         errorOf,

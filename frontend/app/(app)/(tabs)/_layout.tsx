@@ -1,0 +1,9 @@
+import { ShellTabs } from '../../../screens/shell/ShellTabs';
+
+export default function TabsLayout() {
+    return (
+        <>
+            <ShellTabs />
+        </>
+    );
+}

@@ -1,0 +1,5 @@
+import { AdminScreen } from '../../../screens/admin/AdminScreen';
+
+export default function AdminRoute() {
+    return <AdminScreen />;
+}

@@ -1,0 +1,5 @@
+import { AdminInviteScreen } from '../../../screens/admin/AdminInviteScreen';
+
+export default function AdminInviteRoute() {
+    return <AdminInviteScreen />;
+}

@@ -1,0 +1,5 @@
+import { AdminInvitesScreen } from '../../../screens/admin/AdminInvitesScreen';
+
+export default function AdminInvitesRoute() {
+    return <AdminInvitesScreen />;
+}

@@ -1,0 +1,5 @@
+import { AdminLogScreen } from '../../../screens/admin/AdminLogScreen';
+
+export default function AdminLogRoute() {
+    return <AdminLogScreen />;
+}

@@ -1,0 +1,5 @@
+import { AdminMembersScreen } from '../../../../screens/admin/AdminMembersScreen';
+
+export default function AdminMembersRoute() {
+    return <AdminMembersScreen />;
+}

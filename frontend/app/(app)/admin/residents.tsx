@@ -1,0 +1,5 @@
+import { AdminResidentsScreen } from '../../../screens/admin/AdminResidentsScreen';
+
+export default function AdminResidentsRoute() {
+    return <AdminResidentsScreen />;
+}

@@ -1,0 +1,5 @@
+import { ProfileSessionsScreen } from '../../../screens/profile/ProfileSessionsScreen';
+
+export default function ProfileSessionsRoute() {
+    return <ProfileSessionsScreen />;
+}

@@ -1,0 +1,5 @@
+import { ResidentPickerScreen } from '../../screens/residents/ResidentPickerScreen';
+
+export default function ResidentPickerRoute() {
+    return <ResidentPickerScreen />;
+}

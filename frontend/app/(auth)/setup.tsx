@@ -1,0 +1,5 @@
+import { SetupScreen } from '../../screens/auth/SetupScreen';
+
+export default function SetupRoute() {
+    return <SetupScreen />;
+}

@@ -1,0 +1,19 @@
+import '../locales/i18n';
+import { DeviceProvider } from '../contexts/DeviceProvider';
+import { ThemeProvider } from '../contexts/ThemeContext';
+import { ShellFrame } from '../screens/shell/ShellFrame';
+import { ShellStack } from '../screens/shell/ShellStack';
+import { useSession } from '../store/sessionStore';
+
+export default function RootLayout() {
+    const residentMode = useSession(({ me }) => me?.role === 'resident');
+    return (
+        <ThemeProvider residentMode={residentMode}>
+            <DeviceProvider>
+                <ShellFrame>
+                    <ShellStack animation="none" />
+                </ShellFrame>
+            </DeviceProvider>
+        </ThemeProvider>
+    );
+}

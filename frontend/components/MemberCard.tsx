@@ -1,0 +1,32 @@
+import type { Member } from '@carehome/contract/members';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../contexts/ThemeContext';
+import { space } from '../styles/scales';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Card } from './Card';
+
+export function MemberCard({ member, detail }: { member: Pick<Member, 'display_name' | 'email'>; detail: string }) {
+    const { crowded } = useTheme();
+    return (
+        <Card style={!crowded && styles.card}>
+            <Avatar name={member.display_name} size={64} />
+            <View style={styles.texts}>
+                <AppText variant="heading">{member.display_name}</AppText>
+                <AppText variant="caption" tone="soft">
+                    {detail}
+                </AppText>
+                {member.email && (
+                    <AppText variant="caption" tone="soft" selectable>
+                        {member.email}
+                    </AppText>
+                )}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+    texts: { flexShrink: 1 },
+});

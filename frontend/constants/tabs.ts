@@ -1,0 +1,32 @@
+import type { Role } from '@carehome/contract/roles';
+import type { LucideIcon } from 'lucide-react-native';
+import BookHeart from 'lucide-react-native/icons/book-heart';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type common from '../locales/en/common';
+
+export interface Tab {
+    /** The route's file in app/(app)/(tabs), and the key of its label. */
+    name: keyof typeof common.tabs;
+    icon: LucideIcon;
+    allow: (role: Role) => boolean;
+}
+
+const everyone = () => true;
+export const isAdmin = (role: Role) => role === 'admin';
+
+/** In order of importance: on a narrow screen the last ones go under More. A refused tab's address leads Home. */
+export const TABS: Tab[] = [
+    { name: 'diary', icon: BookHeart, allow: everyone },
+    { name: 'admin', icon: ShieldCheck, allow: isAdmin },
+    { name: 'profile', icon: UserRound, allow: everyone },
+];
+
+/** The width that a one-word label such as "Messages" needs, in multiples of its font size. */
+export const TAB_EMS = 5.1;
+
+export function splitTabs<Item>(tabs: Item[], width: number, fontSize: number) {
+    const places = Math.max(2, Math.floor(width / (fontSize * TAB_EMS)));
+    const shown = tabs.length <= places ? tabs.length : places - 1;
+    return { shown: tabs.slice(0, shown), overflow: tabs.slice(shown) };
+}

@@ -1,0 +1,109 @@
+import { inviteEndpoints, type Invite, type SentInvite } from '@carehome/contract/invites';
+import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Cluster } from '../../components/Cluster';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useAccount, useMe } from '../../hooks/useAccount';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConnection } from '../../hooks/useConnection';
+import { useList } from '../../hooks/useList';
+import { useResidents } from '../../hooks/useResidents';
+import { useWrite } from '../../hooks/useWrite';
+import { residentNames } from '../../services/ResidentText';
+import { dayKey, formatDay } from '../../services/TimeFormat';
+import { AdminInviteAction } from './AdminInviteAction';
+import { AdminInviteCodeDialog } from './AdminInviteCodeDialog';
+
+const refreshes = { invalidates: [inviteEndpoints.list] };
+
+function InviteCard({ invite, onResent }: { invite: Invite; onResent: (invite: SentInvite) => void }) {
+    const { t } = useTranslation(['admin', 'common']);
+    const zone = useMe().facility.time_zone;
+    const expired = Date.parse(invite.expires_at) <= useAccount().serverNow();
+    const { residents } = useResidents();
+    const { online } = useConnection();
+    const { id, email } = invite;
+    const resend = useWrite(inviteEndpoints.resend, refreshes);
+    const revoke = useWrite(inviteEndpoints.revoke, refreshes);
+    const resending = useAttempt(async () => onResent(await resend.send({ params: { id } })));
+    const [revoking, setRevoking] = useState(false);
+    const detail = [
+        invite.display_name,
+        t(`common:roles.${invite.role}`),
+        residentNames(residents, invite.resident_ids),
+    ];
+    return (
+        <Card>
+            <View>
+                <AppText bold>{email}</AppText>
+                <AppText variant="caption" tone="soft">
+                    {detail.filter(Boolean).join(' · ')}
+                </AppText>
+            </View>
+            <Cluster>
+                <Badge
+                    tone={expired ? 'caution' : 'neutral'}
+                    label={t(expired ? 'invites.expired' : 'invites.until', {
+                        day: formatDay(dayKey(invite.expires_at, zone)),
+                    })}
+                />
+            </Cluster>
+            <ErrorBanner error={resending.error} />
+            <Cluster>
+                <Button
+                    label={t('invites.resend')}
+                    accessibilityLabel={t('invites.resendTo', { email })}
+                    variant="secondary"
+                    compact
+                    busy={resending.busy}
+                    disabled={!online}
+                    onPress={resending.run}
+                />
+                <Button
+                    label={t('invites.revoke')}
+                    accessibilityLabel={t('invites.revokeFor', { email })}
+                    variant="quiet"
+                    compact
+                    disabled={!online}
+                    onPress={() => setRevoking(true)}
+                />
+            </Cluster>
+            {revoking && (
+                <ConfirmDialog
+                    title={t('invites.revokeTitle')}
+                    message={t('invites.revokeMessage', { email })}
+                    confirmLabel={t('invites.revoke')}
+                    danger
+                    onConfirm={() => revoke.send({ params: { id } })}
+                    onClose={() => setRevoking(false)}
+                />
+            )}
+        </Card>
+    );
+}
+
+export function AdminInvitesScreen() {
+    const { t } = useTranslation('admin');
+    const list = useList(inviteEndpoints.list, { query: {} }, { persist: true });
+    const [resent, setResent] = useState<SentInvite | null>(null);
+    return (
+        <Screen title={t('invites.title')} scroll={false} floating={<AdminInviteAction />}>
+            <PagedList
+                list={list}
+                empty={<EmptyState icon={Mail} title={t('invites.none')} message={t('invites.noneMessage')} />}
+                renderItem={({ item }) => <InviteCard invite={item} onResent={setResent} />}
+            />
+            {resent && <AdminInviteCodeDialog invite={resent} onClose={() => setResent(null)} />}
+        </Screen>
+    );
+}

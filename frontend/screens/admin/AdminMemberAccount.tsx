@@ -1,0 +1,91 @@
+import { memberEndpoints, type Member } from '@carehome/contract/members';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Dialog } from '../../components/Dialog';
+import { DialogButtons } from '../../components/DialogButtons';
+import { EmailField } from '../../components/EmailField';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { useConnection } from '../../hooks/useConnection';
+import { useForm } from '../../hooks/useForm';
+import { useAdminMemberWrite } from './useAdminMemberWrite';
+
+interface DialogProps {
+    member: Member;
+    onClose: () => void;
+}
+
+function AddressDialog({ member, onClose }: DialogProps) {
+    const { t } = useTranslation(['admin', 'common']);
+    const change = useAdminMemberWrite(memberEndpoints.changeAddress);
+    const form = useForm({
+        schema: memberEndpoints.changeAddress.body,
+        initialValues: { email: '' },
+        refusalFields: { address_taken: 'email' },
+        async onSubmit(body) {
+            await change.send({ params: { id: member.id }, body });
+            onClose();
+        },
+    });
+    return (
+        <Dialog title={t('members.changeAddress')} onClose={onClose} persistent={form.dirty}>
+            <EmailField
+                label={t('members.newAddress')}
+                hint={t('members.addressHint')}
+                autoComplete="off"
+                autoFocus
+                onSubmitEditing={form.submit}
+                {...form.field('email')}
+            />
+            <ErrorBanner error={form.failure} onRetry={form.submit} />
+            <DialogButtons
+                confirmLabel={t('common:save')}
+                busy={form.isSubmitting}
+                onConfirm={form.submit}
+                onCancel={onClose}
+            />
+        </Dialog>
+    );
+}
+
+function StandingDialog({ member, verb, onClose }: DialogProps & { verb: 'remove' | 'restore' }) {
+    const { t } = useTranslation('admin');
+    const write = useAdminMemberWrite(memberEndpoints[verb]);
+    return (
+        <ConfirmDialog
+            title={t(`members.${verb}Title`, { name: member.display_name })}
+            message={t(`members.${verb}Message`)}
+            confirmLabel={t(`members.${verb}`)}
+            danger={verb === 'remove'}
+            onConfirm={() => write.send({ params: { id: member.id } })}
+            onClose={onClose}
+        />
+    );
+}
+
+export function AdminMemberAccount({ member }: { member: Member }) {
+    const { t } = useTranslation('admin');
+    const { online } = useConnection();
+    const [open, setOpen] = useState<'address' | 'remove' | 'restore' | null>(null);
+    const close = () => setOpen(null);
+    const removed = member.status === 'removed';
+    const opens = (dialog: typeof open) => ({ trailing: null, disabled: !online, onPress: () => setOpen(dialog) });
+    return (
+        <>
+            <RowGroup title={t('members.account')}>
+                {removed && (
+                    <Row icon={UserRoundCheck} tone="good" label={t('members.restore')} {...opens('restore')} />
+                )}
+                {!removed && <Row icon={AtSign} label={t('members.changeAddress')} {...opens('address')} />}
+                {!removed && <Row icon={UserRoundX} tone="alert" label={t('members.remove')} {...opens('remove')} />}
+            </RowGroup>
+            {open === 'address' && <AddressDialog member={member} onClose={close} />}
+            {open && open !== 'address' && <StandingDialog member={member} verb={open} onClose={close} />}
+        </>
+    );
+}

@@ -1,0 +1,36 @@
+import { memberEndpoints } from '@carehome/contract/members';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { MemberCard } from '../../components/MemberCard';
+import { Screen } from '../../components/Screen';
+import { useItem } from '../../hooks/useItem';
+import { AdminMemberAccess } from './AdminMemberAccess';
+import { AdminMemberAccount } from './AdminMemberAccount';
+import { memberStanding } from './AdminMemberText';
+
+export function AdminMemberScreen({ id }: { id: string }) {
+    const { t } = useTranslation('admin');
+    const {
+        item: member,
+        loading,
+        error,
+        refresh,
+    } = useItem(memberEndpoints.read, { params: { id } }, { persist: false });
+    if (!member) {
+        return (
+            <Screen title={t('members.one')}>
+                {loading ? <LoadingState /> : <ErrorState error={error} onRetry={refresh} />}
+            </Screen>
+        );
+    }
+    // Saving replaces every link, so the form starts again from any change that another admin makes.
+    const access = JSON.stringify([member.role, member.links]);
+    return (
+        <Screen title={t('members.one')}>
+            <MemberCard member={member} detail={memberStanding(member)} />
+            {member.status !== 'removed' && <AdminMemberAccess key={access} member={member} />}
+            {!member.erased_at && <AdminMemberAccount member={member} />}
+        </Screen>
+    );
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Mail from 'lucide-react-native/icons/mail';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { TabScreen } from '../../components/TabScreen';
+import { AdminWarnings } from './AdminWarnings';
+
+export function AdminScreen() {
+    const { t } = useTranslation(['admin', 'common']);
+    const page = (name: 'invite' | 'residents' | 'members' | 'invites' | 'log') => ({
+        label: t(`${name}.title`),
+        detail: t(`${name}.detail`),
+        onPress: () => router.push(`/admin/${name}`),
+    });
+    return (
+        <TabScreen title={t('common:tabs.admin')}>
+            <AdminWarnings />
+            <RowGroup title={t('people')}>
+                <Row icon={UserRoundPlus} {...page('invite')} />
+                <Row icon={BedDouble} {...page('residents')} />
+                <Row icon={UsersRound} {...page('members')} />
+                <Row icon={Mail} {...page('invites')} />
+            </RowGroup>
+            <RowGroup title={t('records')}>
+                <Row icon={ScrollText} {...page('log')} />
+            </RowGroup>
+        </TabScreen>
+    );
+}

@@ -1,0 +1,43 @@
+import { authEndpoints, codeRequest } from '@carehome/contract/auth';
+import { router } from 'expo-router';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmailField } from '../../components/EmailField';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { useForm } from '../../hooks/useForm';
+import { publicApi } from '../../services/ApiClient';
+import { useSession } from '../../store/sessionStore';
+import { AuthFrame } from './AuthFrame';
+
+export function SignInAddressStep({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+    const { t } = useTranslation(['auth', 'device']);
+    const { status, ended, sealedDrafts, shared } = useSession();
+    const form = useForm({
+        schema: codeRequest,
+        initialValues: { email },
+        async onSubmit(body) {
+            await publicApi.call(authEndpoints.requestCode, { body });
+            onSent(body.email);
+        },
+    });
+    return (
+        <AuthFrame icon={HeartHandshake} title={t('address.title')} intro={t('address.intro')}>
+            {ended && <Banner tone="caution" message={t('address.ended')} />}
+            {sealedDrafts > 0 && <Banner message={t('device:sealedDrafts', { count: sealedDrafts })} />}
+            <EmailField
+                label={t('address.label')}
+                autoComplete={shared ? 'off' : 'email'}
+                enterKeyHint="send"
+                onSubmitEditing={form.submit}
+                {...form.field('email')}
+            />
+            <ErrorBanner error={form.failure} onRetry={form.submit} />
+            <Button label={t('address.send')} busy={form.isSubmitting} onPress={form.submit} />
+            {status === 'locked' && (
+                <Button label={t('address.usePin')} variant="quiet" onPress={() => router.dismissTo('/unlock')} />
+            )}
+        </AuthFrame>
+    );
+}

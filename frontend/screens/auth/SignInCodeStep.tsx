@@ -1,0 +1,71 @@
+import { authEndpoints, verification } from '@carehome/contract/auth';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Field } from '../../components/Field';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useForm } from '../../hooks/useForm';
+import { publicApi } from '../../services/ApiClient';
+import { deviceName } from '../../services/DeviceName';
+import { AuthFrame } from './AuthFrame';
+import { useAuthSession } from './useAuthSession';
+
+interface Props {
+    email: string;
+    inviteCode: string;
+    onBack: () => void;
+}
+
+export function SignInCodeStep({ email, inviteCode, onBack }: Props) {
+    const { t } = useTranslation('auth');
+    const openSession = useAuthSession();
+    const [resent, setResent] = useState(false);
+    const form = useForm({
+        schema: verification.pick({ code: true, invite_code: true }),
+        initialValues: { code: '', invite_code: inviteCode },
+        refusalFields: { code_refused: 'code', invite_required: 'invite_code', invite_refused: 'invite_code' },
+        onSubmit({ code, invite_code }) {
+            const body = { email, code, invite_code: invite_code || undefined, device_name: deviceName() };
+            return openSession(() => publicApi.call(authEndpoints.verify, { body }));
+        },
+    });
+    const resend = useAttempt(async () => {
+        setResent(false);
+        await publicApi.call(authEndpoints.requestCode, { body: { email } });
+        setResent(true);
+    });
+    return (
+        <AuthFrame icon={MailCheck} title={t('code.title')} intro={t('code.intro', { email })}>
+            <Field
+                label={t('code.label')}
+                inputMode="numeric"
+                autoComplete="one-time-code"
+                autoFocus
+                onSubmitEditing={form.submit}
+                {...form.field('code')}
+            />
+            <Field
+                label={t('code.invite')}
+                hint={t('code.inviteHint')}
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+                enterKeyHint="go"
+                onSubmitEditing={form.submit}
+                {...form.field('invite_code')}
+            />
+            <ErrorBanner error={form.failure} onRetry={form.submit} />
+            <Button label={t('code.signIn')} busy={form.isSubmitting} onPress={form.submit} />
+            {resent && <Banner tone="good" message={t('code.resent')} />}
+            <ErrorBanner error={resend.error} />
+            <View>
+                <Button label={t('code.resend')} variant="quiet" busy={resend.busy} onPress={resend.run} />
+                <Button label={t('code.otherAddress')} variant="quiet" onPress={onBack} />
+            </View>
+        </AuthFrame>
+    );
+}

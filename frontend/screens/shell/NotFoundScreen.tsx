@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+
+export function NotFoundScreen() {
+    const { t } = useTranslation();
+    return (
+        <Screen title={t('notFound.title')} back={false}>
+            <EmptyState
+                icon={Compass}
+                title={t('notFound.message')}
+                action={{ label: t('notFound.home'), onPress: () => router.replace('/') }}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,39 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useWindowDimensions } from 'react-native';
+import { RoleGuard } from '../../components/RoleGuard';
+import { TABS } from '../../constants/tabs';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useMe } from '../../hooks/useAccount';
+import { WIDE_FROM } from '../../styles/scales';
+import { ShellTabBar } from './ShellTabBar';
+
+export function ShellTabs() {
+    const { role } = useMe();
+    const { colors } = useTheme();
+    const rail = useWindowDimensions().width >= WIDE_FROM;
+    const tabs = TABS.filter(({ allow }) => allow(role));
+    return (
+        <Tabs
+            screenOptions={{
+                headerShown: false,
+                tabBarPosition: rail ? 'left' : 'bottom',
+                sceneStyle: { backgroundColor: colors.page },
+            }}
+            screenLayout={({ route, children }) => (
+                <RoleGuard allow={() => tabs.some(({ name }) => name === route.name)}>{children}</RoleGuard>
+            )}
+            tabBar={({ state, navigation }) => (
+                <ShellTabBar
+                    tabs={tabs}
+                    rail={rail}
+                    current={state.routes[state.index]?.name}
+                    onChoose={(name) => navigation.navigate(name)}
+                />
+            )}
+        >
+            {TABS.map(({ name }) => (
+                <Tabs.Screen key={name} name={name} />
+            ))}
+        </Tabs>
+    );
+}
