@@ -38,7 +38,12 @@ function withoutEntry(list: EntryPages, entry: Entry): EntryPages {
 }
 
 /** Changes an entry wherever it is held. Null drops it. */
-export function changeHeldEntry(account: Account, id: string, residentId: string, change: (held: Entry) => Entry | null) {
+export function changeHeldEntry(
+    account: Account,
+    id: string,
+    residentId: string,
+    change: (held: Entry) => Entry | null,
+) {
     const apply = (held: Entry) => (held.id === id ? change(held) : held);
     account.updateItems(diaryEndpoints.list, { id: residentId }, apply);
     account.updateItems(diaryEndpoints.read, { id }, apply);

@@ -1,0 +1,98 @@
+import { newComment } from '@carehome/contract/comments';
+import { limits } from '@carehome/contract/limits';
+import { countCharacters } from '@carehome/contract/text';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useTranslation } from 'react-i18next';
+import { Platform, TextInput, View } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useAddComment } from '../../hooks/useComments';
+import { useConnection } from '../../hooks/useConnection';
+import { useForm } from '../../hooks/useForm';
+import { radius, space } from '../../styles/scales';
+import { themedStyles } from '../../styles/themedStyles';
+import { AppText } from '../AppText';
+import { ErrorBanner } from '../ErrorBanner';
+import { FieldError } from '../FieldError';
+import { IconButton } from '../IconButton';
+import { LeaveGuard } from '../LeaveGuard';
+import type { CommentsProps } from './CommentThread';
+
+const COUNT_FROM = limits.commentText - 100;
+
+/** The text stays in the field until the server has it. */
+export function CommentComposer({ endpoints, targetId, onSent }: CommentsProps & { onSent?(): void }) {
+    const { t } = useTranslation(['diary', 'common']);
+    const { colors, scheme } = useTheme();
+    const styles = useStyles();
+    const { online } = useConnection();
+    const addComment = useAddComment(endpoints, targetId);
+    const form = useForm({
+        schema: newComment,
+        initialValues: { text: '' },
+        async onSubmit({ text }) {
+            await addComment(text);
+            form.resetForm();
+            onSent?.();
+        },
+    });
+    const { error, ...input } = form.field('text');
+    const count = countCharacters(input.value);
+
+    return (
+        <>
+            <LeaveGuard when={count > 0} />
+            {online ? (
+                <ErrorBanner error={form.failure} onRetry={form.submit} />
+            ) : (
+                <AppText variant="caption" tone="soft">
+                    {t('comments.offline')}
+                </AppText>
+            )}
+            <View style={styles.line}>
+                <TextInput
+                    {...input}
+                    aria-label={t('comments.write')}
+                    aria-invalid={Boolean(error)}
+                    placeholder={t('comments.write')}
+                    placeholderTextColor={colors.soft}
+                    keyboardAppearance={scheme}
+                    multiline
+                    readOnly={form.isSubmitting}
+                    style={styles.input}
+                />
+                <IconButton
+                    label={t('comments.send')}
+                    icon={SendHorizontal}
+                    filled
+                    disabled={!online || count === 0 || form.isSubmitting}
+                    onPress={form.submit}
+                />
+            </View>
+            {error && <FieldError message={error} />}
+            {count >= COUNT_FROM && (
+                <AppText variant="caption" tone={count > limits.commentText ? 'alert' : 'soft'}>
+                    {t('common:counter', { count, limit: limits.commentText })}
+                </AppText>
+            )}
+        </>
+    );
+}
+
+const useStyles = themedStyles(({ colors, type, target }) => ({
+    line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+    input: {
+        flex: 1,
+        minHeight: target,
+        maxHeight: target * 3,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
+        borderWidth: 1,
+        borderColor: colors.outline,
+        borderRadius: radius.dialog,
+        backgroundColor: colors.card,
+        color: colors.text,
+        fontSize: type.body.fontSize,
+        // A phone's field grows with its text by itself.
+        ...Platform.select({ web: { fieldSizing: 'content' } as object }),
+    },
+}));
