@@ -66,7 +66,8 @@ export class AccountService {
         const me = await createApi({ accessToken: given, renew: given }).call(meEndpoints.read);
         const account = this.account(me.id);
         await withLock(`session-${me.id}`, async () => {
-            if (this.senders().includes(account)) await Promise.allSettled([this.endOnServer(account)]);
+            const hasOlderSession = this.senders().includes(account) && !(await account.tokens.holds(tokens));
+            if (hasOlderSession) await Promise.allSettled([account.api.call(authEndpoints.signOut)]);
             await account.tokens.replace(tokens, () =>
                 this.change((roster) => {
                     lockRoster(roster);
@@ -174,16 +175,12 @@ export class AccountService {
         return counts.reduce((sum, count) => sum + count, 0);
     }
 
-    private async endOnServer(account: Account): Promise<void> {
-        await account.api.call(authEndpoints.signOut);
-    }
-
     private release(account: Account): Promise<void> {
         return withLock(`session-${account.id}`, async () => {
             await this.change(() => undefined);
             const seat = seatOf(this.roster, account.id);
             if (!seat || seat.standing === 'open' || (await this.unsentOf(account)) > 0) return;
-            if (seat.standing === 'draining') await this.endOnServer(account);
+            if (seat.standing === 'draining') await account.api.call(authEndpoints.signOut);
             await account.tokens.replace(null, () =>
                 this.change((roster) => {
                     roster.seats = roster.seats.filter(({ me }) => me.id !== account.id);

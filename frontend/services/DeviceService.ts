@@ -8,10 +8,22 @@ import { connection } from './ConnectionService';
 import { checkIdle, startIdleLock } from './IdleLock';
 import { socket } from './SocketService';
 
+const RECHECK_AGAIN_MS = 5000;
+
+let recheckTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** One failed request must not leave withdrawn text behind. While offline, the reconnect is the next try. */
+async function recheck(residentId: string | null = null): Promise<void> {
+    if ((await accounts.active()?.data.recheck(residentId)) !== false) return;
+    clearTimeout(recheckTimer);
+    recheckTimer = setTimeout(() => {
+        if (useConnectionStore.getState().state === 'online') inBackground(recheck());
+    }, RECHECK_AGAIN_MS);
+}
+
 function catchUp(): void {
     inBackground(accounts.refreshMembers());
-    const account = accounts.active();
-    if (account) inBackground(account.data.recheck());
+    inBackground(recheck());
 }
 
 function followEvent(message: Envelope): void {
@@ -19,8 +31,8 @@ function followEvent(message: Envelope): void {
     if (!account) return;
     if (message.type === 'access.changed') inBackground(accounts.dropCachedFiles(account));
     if (message.type === 'ready' || message.type === 'access.changed') catchUp();
-    if (message.type === 'resident.changed') inBackground(account.data.recheck(accessEvent.parse(message).resident_id));
-    if (message.type === 'diary.withdrawn') inBackground(account.data.recheck(itemEvent.parse(message).resident_id));
+    if (message.type === 'resident.changed') inBackground(recheck(accessEvent.parse(message).resident_id));
+    if (message.type === 'diary.withdrawn') inBackground(recheck(itemEvent.parse(message).resident_id));
 }
 
 /** Starts everything that runs as long as the app does, and answers with the function that stops it. */
@@ -35,6 +47,7 @@ export function startDevice(): () => void {
     const stops = [
         () => foreground.remove(),
         () => socket.use(null),
+        () => clearTimeout(recheckTimer),
         accounts.onChange(followAccount),
         socket.subscribe(followEvent),
         socket.onLoss(() => connection.check()),

@@ -89,18 +89,19 @@ export class QueryStore {
     /**
      * Brings everything held in line with what the member may see now. What is on screen is fetched again, with all
      * of its pages. What is stored for offline reading gets its first page again and loses the others. The rest goes.
+     * Answers with whether the server could be asked about all of it.
      */
-    async recheck(residentId: string | null = null): Promise<void> {
-        const refetches: Promise<void>[] = [];
+    async recheck(residentId: string | null = null): Promise<boolean> {
+        const onScreen: Query[] = [];
         for (const query of this.client.getQueryCache().getAll()) {
             const [path, params] = keyOf(query);
             if (residentId && path.startsWith('/residents/:id') && params.id !== residentId) continue;
-            if (query.isActive()) refetches.push(this.refetch(query));
+            if (query.isActive()) onScreen.push(query);
             if (query.isActive() || this.persisted.has(query.queryHash)) this.doubted.add(query);
             else this.drop(query);
         }
-        await Promise.all(refetches);
-        await this.checkDoubted();
+        await Promise.all(onScreen.map((query) => this.refetch(query)));
+        return (await this.checkDoubted()) && !onScreen.some((query) => isTransient(query.state.error));
     }
 
     clear(): void {
@@ -124,14 +125,18 @@ export class QueryStore {
     }
 
     /** One request at a time, so that the screen's own requests and the outbox are not held up. */
-    private async checkDoubted(): Promise<void> {
-        if (this.checking) return;
+    private async checkDoubted(): Promise<boolean> {
+        if (this.checking) return true;
         this.checking = true;
         try {
             for (const query of this.doubted) {
                 this.doubted.delete(query);
                 if (!query.isActive() && query.state.data !== undefined) await this.replaceOffScreen(query);
             }
+            return true;
+        } catch (error) {
+            if (isTransient(error)) return false;
+            throw error;
         } finally {
             this.checking = false;
         }

@@ -62,14 +62,8 @@ export class SocketService {
         const line = new WebSocket(`${serverOrigin().replace('https', 'wss')}/api${SOCKET_PATH}`);
         this.line = line;
         this.expectWordWithin(ANSWER_MS);
-        line.onopen = () => {
-            inBackground(this.presentToken(line));
-            this.pingTimer = setInterval(() => {
-                this.send({ type: 'ping' });
-                inBackground(this.presentToken(line));
-            }, PING_MS);
-        };
-        line.onmessage = ({ data }) => this.receive(parse(data));
+        line.onopen = () => inBackground(this.presentToken(line));
+        line.onmessage = ({ data }) => this.receive(line, parse(data));
         line.onerror = () => this.lose();
         line.onclose = ({ code }) => this.lose(code);
     }
@@ -81,13 +75,23 @@ export class SocketService {
         line.send(JSON.stringify({ type: 'auth', token }));
     }
 
-    private receive(message: Envelope | undefined): void {
+    private receive(line: WebSocket, message: Envelope | undefined): void {
         if (!message) return;
         if (message.type === 'ready') this.ready = true;
         // Only a socket that lasts resets the backoff.
         if (message.type === 'pong') this.failures = 0;
+        if (message.type === 'ready' || message.type === 'pong') this.pingLater(line);
         this.expectWordWithin(SILENCE_MS);
         this.messages.emit(message);
+    }
+
+    /** Not an interval, which a hidden browser tab runs only once a minute. */
+    private pingLater(line: WebSocket): void {
+        clearTimeout(this.pingTimer);
+        this.pingTimer = setTimeout(() => {
+            this.send({ type: 'ping' });
+            inBackground(this.presentToken(line));
+        }, PING_MS);
     }
 
     private expectWordWithin(milliseconds: number): void {
@@ -106,7 +110,7 @@ export class SocketService {
     }
 
     private hangUp(): void {
-        clearInterval(this.pingTimer);
+        clearTimeout(this.pingTimer);
         clearTimeout(this.silenceTimer);
         clearTimeout(this.retryTimer);
         if (this.line) {

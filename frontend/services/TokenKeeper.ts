@@ -46,6 +46,10 @@ export class TokenKeeper implements Credentials {
         });
     }
 
+    async holds(pair: Tokens): Promise<boolean> {
+        return (await this.stored())?.refresh_token === pair.refresh_token;
+    }
+
     /** Another tab may have changed the tokens. */
     reread(): void {
         this.held = null;
