@@ -1,0 +1,89 @@
+import { diaryCommentEndpoints } from '@carehome/contract/comments';
+import type { Entry } from '@carehome/contract/diary';
+import { editRight } from '@carehome/contract/diaryRules';
+import { isStaff, mayContribute } from '@carehome/contract/roles';
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { CommentComposer } from '../../components/comments/CommentComposer';
+import { CommentThread } from '../../components/comments/CommentThread';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { useScrollContent } from '../../components/ScreenBody';
+import { useMe } from '../../hooks/useAccount';
+import { useEntry } from '../../hooks/useDiary';
+import { useResident } from '../../hooks/useResidents';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useDiaryStyles } from '../../styles/diaryStyles';
+import { DiaryEntryActions } from './DiaryEntryActions';
+import { DiaryEntryHeading, DiaryEntryNotes, DiaryEntryText } from './DiaryEntryParts';
+
+/** Time for a new comment to be drawn before scrolling to it. */
+const LAYOUT_MS = 100;
+
+export function DiaryEntryScreen({ id }: { id: string }) {
+    const { t } = useTranslation('diary');
+    const { entry, gone, error, refresh } = useEntry(id);
+    if (entry) return <OpenEntry entry={entry} />;
+
+    const toDiary = { label: t('entry.toDiary'), onPress: () => router.dismissTo('/diary') };
+    return (
+        <Screen title={t('entry.title')}>
+            {gone && (
+                <EmptyState icon={EyeOff} title={t('entry.gone')} message={t('entry.goneHint')} action={toDiary} />
+            )}
+            {!gone && (error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />)}
+        </Screen>
+    );
+}
+
+function OpenEntry({ entry }: { entry: Entry }) {
+    const { t } = useTranslation('diary');
+    const styles = useDiaryStyles();
+    const me = useMe();
+    const resident = useResident(entry.resident_id);
+    const now = useServerNow();
+    const right = resident?.archived ? 'none' : editRight(entry, me, now);
+    const mayComment = mayContribute(me.role) && !entry.withdrawn_at && !resident?.archived;
+    const comments = { endpoints: diaryCommentEndpoints, targetId: entry.id };
+    const content = useScrollContent();
+    const scroll = useRef<ScrollView>(null);
+    const showOwnComment = () => setTimeout(() => scroll.current?.scrollToEnd(), LAYOUT_MS);
+
+    return (
+        <Screen
+            title={t('entry.title')}
+            subtitle={resident?.name}
+            scroll={false}
+            footer={mayComment && <CommentComposer {...comments} onSent={showOwnComment} />}
+        >
+            <ScrollView
+                ref={scroll}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[content, styles.page]}
+            >
+                <Card>
+                    <DiaryEntryHeading entry={entry} withDay />
+                    <DiaryEntryText entry={entry} selectable />
+                    <View style={styles.line}>
+                        <Avatar name={entry.author_name} size={36} />
+                        <AppText variant="label" style={styles.fill}>
+                            {entry.author_name}
+                        </AppText>
+                    </View>
+                    <DiaryEntryNotes entry={entry} editable={right === 'free'} />
+                </Card>
+                {isStaff(me.role) && <DiaryEntryActions entry={entry} right={right} />}
+                {(isStaff(me.role) || !entry.withdrawn_at) && <CommentThread {...comments} />}
+            </ScrollView>
+        </Screen>
+    );
+}

@@ -1,0 +1,109 @@
+import { diaryEndpoints, type Entry, type HandoverRow } from '@carehome/contract/diary';
+import { limits } from '@carehome/contract/limits';
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useMe } from '../../hooks/useAccount';
+import { useList } from '../../hooks/useList';
+import { useServerNow } from '../../hooks/useServerNow';
+import { dayKey } from '../../services/TimeFormat';
+import { useDiaryStyles } from '../../styles/diaryStyles';
+import { DiaryEntryCard } from './DiaryEntryCard';
+
+const PERIODS = [12, 24] as const;
+
+type Row = { id: string; resident: HandoverRow; entry?: Entry };
+
+const lacksEntry = (resident: HandoverRow) => resident.entries.every((entry) => entry.withdrawn_at);
+
+/** Those with no entry come first, since they are what is left to do. */
+const toRows = (residents: HandoverRow[]): Row[] =>
+    [...residents.filter(lacksEntry), ...residents.filter((resident) => !lacksEntry(resident))].flatMap((resident) => [
+        { id: resident.id, resident },
+        ...resident.entries.map((entry) => ({ id: entry.id, resident, entry })),
+    ]);
+
+export function DiaryHandoverScreen() {
+    const { t } = useTranslation('diary');
+    const styles = useDiaryStyles();
+    const today = dayKey(useServerNow(), useMe().facility.time_zone);
+    const [hours, setHours] = useState<(typeof PERIODS)[number]>(12);
+    const list = useList(diaryEndpoints.handover, { query: { hours, limit: limits.maxPageSize } }, { persist: true });
+    const rows = useMemo(() => toRows(list.items), [list.items]);
+    const missing = list.items.filter(lacksEntry).length;
+
+    const summary =
+        missing > 0 ? (
+            <Banner tone="caution" icon={CircleAlert} message={t('handover.missing', { count: missing })} />
+        ) : (
+            <Banner tone="good" icon={CircleCheck} message={t('handover.complete')} />
+        );
+
+    return (
+        <Screen title={t('handover.title')} scroll={false}>
+            <View style={styles.filterBar}>
+                <ChoiceChips
+                    label={t('handover.period')}
+                    hideLabel
+                    options={PERIODS.map((value) => ({ value, label: t('handover.hours', { count: value }) }))}
+                    value={hours}
+                    onChange={setHours}
+                />
+            </View>
+            <PagedList<Row>
+                list={list}
+                items={rows}
+                header={rows.length > 0 && !list.hasMore ? summary : undefined}
+                renderItem={({ item: { resident, entry } }) =>
+                    entry ? (
+                        <DiaryEntryCard entry={entry} today={today} editable={false} withDay />
+                    ) : (
+                        <ResidentHeading resident={resident} />
+                    )
+                }
+                empty={
+                    <EmptyState icon={ClipboardList} title={t('handover.empty')} message={t('handover.emptyHint')} />
+                }
+                windowSize={7}
+            />
+        </Screen>
+    );
+}
+
+function ResidentHeading({ resident }: { resident: HandoverRow }) {
+    const { t } = useTranslation(['diary', 'common']);
+    const styles = useDiaryStyles();
+    const lacking = lacksEntry(resident);
+    const details = [resident.room && t('common:room', { room: resident.room }), lacking && t('handover.none')];
+
+    return (
+        <View testID="handover-resident" style={[styles.line, styles.sectionHeading]}>
+            <Avatar name={resident.name} />
+            <View style={styles.fill}>
+                <AppText variant="heading">{resident.name}</AppText>
+                <AppText variant="caption" tone={lacking ? 'caution' : 'soft'}>
+                    {details.filter(Boolean).join(' · ')}
+                </AppText>
+            </View>
+            <IconButton
+                label={t('handover.addFor', { name: resident.name })}
+                icon={Plus}
+                filled={lacking}
+                onPress={() => router.push({ pathname: '/write', params: { resident: resident.id } })}
+            />
+        </View>
+    );
+}

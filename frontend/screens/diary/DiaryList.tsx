@@ -1,0 +1,105 @@
+import { editRight } from '@carehome/contract/diaryRules';
+import { limits } from '@carehome/contract/limits';
+import type { Resident } from '@carehome/contract/residents';
+import { isStaff } from '@carehome/contract/roles';
+import Archive from 'lucide-react-native/icons/archive';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { useMe } from '../../hooks/useAccount';
+import { useDiary } from '../../hooks/useDiary';
+import { useServerNow } from '../../hooks/useServerNow';
+import { isFiltering, type DiaryFilter } from '../../services/DiaryFilter';
+import { dayHeading, dayKey, formatMoment } from '../../services/TimeFormat';
+import { useDiaryStyles } from '../../styles/diaryStyles';
+import { DiaryEntryCard } from './DiaryEntryCard';
+import { withDayHeadings, type DiaryRow } from './DiaryRows';
+import { useDiaryUnread } from './useDiaryUnread';
+
+interface Props {
+    resident: Resident;
+    filter: DiaryFilter;
+    onFilter(filter: DiaryFilter): void;
+}
+
+export function DiaryList({ resident, filter, onFilter }: Props) {
+    const { t } = useTranslation('diary');
+    const styles = useDiaryStyles();
+    const me = useMe();
+    const zone = me.facility.time_zone;
+    const now = useServerNow();
+    const today = dayKey(now, zone);
+    const filtering = isFiltering(filter);
+    const { whole, shown, savedOnly, searchTooLong } = useDiary(resident.id, filter);
+    const { isNew, buried, dismissBuried } = useDiaryUnread(resident, whole, !filtering);
+    const rows = useMemo(() => withDayHeadings(shown.items, zone), [shown.items, zone]);
+
+    const renderRow = ({ entry, day }: DiaryRow) =>
+        entry ? (
+            <DiaryEntryCard
+                entry={entry}
+                today={today}
+                isNew={isNew(entry)}
+                editable={editRight(entry, me, now) === 'free'}
+                search={filter.q}
+            />
+        ) : (
+            <AppText testID="diary-day" variant="heading" style={styles.sectionHeading}>
+                {dayHeading(day, zone, now)}
+            </AppText>
+        );
+
+    function showBuried(occurredAt: string) {
+        dismissBuried();
+        onFilter({ until: dayKey(occurredAt, zone) });
+    }
+
+    const notices = [
+        resident.archived && <Banner key="archived" icon={Archive} message={t('archived', { name: resident.name })} />,
+        savedOnly && <Banner key="saved" message={t('filter.savedOnly')} />,
+        searchTooLong && <Banner key="long" tone="alert" message={t('filter.tooLong', { count: limits.searchText })} />,
+        buried && !filtering && (
+            <Banner
+                key="buried"
+                tone="action"
+                message={t('late.message', { when: formatMoment(buried.occurred_at, zone, now) })}
+                action={{ label: t('late.show'), onPress: () => showBuried(buried.occurred_at) }}
+            />
+        ),
+    ].filter(Boolean);
+
+    const empty = filtering ? (
+        <EmptyState
+            icon={SearchX}
+            title={t('filter.none')}
+            message={t('filter.noneHint')}
+            action={{ label: t('filter.clear'), onPress: () => onFilter({}) }}
+        />
+    ) : (
+        <EmptyState
+            icon={BookOpen}
+            title={t('empty.title')}
+            message={t(isStaff(me.role) ? 'empty.staff' : 'empty.family', { name: resident.name })}
+        />
+    );
+
+    return (
+        <PagedList<DiaryRow>
+            // Another category or date starts at its top.
+            key={`${filter.category} ${filter.until}`}
+            testID="diary-list"
+            list={shown}
+            items={rows}
+            renderItem={({ item }) => renderRow(item)}
+            header={notices.length > 0 ? notices : undefined}
+            empty={empty}
+            windowSize={7}
+        />
+    );
+}

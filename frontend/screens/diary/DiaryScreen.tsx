@@ -1,0 +1,100 @@
+import type { Resident } from '@carehome/contract/residents';
+import { isStaff } from '@carehome/contract/roles';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Download from 'lucide-react-native/icons/download';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '../../components/ActionMenu';
+import { DayPicker } from '../../components/DayPicker';
+import { Dialog } from '../../components/Dialog';
+import { FloatingAction } from '../../components/FloatingAction';
+import { IconButton } from '../../components/IconButton';
+import { TabScreen } from '../../components/TabScreen';
+import { WithResident } from '../../components/WithResident';
+import { useAccount, useMe } from '../../hooks/useAccount';
+import { useCurrentResident } from '../../hooks/useResidents';
+import type { DiaryFilter } from '../../services/DiaryFilter';
+import { dayKey } from '../../services/TimeFormat';
+import { DiaryFilterBar } from './DiaryFilterBar';
+import { DiaryList } from './DiaryList';
+
+export function DiaryScreen() {
+    const { t } = useTranslation('diary');
+    const { resident } = useCurrentResident();
+    if (resident) return <ResidentDiary key={resident.id} resident={resident} />;
+    return (
+        <TabScreen title={t('title')} scroll={false}>
+            <WithResident>{() => null}</WithResident>
+        </TabScreen>
+    );
+}
+
+function ResidentDiary({ resident }: { resident: Resident }) {
+    const { t } = useTranslation('diary');
+    const account = useAccount();
+    const me = useMe();
+    const staff = isStaff(me.role);
+    const [filter, setFilter] = useState<DiaryFilter>({});
+    const [open, setOpen] = useState<'menu' | 'calendar' | null>(null);
+    const searching = filter.q !== undefined;
+    const params = { resident: resident.id };
+
+    const menu = [
+        { label: t('filter.jump'), icon: CalendarDays, onPress: () => setOpen('calendar') },
+        ...(staff
+            ? [{ label: t('handover.title'), icon: ClipboardList, onPress: () => router.push('/handover') }]
+            : []),
+        { label: t('export.title'), icon: Download, onPress: () => router.push('/export') },
+    ];
+
+    function add() {
+        // A filter could hide the new entry, which would look as if it were lost.
+        setFilter({});
+        router.push({ pathname: '/write', params });
+    }
+
+    function jumpTo(until: string) {
+        setFilter({ ...filter, until });
+        setOpen(null);
+    }
+
+    return (
+        <TabScreen
+            title={t('title')}
+            resident
+            scroll={false}
+            actions={
+                <>
+                    <IconButton
+                        label={t(searching ? 'filter.closeSearch' : 'filter.search')}
+                        icon={searching ? X : Search}
+                        onPress={() => setFilter({ ...filter, q: searching ? undefined : '' })}
+                    />
+                    <IconButton label={t('more')} icon={EllipsisVertical} onPress={() => setOpen('menu')} />
+                </>
+            }
+            floating={
+                staff && !resident.archived ? <FloatingAction label={t('add')} icon={Plus} onPress={add} /> : undefined
+            }
+        >
+            <DiaryFilterBar filter={filter} onChange={setFilter} />
+            <DiaryList resident={resident} filter={filter} onFilter={setFilter} />
+            {open === 'menu' && <ActionMenu title={resident.name} actions={menu} onClose={() => setOpen(null)} />}
+            {open === 'calendar' && (
+                <Dialog title={t('filter.jump')} onClose={() => setOpen(null)}>
+                    <DayPicker
+                        value={filter.until}
+                        max={dayKey(account.serverNow(), me.facility.time_zone)}
+                        onChange={jumpTo}
+                    />
+                </Dialog>
+            )}
+        </TabScreen>
+    );
+}
