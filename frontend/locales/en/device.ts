@@ -1,1 +1,45 @@
-export default {} as const;
+export default {
+    connection: {
+        no_network: 'Offline. Showing what is saved on this device.',
+        no_server: 'Offline: the home’s server is not answering. Showing what is saved on this device.',
+        certificate:
+            'The server’s certificate is not trusted, so nothing is sent. Check this device’s date, or tell the home’s admin.',
+    },
+    ended: 'You were signed out. Sign in again, or ask the home if that does not work.',
+    sealedDrafts_one: '1 unsent note is kept on this device. It is sent when its author signs in again.',
+    sealedDrafts_other:
+        '{{count}} unsent notes are kept on this device. They are sent when their authors sign in again.',
+    backToPins: 'Switch in with a PIN',
+    title: 'Shared device',
+    lock: 'Lock and switch person',
+    locked: {
+        title: 'Who is using this device?',
+        hint: 'Choose your name, then enter your PIN.',
+        someoneElse: 'Sign in by e-mail',
+        enterPin: 'Enter your PIN',
+        forgot: 'Forgot your PIN?',
+        wrongPin_one: 'Wrong PIN. 1 try left.',
+        wrongPin_other: 'Wrong PIN. {{count}} tries left.',
+        lockedOut: 'Too many wrong PINs. {{name}} needs an e-mail code to get back in. No notes are lost.',
+    },
+    pin: {
+        choose: 'Choose a PIN',
+        chooseHint: 'Six digits that only you know. They let you switch in on this device, offline too.',
+        repeat: 'Enter it again',
+        repeatHint: 'Type the same six digits once more.',
+        mismatch: 'The two PINs differ. Choose a PIN again.',
+        guessable: 'That PIN is too easy to guess. Choose another.',
+        progress: '{{count}} of {{length}} digits entered',
+        erase: 'Erase the last digit',
+    },
+    sharing: {
+        about: 'Does more than one carer use this device? Each signs in by e-mail once, and then switches in with their own PIN, so that every note carries the right name.',
+        rules: 'The app locks after 5 minutes without a touch. Half-typed notes are kept, and saved notes keep sending.',
+        start: 'Share this device',
+        people: 'Can switch in here',
+        changePin: 'Change my PIN',
+        stop: 'Stop sharing',
+        stopTitle: 'Stop sharing this device?',
+        stopMessage: 'Everyone else is signed out here, and the app no longer locks. Their saved notes are still sent.',
+    },
+} as const;

@@ -1,0 +1,5 @@
+import { LockScreen } from '../../screens/device/LockScreen';
+
+export default function UnlockRoute() {
+    return <LockScreen />;
+}
