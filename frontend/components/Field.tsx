@@ -3,6 +3,7 @@ import { useId, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { noteActivity } from '../services/IdleLock';
 import { radius, space } from '../styles/scales';
 import { themedStyles } from '../styles/themedStyles';
 import { AppText } from './AppText';
@@ -35,6 +36,8 @@ export function Field({ label, error, hint, limit, style, ...input }: FieldProps
                 accessibilityHint={note}
                 placeholderTextColor={colors.soft}
                 keyboardAppearance={scheme}
+                // A phone's keyboard makes no touches, and the idle lock must not fall mid-sentence.
+                onChange={noteActivity}
                 {...input}
                 style={[
                     styles.box,

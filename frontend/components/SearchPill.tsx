@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { noteActivity } from '../services/IdleLock';
 import { radius, space } from '../styles/scales';
 import { themedStyles } from '../styles/themedStyles';
 import { Icon } from './Icon';
@@ -23,6 +24,7 @@ export function SearchPill({ label, ...input }: Props) {
         <View style={styles.pill}>
             <TextInput
                 {...input}
+                onChange={noteActivity}
                 role="searchbox"
                 aria-label={label}
                 placeholder={label}

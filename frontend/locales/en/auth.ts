@@ -5,8 +5,6 @@ export default {
         intro: 'Keep in touch with daily life at the home. Enter the address that the home invited, and we will send you a code.',
         label: 'E-mail address',
         send: 'Send code',
-        ended: 'You were signed out. Sign in again, or ask the home if you no longer can.',
-        usePin: 'Use a PIN instead',
     },
     code: {
         title: 'Check your e-mail',

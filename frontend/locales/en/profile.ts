@@ -3,7 +3,7 @@ export default {
     account: 'Account',
     theme: { label: 'Theme', automatic: 'Automatic', light: 'Light', dark: 'Dark' },
     textSize: { label: 'Text size', standard: 'Standard', large: 'Large', larger: 'Larger', largest: 'Largest' },
-    sharedDevice: { label: 'Shared device', detail: 'Let carers switch in with a PIN' },
+    sharedDevice: 'Let carers switch in with a PIN',
     sessions: {
         title: 'Your sessions',
         detail: 'See where you are signed in',

@@ -13,7 +13,7 @@ import { AuthFrame } from './AuthFrame';
 
 export function SignInAddressStep({ email, onSent }: { email: string; onSent: (email: string) => void }) {
     const { t } = useTranslation(['auth', 'device']);
-    const { status, ended, sealedDrafts, shared } = useSession();
+    const { people, ended, sealedDrafts, shared } = useSession();
     const form = useForm({
         schema: codeRequest,
         initialValues: { email },
@@ -24,7 +24,7 @@ export function SignInAddressStep({ email, onSent }: { email: string; onSent: (e
     });
     return (
         <AuthFrame icon={HeartHandshake} title={t('address.title')} intro={t('address.intro')}>
-            {ended && <Banner tone="caution" message={t('address.ended')} />}
+            {ended && <Banner tone="caution" message={t('device:ended')} />}
             {sealedDrafts > 0 && <Banner message={t('device:sealedDrafts', { count: sealedDrafts })} />}
             <EmailField
                 label={t('address.label')}
@@ -35,8 +35,8 @@ export function SignInAddressStep({ email, onSent }: { email: string; onSent: (e
             />
             <ErrorBanner error={form.failure} onRetry={form.submit} />
             <Button label={t('address.send')} busy={form.isSubmitting} onPress={form.submit} />
-            {status === 'locked' && (
-                <Button label={t('address.usePin')} variant="quiet" onPress={() => router.dismissTo('/unlock')} />
+            {people.length > 0 && (
+                <Button label={t('device:backToPins')} variant="quiet" onPress={() => router.dismissTo('/unlock')} />
             )}
         </AuthFrame>
     );

@@ -1,4 +1,6 @@
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
+import { useSession } from '../../store/sessionStore';
 import { SignInAddressStep } from './SignInAddressStep';
 import { SignInCodeStep } from './SignInCodeStep';
 import { useInviteLink } from './useAuthLink';
@@ -18,5 +20,7 @@ function SignInSteps(link: { email: string; inviteCode: string }) {
 
 export function SignInScreen() {
     const link = useInviteLink();
+    const needsPin = useSession((session) => session.needsPin);
+    if (needsPin) return <Redirect href="/unlock" />;
     return <SignInSteps key={`${link.email} ${link.inviteCode}`} {...link} />;
 }

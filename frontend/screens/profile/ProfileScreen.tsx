@@ -14,7 +14,7 @@ import { ProfileAppearance } from './ProfileAppearance';
 import { ProfileSignOutDialog } from './ProfileSignOutDialog';
 
 export function ProfileScreen() {
-    const { t } = useTranslation(['profile', 'common']);
+    const { t } = useTranslation(['profile', 'common', 'device']);
     const me = useMe();
     const [leaving, setLeaving] = useState(false);
     return (
@@ -34,8 +34,8 @@ export function ProfileScreen() {
                 {isStaff(me.role) && (
                     <Row
                         icon={KeyRound}
-                        label={t('sharedDevice.label')}
-                        detail={t('sharedDevice.detail')}
+                        label={t('device:title')}
+                        detail={t('sharedDevice')}
                         onPress={() => router.push('/profile/device')}
                     />
                 )}
