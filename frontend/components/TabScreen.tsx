@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, CONTENT_WIDTH, space, WIDE_FROM } from '../styles/scales';
 import { themedStyles } from '../styles/themedStyles';
 import { AppText } from './AppText';
+import { LockButton } from './LockButton';
 import { ResidentChip } from './ResidentChip';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 
@@ -31,7 +32,10 @@ export function TabScreen({ title, resident, actions, ...body }: Props) {
                             <ResidentChip />
                         </View>
                     )}
-                    <View style={styles.actions}>{actions}</View>
+                    <View style={styles.actions}>
+                        {actions}
+                        <LockButton />
+                    </View>
                 </View>
                 {resident && !oneLine && <ResidentChip />}
             </View>
