@@ -232,7 +232,7 @@ begin
         select array_agg(resident_id), array_agg(resident_id) filter (where health_notes) into linked, health
         from resident_links where member_id = actor.id;
     end if;
-    ignored := set_config('app.member_id', actor.id::text, true);
+    ignored := set_config('app.member_id', case when actor.status <> 'removed' then actor.id::text else '' end, true);
     ignored := set_config('app.facility_id', case when consented then actor.facility_id::text else '' end, true);
     ignored := set_config('app.role', case when consented then actor.role::text else '' end, true);
     ignored := set_config('app.linked_residents', coalesce(linked, ''), true);

@@ -14,5 +14,5 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
         },
         transform: jsonSchemaTransform,
     });
-    app.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
+    app.get(`${API_PREFIX}/openapi.json`, { schema: { summary: 'This document' } }, () => app.swagger());
 }
