@@ -61,8 +61,8 @@ export class App {
     async signIn({ email }: { email: string }) {
         const since = this.site.server.output().length;
         await this.page.getByLabel('E-mail address').fill(email);
-        await this.page.getByRole('button', { name: /Send.*code/ }).click();
-        const code = this.page.getByRole('textbox', { name: /^(Sign-in code|Code)/ });
+        await this.page.getByRole('button', { name: 'Send code' }).click();
+        const code = this.page.getByRole('textbox', { name: 'Sign-in code' });
         await code.waitFor();
         await code.fill(await mailedCode(this.site.server, email, since));
         await this.page.getByRole('button', { name: 'Sign in', exact: true }).click();

@@ -11,7 +11,7 @@ type ServerOptions = Parameters<typeof startServer>[0];
 /** Every browser test gets its server here. Each device's link spreads its connections over `ports`. */
 async function serve(options: ServerOptions) {
     const server = await startServer(options);
-    return { server, ports: [Number(new URL(server.url).port)], stop: () => server.stop() };
+    return { server, ports: [server.port], stop: () => server.stop() };
 }
 
 class Site {

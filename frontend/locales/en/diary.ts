@@ -93,8 +93,8 @@ export default {
     },
     export: {
         title: 'Export diary',
-        period: 'Period',
-        days: 'Last {{count}} days',
+        period: 'The last',
+        days: '{{count}} days',
         from: 'First day',
         to: 'Last day',
         format: 'Format',

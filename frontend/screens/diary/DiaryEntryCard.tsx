@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { MediaPhoto } from '../../components/MediaPhoto';
 import { Touchable } from '../../components/Touchable';
 import { useMe } from '../../hooks/useAccount';
 import { useDiaryStyles } from '../../styles/diaryStyles';
@@ -43,6 +44,14 @@ export const DiaryEntryCard = memo(function DiaryEntryCard({ entry, editable, is
             <Card style={[styles.card, isNew && styles.newCard]}>
                 <DiaryEntryHeading entry={entry} isNew={isNew} withDay={withDay} />
                 <DiaryEntryText entry={entry} search={search} />
+                {entry.photo_key && (
+                    <MediaPhoto
+                        mediaKey={entry.photo_key}
+                        size="thumbnail"
+                        label={t('entry.photo')}
+                        style={styles.photo}
+                    />
+                )}
                 <DiaryEntryNotes entry={entry} editable={editable} />
                 <View style={styles.cardFoot}>
                     <AppText variant="caption" tone="soft" style={styles.fill}>

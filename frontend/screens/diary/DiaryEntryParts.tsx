@@ -25,16 +25,16 @@ export function DiaryEntryHeading({ entry, isNew, withDay }: { entry: Entry; isN
             <View style={styles.badges}>
                 <Cluster>
                     <Badge label={t(`categories.${entry.category}`)} {...CATEGORY_LOOK[entry.category]} />
+                    {isNew && (
+                        <AppText variant="caption" tone="onAction" bold style={styles.newMarker}>
+                            {t('entry.new')}
+                        </AppText>
+                    )}
                     {entry.staff_only && <Badge label={t('entry.staffOnly')} icon={EyeOff} />}
                     {entry.withdrawn_text !== null && <Badge label={t('entry.withdrawn')} icon={Ban} tone="alert" />}
                 </Cluster>
             </View>
-            {isNew && (
-                <AppText variant="caption" tone="onAction" bold style={styles.newMarker}>
-                    {t('entry.new')}
-                </AppText>
-            )}
-            <AppText variant="caption" tone="soft" bold>
+            <AppText variant="caption" tone="soft" bold style={styles.time}>
                 {withDay ? moment(entry.occurred_at) : formatClock(entry.occurred_at, zone)}
             </AppText>
         </View>

@@ -15,6 +15,7 @@ import { CommentThread } from '../../components/comments/CommentThread';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
+import { MediaPhoto } from '../../components/MediaPhoto';
 import { Screen } from '../../components/Screen';
 import { useScrollContent } from '../../components/ScreenBody';
 import { useMe } from '../../hooks/useAccount';
@@ -73,6 +74,15 @@ function OpenEntry({ entry }: { entry: Entry }) {
                 <Card>
                     <DiaryEntryHeading entry={entry} withDay />
                     <DiaryEntryText entry={entry} selectable />
+                    {entry.photo_key && (
+                        <MediaPhoto
+                            mediaKey={entry.photo_key}
+                            size="full"
+                            contentFit="contain"
+                            label={t('entry.photo')}
+                            style={styles.fullPhoto}
+                        />
+                    )}
                     <View style={styles.line}>
                         <Avatar name={entry.author_name} size={36} />
                         <AppText variant="label" style={styles.fill}>

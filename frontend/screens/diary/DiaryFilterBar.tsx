@@ -1,14 +1,11 @@
 import { category, type Category } from '@carehome/contract/diary';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { ChoiceChips } from '../../components/ChoiceChips';
-import { SearchPill } from '../../components/SearchPill';
 import { CATEGORY_LOOK } from '../../constants/categories';
 import type { DiaryFilter } from '../../services/DiaryFilter';
 import { formatDay } from '../../services/TimeFormat';
-import { useDiaryStyles } from '../../styles/diaryStyles';
 
 interface Props {
     filter: DiaryFilter;
@@ -17,7 +14,6 @@ interface Props {
 
 export function DiaryFilterBar({ filter, onChange }: Props) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
     const options = [
         { value: 'all' as const, label: t('filter.all') },
         ...category.options.map((value) => ({
@@ -28,15 +24,7 @@ export function DiaryFilterBar({ filter, onChange }: Props) {
     ];
 
     return (
-        <View style={styles.filterBar}>
-            {filter.q !== undefined && (
-                <SearchPill
-                    label={t('filter.search')}
-                    value={filter.q}
-                    onChangeText={(q) => onChange({ ...filter, q })}
-                    autoFocus
-                />
-            )}
+        <>
             <ChoiceChips<Category | 'all'>
                 label={t('filter.category')}
                 hideLabel
@@ -53,6 +41,6 @@ export function DiaryFilterBar({ filter, onChange }: Props) {
                     action={{ label: t('filter.latest'), onPress: () => onChange({ ...filter, until: undefined }) }}
                 />
             )}
-        </View>
+        </>
     );
 }

@@ -5,9 +5,9 @@ import { isStaff } from '@carehome/contract/roles';
 import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { FlatList } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,6 +19,7 @@ import { isFiltering, type DiaryFilter } from '../../services/DiaryFilter';
 import { dayHeading, dayKey, formatMoment } from '../../services/TimeFormat';
 import { useDiaryStyles } from '../../styles/diaryStyles';
 import { DiaryEntryCard } from './DiaryEntryCard';
+import { DiaryFilterBar } from './DiaryFilterBar';
 import { withDayHeadings, type DiaryRow } from './DiaryRows';
 import { useDiaryUnread } from './useDiaryUnread';
 
@@ -40,6 +41,9 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
     const { isNew, buried, dismissBuried } = useDiaryUnread(resident, whole, !filtering);
     const rows = useMemo(() => withDayHeadings(shown.items, zone), [shown.items, zone]);
 
+    const list = useRef<FlatList<DiaryRow>>(null);
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
     const renderRow = ({ entry, day }: DiaryRow) =>
         entry ? (
             <DiaryEntryCard
@@ -60,19 +64,20 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
         onFilter({ until: dayKey(occurredAt, zone) });
     }
 
-    const notices = [
-        resident.archived && <Banner key="archived" icon={Archive} message={t('archived', { name: resident.name })} />,
-        savedOnly && <Banner key="saved" message={t('filter.savedOnly')} />,
-        searchTooLong && <Banner key="long" tone="alert" message={t('filter.tooLong', { count: limits.searchText })} />,
-        buried && !filtering && (
-            <Banner
-                key="buried"
-                tone="action"
-                message={t('late.message', { when: formatMoment(buried.occurred_at, zone, now) })}
-                action={{ label: t('late.show'), onPress: () => showBuried(buried.occurred_at) }}
-            />
-        ),
-    ].filter(Boolean);
+    const header = (
+        <>
+            {(filtering || whole.items.length > 0) && <DiaryFilterBar filter={filter} onChange={onFilter} />}
+            {resident.archived && <Banner icon={Archive} message={t('archived', { name: resident.name })} />}
+            {savedOnly && <Banner message={t('filter.savedOnly')} />}
+            {searchTooLong && <Banner tone="alert" message={t('filter.tooLong', { count: limits.searchText })} />}
+            {buried && !filtering && (
+                <Banner
+                    message={t('late.message', { when: formatMoment(buried.occurred_at, zone, now) })}
+                    action={{ label: t('late.show'), onPress: () => showBuried(buried.occurred_at) }}
+                />
+            )}
+        </>
+    );
 
     const empty = filtering ? (
         <EmptyState
@@ -91,13 +96,12 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
 
     return (
         <PagedList<DiaryRow>
-            // Another category or date starts at its top.
-            key={`${filter.category} ${filter.until}`}
+            ref={list}
             testID="diary-list"
             list={shown}
             items={rows}
             renderItem={({ item }) => renderRow(item)}
-            header={notices.length > 0 ? notices : undefined}
+            header={header}
             empty={empty}
             windowSize={7}
         />

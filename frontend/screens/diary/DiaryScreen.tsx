@@ -10,18 +10,20 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionMenu } from '../../components/ActionMenu';
 import { DayPicker } from '../../components/DayPicker';
 import { Dialog } from '../../components/Dialog';
 import { FloatingAction } from '../../components/FloatingAction';
 import { IconButton } from '../../components/IconButton';
+import { SearchPill } from '../../components/SearchPill';
 import { TabScreen } from '../../components/TabScreen';
 import { WithResident } from '../../components/WithResident';
 import { useAccount, useMe } from '../../hooks/useAccount';
 import { useCurrentResident } from '../../hooks/useResidents';
 import type { DiaryFilter } from '../../services/DiaryFilter';
 import { dayKey } from '../../services/TimeFormat';
-import { DiaryFilterBar } from './DiaryFilterBar';
+import { useDiaryStyles } from '../../styles/diaryStyles';
 import { DiaryList } from './DiaryList';
 
 export function DiaryScreen() {
@@ -37,26 +39,23 @@ export function DiaryScreen() {
 
 function ResidentDiary({ resident }: { resident: Resident }) {
     const { t } = useTranslation('diary');
+    const styles = useDiaryStyles();
     const account = useAccount();
     const me = useMe();
     const staff = isStaff(me.role);
     const [filter, setFilter] = useState<DiaryFilter>({});
     const [open, setOpen] = useState<'menu' | 'calendar' | null>(null);
     const searching = filter.q !== undefined;
-    const params = { resident: resident.id };
 
     const menu = [
         { label: t('filter.jump'), icon: CalendarDays, onPress: () => setOpen('calendar') },
-        ...(staff
-            ? [{ label: t('handover.title'), icon: ClipboardList, onPress: () => router.push('/handover') }]
-            : []),
         { label: t('export.title'), icon: Download, onPress: () => router.push('/export') },
     ];
 
     function add() {
         // A filter could hide the new entry, which would look as if it were lost.
         setFilter({});
-        router.push({ pathname: '/write', params });
+        router.push({ pathname: '/write', params: { resident: resident.id } });
     }
 
     function jumpTo(until: string) {
@@ -71,6 +70,13 @@ function ResidentDiary({ resident }: { resident: Resident }) {
             scroll={false}
             actions={
                 <>
+                    {staff && (
+                        <IconButton
+                            label={t('handover.title')}
+                            icon={ClipboardList}
+                            onPress={() => router.push('/handover')}
+                        />
+                    )}
                     <IconButton
                         label={t(searching ? 'filter.closeSearch' : 'filter.search')}
                         icon={searching ? X : Search}
@@ -83,7 +89,16 @@ function ResidentDiary({ resident }: { resident: Resident }) {
                 staff && !resident.archived ? <FloatingAction label={t('add')} icon={Plus} onPress={add} /> : undefined
             }
         >
-            <DiaryFilterBar filter={filter} onChange={setFilter} />
+            {filter.q !== undefined && (
+                <View style={styles.filterBar}>
+                    <SearchPill
+                        label={t('filter.search')}
+                        value={filter.q}
+                        onChangeText={(q) => setFilter({ ...filter, q })}
+                        autoFocus
+                    />
+                </View>
+            )}
             <DiaryList resident={resident} filter={filter} onFilter={setFilter} />
             {open === 'menu' && <ActionMenu title={resident.name} actions={menu} onClose={() => setOpen(null)} />}
             {open === 'calendar' && (

@@ -10,6 +10,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
 import { EmptyState } from '../../components/EmptyState';
+import { MediaPhoto } from '../../components/MediaPhoto';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { CATEGORY_LOOK } from '../../constants/categories';
@@ -68,6 +69,14 @@ function VersionCard({ version, earlier }: { version: EntryVersion; earlier?: En
                     {change}
                 </AppText>
             ))}
+            {version.photo_key && version.photo_key !== earlier?.photo_key && (
+                <MediaPhoto
+                    mediaKey={version.photo_key}
+                    size="thumbnail"
+                    label={t('entry.photo')}
+                    style={styles.photo}
+                />
+            )}
         </Card>
     );
 }
