@@ -23,7 +23,13 @@ async function fileFor(root: string, path: string) {
 
 export async function serveWebApp(app: FastifyInstance, directory: string): Promise<void> {
     const root = resolve(directory);
-    await app.register(fastifyStatic, { root, serve: false, preCompressed: true, cacheControl: false });
+    await app.register(fastifyStatic, {
+        root,
+        serve: false,
+        preCompressed: true,
+        cacheControl: false,
+        suppressWarning: true,
+    });
 
     app.setNotFoundHandler(async (request, reply) => {
         const path = posix.normalize(`/${request.url.split('?')[0]}`);
