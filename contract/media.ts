@@ -44,6 +44,7 @@ export type UploadStatus = z.infer<typeof uploadStatus>;
 
 export const rendition = z.enum(['full', 'thumbnail']);
 export type Rendition = z.infer<typeof rendition>;
+export type LinkUse = Rendition | 'upload';
 
 const byKey = z.object({ key: id });
 const signed = z.object({ token: z.string().max(500) });

@@ -1,11 +1,15 @@
 import { wireAuth } from './AuthController';
 import { wireDiary } from './DiaryController';
+import { wireDiaryExport } from './DiaryExportController';
+import { wireGallery } from './GalleryController';
 import { wireInvites } from './InviteController';
+import { wireMedia } from './MediaController';
 import { wireMembers } from './MemberController';
 import { wireResidents } from './ResidentController';
 import type { Wiring } from './Route';
 import { wireSocket } from './SocketController';
 import { wireStatus } from './StatusController';
+import { wireVideoMessages } from './VideoMessageController';
 
 const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wireSocket,
@@ -15,6 +19,10 @@ const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wireInvites,
     wireResidents,
     wireDiary,
+    wireDiaryExport,
+    wireMedia,
+    wireGallery,
+    wireVideoMessages,
 ];
 
 export async function wireApi(wiring: Wiring): Promise<void> {
