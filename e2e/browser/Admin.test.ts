@@ -130,7 +130,7 @@ test('the picker reaches past the first page, counts unread entries and is remem
     const app = await site.open(home.employee);
     await press(app.page, /Edith Example.*1 other has new entries/);
     await app.page.getByRole('searchbox').fill('samuel');
-    await press(app.page, 'Samuel Sample, Room 7, 1 new');
+    await press(app.page, 'Samuel Sample Room 7 1 new');
     await app.page.getByText('Ate well.').waitFor();
     await app.page.reload();
     await app.page.getByRole('button', { name: /Samuel Sample.*Change resident/ }).waitFor();

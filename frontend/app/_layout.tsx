@@ -1,3 +1,4 @@
+import '../services/ZodSetup';
 import '../locales/i18n';
 import { DeviceProvider } from '../contexts/DeviceProvider';
 import { ThemeProvider } from '../contexts/ThemeContext';

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     banner: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: space.sm },
     card: { padding: space.md, borderWidth: 1, borderRadius: radius.card },
     strip: { paddingHorizontal: space.gutter, paddingVertical: space.sm, borderBottomWidth: 1 },
-    notice: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: space.md },
+    notice: { flexGrow: 1, flexShrink: 1, flexBasis: 240, flexDirection: 'row', gap: space.md },
     texts: { flex: 1 },
     message: { fontWeight: '400' },
 });

@@ -3,11 +3,12 @@ import { radius } from '../styles/scales';
 import { themedStyles } from '../styles/themedStyles';
 import { AppText } from './AppText';
 
-export function CountBadge({ count }: { count: number }) {
+/** `label` is read out in place of the bare number. */
+export function CountBadge({ count, label }: { count: number; label?: string }) {
     const styles = useStyles();
     if (count === 0) return null;
     return (
-        <View style={styles.badge}>
+        <View role={label ? 'img' : undefined} aria-label={label} style={styles.badge}>
             <AppText variant="caption" tone="onAction" bold>
                 {count > 99 ? '99+' : count}
             </AppText>

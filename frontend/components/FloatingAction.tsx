@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useTheme } from '../contexts/ThemeContext';
 import { FLOATING_HEIGHT, radius, space } from '../styles/scales';
 import { themedStyles } from '../styles/themedStyles';
 import { AppText } from './AppText';
@@ -14,10 +15,11 @@ interface Props {
 
 export function FloatingAction({ label, icon, ...control }: Props) {
     const styles = useStyles();
+    const { crowded } = useTheme();
     return (
         <Touchable {...control} aria-label={label} style={styles.action}>
             <Icon icon={icon} tone="onAction" size={26} />
-            <AppText tone="onAction" bold numberOfLines={1}>
+            <AppText variant={crowded ? 'caption' : 'body'} tone="onAction" bold numberOfLines={1}>
                 {label}
             </AppText>
         </Touchable>

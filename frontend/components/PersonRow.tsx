@@ -36,15 +36,13 @@ export function PersonRow({ name, detail, unread = 0, selected, trailing, onPres
                 )}
             </View>
             {trailing}
-            <CountBadge count={unread} />
+            <CountBadge count={unread} label={t('unread', { count: unread })} />
             {selected && <Icon icon={Check} tone="action" />}
         </>
     );
     if (!onPress) return <View style={styles.row}>{content}</View>;
-    const spoken = [name, detail, t('unread', { count: unread })].filter(Boolean).join(', ');
     return (
         <Touchable
-            aria-label={unread > 0 ? spoken : undefined}
             aria-current={selected}
             accessibilityState={{ selected }}
             onPress={onPress}

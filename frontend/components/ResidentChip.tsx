@@ -29,10 +29,10 @@ export function ResidentChip() {
         <>
             {!crowded && <Avatar name={resident.name} size={target - space.sm} />}
             <View style={styles.texts}>
-                <AppText bold numberOfLines={2}>
+                <AppText variant={crowded ? 'caption' : 'body'} bold numberOfLines={2}>
                     {resident.name}
                 </AppText>
-                {detail !== '' && (
+                {detail !== '' && !crowded && (
                     <AppText variant="caption" tone="soft" numberOfLines={1}>
                         {detail}
                     </AppText>
@@ -43,16 +43,13 @@ export function ResidentChip() {
     if (residents.length < 2 && !isStaff(role)) return <View style={styles.chip}>{identity}</View>;
 
     const count = residents.filter((other) => other.id !== resident.id && other.unread_count > 0).length;
-    const label = t('change', { resident: [resident.name, detail].filter(Boolean).join(', ') });
     return (
-        <Touchable
-            aria-label={count > 0 ? `${label}. ${t('othersWithNews', { count })}` : label}
-            onPress={() => router.push('/residents')}
-            style={styles.chip}
-        >
+        <Touchable onPress={() => router.push('/residents')} style={styles.chip}>
             {identity}
-            <CountBadge count={count} />
-            <Icon icon={ChevronDown} tone="action" />
+            <CountBadge count={count} label={t('othersWithNews', { count })} />
+            <View role="img" aria-label={t('change')}>
+                <Icon icon={ChevronDown} tone="action" />
+            </View>
         </Touchable>
     );
 }

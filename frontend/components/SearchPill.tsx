@@ -33,7 +33,7 @@ export function SearchPill({ label, ...input }: Props) {
                 enterKeyHint="search"
                 autoCorrect={false}
                 autoCapitalize="none"
-                style={styles.input}
+                style={[styles.input, input.value === '' && { paddingRight: space.md }]}
             />
             <View style={styles.leading}>
                 <Icon icon={Search} />

@@ -47,7 +47,7 @@ export function TabScreen({ title, resident, actions, ...body }: Props) {
 const useStyles = themedStyles(({ colors, target }) => ({
     screen: { flex: 1, backgroundColor: colors.page },
     header: { ...column, gap: space.xs, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-    line: { minHeight: target, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    line: { minHeight: target, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
     title: { marginRight: 'auto' },
     inlineChip: { flex: 1, marginLeft: space.gutter, marginRight: space.md },
     actions: { flexDirection: 'row', marginRight: -space.md },

@@ -59,11 +59,11 @@ test.each(['/admin', '/admin/members'])('an employee has no Admin tab, and %s le
 
 test('the picker searches by room and sets the current resident', async () => {
     await openApp(home.employee);
-    await press(/Edith Example, Room 4. Change resident/);
+    await press(/Change resident/);
     await type('Search name or room', '7');
     expect(screen.queryByRole('button', { name: /Edith/ })).toBeNull();
     await press(/Samuel Sample/);
-    await screen.findByRole('button', { name: /Samuel Sample, Room 7. Change resident/ });
+    expect(await screen.findByRole('button', { name: /Change resident/ })).toHaveTextContent(/Samuel Sample/);
 });
 
 test('an admin withholds health notes from one relative', async () => {

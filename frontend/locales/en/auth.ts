@@ -1,7 +1,7 @@
 export default {
     yourName: 'Your name',
     address: {
-        title: 'Welcome',
+        title: 'Welcome to Care Home',
         intro: 'Keep in touch with daily life at the home. Enter the address that the home invited, and we will send you a code.',
         label: 'E-mail address',
         send: 'Send code',

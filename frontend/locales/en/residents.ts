@@ -2,7 +2,7 @@ export default {
     title: 'Choose a resident',
     search: 'Search name or room',
     archived: 'Archived',
-    change: '{{resident}}. Change resident',
+    change: 'Change resident',
     othersWithNews_one: '1 other has new entries',
     othersWithNews_other: '{{count}} others have new entries',
     noMatch: { title: 'Nobody matches', message: 'Check the spelling, or try fewer letters.' },
