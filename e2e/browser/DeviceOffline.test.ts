@@ -13,7 +13,7 @@ beforeAll(async () => {
 });
 
 test('the app opens offline on its cached diary, and tells no network from no server', async () => {
-    const app = await site.open(home.relative, { persistent: true });
+    const app = await site.open(home.relative);
     await expect.poll(() => storedCache(app)).toContain('Enjoyed the garden');
     await serviceWorkerReady(app);
     const cachedFiles: string[] = await app.page.evaluate(`caches.keys()
@@ -30,6 +30,6 @@ test('the app opens offline on its cached diary, and tells no network from no se
     await app.setOffline(false);
     await shown(app, 'Offline').waitFor({ state: 'hidden' });
     app.link.cut();
-    await shown(app, /Offline/).waitFor();
+    await shown(app, 'server is not answering').waitFor();
     await app.screenshot('device-no-server');
 });

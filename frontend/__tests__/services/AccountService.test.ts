@@ -1,12 +1,14 @@
+import { authEndpoints } from '@carehome/contract/auth';
 import { meEndpoints } from '@carehome/contract/me';
 import { residentEndpoints } from '@carehome/contract/residents';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'node:crypto';
 import { accounts, AccountService, IDLE_LOCK_MS } from '../../services/AccountService';
-import { createApi } from '../../services/ApiClient';
+import { createApi, publicApi } from '../../services/ApiClient';
 import { choosePin, isGuessable, stopSharing, unlock } from '../../services/PinService';
 import { useResidentStore } from '../../store/residentStore';
 import { useSession } from '../../store/sessionStore';
-import { createHome } from '../support/server';
+import { createHome, mailedCode } from '../support/server';
 import { items as keychain } from '../support/standIns/secureStore';
 import { cutWire, divertTo, eventually, restoreWire, watchRequests } from '../support/wire';
 
@@ -16,8 +18,11 @@ const realNow = Date.now;
 const moveClock = (milliseconds) => (Date.now = () => realNow() + milliseconds);
 const senderIds = () => accounts.senders().map(({ id }) => id);
 
-const isLive = ({ tokens }) =>
-    createApi({ accessToken: async () => tokens.access_token, renew: async () => tokens.access_token })
+const apiOf = ({ tokens }) =>
+    createApi({ accessToken: async () => tokens.access_token, renew: async () => tokens.access_token });
+
+const isLive = (member) =>
+    apiOf(member)
         .call(meEndpoints.read)
         .then(
             () => true,
@@ -40,8 +45,22 @@ async function shareBetween(...members) {
 let home;
 accounts.countUnsentWith(async (account) => (await account.storage.keys('note/')).length);
 
-beforeEach(async () => {
+/** Cheaper than a new home for each test, and as free of earlier tests' sessions. */
+async function newCarer() {
+    const email = `${randomUUID()}@example.org`;
+    const invite = await home.admin.must.post('/invites', { email, role: 'employee', resident_ids: [] });
+    await publicApi.call(authEndpoints.requestCode, { body: { email } });
+    const body = { email, code: await mailedCode(email), invite_code: invite.code };
+    const tokens = await publicApi.call(authEndpoints.verify, { body });
+    return { id: (await apiOf({ tokens }).call(meEndpoints.consent, { body: {} })).id, tokens };
+}
+
+beforeAll(async () => {
     home = await createHome();
+});
+
+beforeEach(async () => {
+    [home.employee, home.colleague] = await Promise.all([newCarer(), newCarer()]);
     await AsyncStorage.clear();
     await accounts.change(() => undefined);
 });
@@ -55,17 +74,17 @@ afterEach(() => {
 describe('tokens', () => {
     test('lie in the keychain alone, and the member and their resident are back after a restart, offline', async () => {
         const stop = accounts.start();
-        await signIn(home.relative);
+        await signIn(home.employee);
         useResidentStore.getState().choose(home.resident.id);
         await accounts.change(() => undefined);
         stop();
-        expect([...keychain.values()].join()).toContain(home.relative.tokens.refresh_token);
+        expect([...keychain.values()].join()).toContain(home.employee.tokens.refresh_token);
 
         await cutWire();
         useSession.setState(useSession.getInitialState());
         useResidentStore.setState({ residentId: null });
         new AccountService().start()();
-        await eventually(() => expect(session()).toMatchObject({ status: 'signed_in', me: { id: home.relative.id } }));
+        await eventually(() => expect(session()).toMatchObject({ status: 'signed_in', me: { id: home.employee.id } }));
         expect(useResidentStore.getState().residentId).toBe(home.resident.id);
     });
 
@@ -123,14 +142,14 @@ test('sign-out wipes the cache at once, and keeps the session only until the las
 });
 
 test('a sign-out made offline reaches the server later', async () => {
-    await signIn(home.relative);
+    await signIn(home.employee);
     const tried = await cutWire();
     await accounts.signOut();
     await eventually(() => expect(tried).toHaveLength(1));
 
     restoreWire();
     await accounts.settle();
-    await eventually(async () => expect(await isLive(home.relative)).toBe(false));
+    await eventually(async () => expect(await isLive(home.employee)).toBe(false));
 });
 
 test('removal signs out, wipes the cache and seals the drafts', async () => {

@@ -1,5 +1,7 @@
 import { diaryCommentEndpoints } from '@carehome/contract/comments';
 import { diaryEndpoints } from '@carehome/contract/diary';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as z from 'zod';
 import { useItem } from '../../hooks/useItem';
@@ -37,24 +39,35 @@ async function readAllPages(persist = true) {
 }
 
 async function restart() {
-    account = new Account(account.id, async () => undefined);
+    account?.data.clear();
+    account = new Account(home.relative.id, async () => undefined);
     account.cache.accepting = true;
     await account.data.restore();
     useSession.setState({ account });
 }
 
-beforeEach(async () => {
+beforeAll(async () => {
     home = await createHome();
+});
+
+beforeEach(async () => {
+    home.resident = await home.admin.must.post('/residents', { name: 'Vera Visitor' });
+    await home.admin.must.patch(`/members/${home.relative.id}`, { links: [{ resident_id: home.resident.id }] });
     entries = {};
     for (const text of [...TEXTS].reverse()) {
         const written = await home.employee.post(`/residents/${home.resident.id}/diary`, { category: 'meal', text });
         entries[text] = written.body;
     }
+    account?.data.clear();
+    await AsyncStorage.clear();
     await accounts.signIn(home.relative.tokens);
-    account = accounts.active();
+    await restart();
 });
 
 afterEach(restoreWire);
+
+// React Query tells its observers from a timer, which no test can wrap.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 test('a list that asked to persist is readable offline after a restart, and any other is not stored', async () => {
     const entry = renderHook(() => useItem(diaryEndpoints.read, { params: { id: entries.first.id } }));
