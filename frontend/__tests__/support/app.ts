@@ -17,6 +17,8 @@ export async function signIn({ email }) {
 export async function openApp(member, path = '/') {
     const app = renderRouter(join(__dirname, '../../app'), { initialUrl: member ? '/' : path });
     jest.useRealTimers();
+    // A real server and socket update the screens at any time, which no act() can wrap.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     await waitFor(() => expect(useSession.getState().status).not.toBe('starting'));
     if (!member) return app;
 
