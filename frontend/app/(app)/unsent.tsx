@@ -1,0 +1,1 @@
+export { EditorUnsentScreen as default } from '../../screens/editor/EditorUnsentScreen';

@@ -1,0 +1,129 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CATEGORY_LOOK } from '../constants/categories';
+import { useConnection } from '../hooks/useConnection';
+import { useMoment } from '../hooks/useMoment';
+import { useOutbox, type PendingNote } from '../hooks/useOutbox';
+import { inBackground } from '../services/Background';
+import type { Draft } from '../services/outbox/DraftFormat';
+import { onlyPhotoLeft } from '../services/outbox/DraftRules';
+import { believedTimeOf } from '../services/outbox/DraftTime';
+import { space } from '../styles/scales';
+import { themedStyles } from '../styles/themedStyles';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Cluster } from './Cluster';
+import { DiscardDialog, type Discarded } from './DiscardDialog';
+import { IconTile } from './IconTile';
+
+const STATE_LOOK = { sent: { icon: Check, tone: 'good' }, attention: { icon: CircleAlert, tone: 'alert' } } as const;
+const WAITING_LOOK = { icon: Clock, tone: 'caution' } as const;
+const NEED_THE_EDITOR = ['version_conflict', 'edit_window_closed', 'entry_withdrawn', 'reason_required'];
+
+function stateOf({ draft, sent }: PendingNote, online: boolean) {
+    if (sent) return 'sent';
+    if (draft.refusal) return 'attention';
+    if (draft.withdrawReason) return 'withdrawing';
+    if (onlyPhotoLeft(draft)) return 'photo';
+    if (online) return 'sending';
+    return draft.target ? 'change' : 'waiting';
+}
+
+function discardedBy(draft: Draft): Discarded {
+    if (draft.withdrawReason) return 'withdrawal';
+    if (draft.target) return onlyPhotoLeft(draft) ? 'photo' : 'change';
+    return draft.attempt ? 'inDoubt' : 'note';
+}
+
+function PendingNoteActions({ draft }: { draft: Draft }) {
+    const { t } = useTranslation(['editor', 'common']);
+    const { outbox } = useOutbox();
+    // The question is about the note as it stood when asked, even if it is sent meanwhile.
+    const [discarding, setDiscarding] = useState<Draft | null>(null);
+    const code = draft.refusal?.code;
+    const open = () => router.push({ pathname: '/write', params: { resident: draft.residentId, draft: draft.id } });
+    return (
+        <Cluster>
+            {code && !NEED_THE_EDITOR.includes(code) && (
+                <Button label={t('common:retry')} compact onPress={() => inBackground(outbox.retry(draft.id))} />
+            )}
+            {!draft.withdrawReason && (
+                <Button
+                    label={t(code === 'version_conflict' ? 'actions.compare' : 'actions.change')}
+                    variant="secondary"
+                    compact
+                    onPress={open}
+                />
+            )}
+            {(!draft.withdrawReason || code) && (
+                <Button label={t('actions.discard')} variant="quiet" compact onPress={() => setDiscarding(draft)} />
+            )}
+            {discarding && (
+                <DiscardDialog
+                    what={discardedBy(discarding)}
+                    onConfirm={() => outbox.discard(discarding, t('discard.withdrawReason'))}
+                    onClose={() => setDiscarding(null)}
+                />
+            )}
+        </Cluster>
+    );
+}
+
+export function PendingNoteCard({ note: pending }: { note: PendingNote }) {
+    const { t } = useTranslation(['editor', 'diary']);
+    const styles = useStyles();
+    const moment = useMoment();
+    const state = stateOf(pending, useConnection().online);
+    const { draft } = pending;
+    const { note, refusal } = draft;
+    return (
+        <View testID="pending-note">
+            <Card style={[styles.card, refusal && styles.refused]}>
+                <View style={styles.heading}>
+                    <IconTile {...CATEGORY_LOOK[note.category]} />
+                    <View style={styles.titles}>
+                        <AppText bold>{t(`diary:categories.${note.category}`)}</AppText>
+                        <AppText variant="caption" tone="soft">
+                            {moment(new Date(believedTimeOf(draft)).toISOString())}
+                        </AppText>
+                    </View>
+                    <Badge
+                        label={t(`state.${state}`)}
+                        {...(state === 'sent' || state === 'attention' ? STATE_LOOK[state] : WAITING_LOOK)}
+                    />
+                </View>
+                <AppText selectable>{note.text}</AppText>
+                {(note.staffOnly || note.photo.kind === 'local') && (
+                    <Cluster>
+                        {note.staffOnly && <Badge label={t('staffOnly')} icon={Lock} />}
+                        {note.photo.kind === 'local' && <Badge label={t('photo.waiting')} icon={ImageIcon} />}
+                    </Cluster>
+                )}
+                {refusal && (
+                    <Banner
+                        tone="alert"
+                        message={onlyPhotoLeft(draft) ? t('photoRefused', { cause: refusal.message }) : refusal.message}
+                    />
+                )}
+                {!pending.sent && <PendingNoteActions draft={draft} />}
+            </Card>
+        </View>
+    );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+    card: { gap: space.md, borderStyle: 'dashed', borderColor: colors.outline },
+    refused: { borderStyle: 'solid', borderColor: colors.alert },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+    titles: { flexGrow: 1 },
+}));

@@ -1,0 +1,133 @@
+import { category, type Category } from '@carehome/contract/diary';
+import { limits } from '@carehome/contract/limits';
+import type { Resident } from '@carehome/contract/residents';
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { Field } from '../../components/Field';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { LockButton } from '../../components/LockButton';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ToggleRow } from '../../components/ToggleRow';
+import { CATEGORY_LOOK } from '../../constants/categories';
+import { useMe } from '../../hooks/useAccount';
+import { useMoment } from '../../hooks/useMoment';
+import { StorageFullError } from '../../services/SealedStorage';
+import { space } from '../../styles/scales';
+import { EditorNotices } from './EditorNotices';
+import type { Opening } from './EditorOpening';
+import { EditorPhoto } from './EditorPhoto';
+import { EditorTime } from './EditorTime';
+import { useEditor, type Editor } from './useEditor';
+
+function EditorFooter({ editor: { form, standing } }: { editor: Editor }) {
+    const { t } = useTranslation(['editor', 'common']);
+    const name = useMe().display_name;
+    const label = standing.closed ? t('saveAsNew') : standing.theirs ? t('saveMine') : t('common:save');
+    return (
+        <>
+            {Boolean(form.failure) && (
+                <Banner tone="alert" message={t(form.failure instanceof StorageFullError ? 'failure.full' : 'failure.other')} />
+            )}
+            <View style={styles.footer}>
+                <View style={styles.author}>
+                    <Avatar name={name} size={36} />
+                    <AppText variant="caption" bold style={styles.name}>
+                        {t('writingAs', { name })}
+                    </AppText>
+                </View>
+                <View style={styles.save}>
+                    <Button label={label} icon={Check} onPress={form.submit} />
+                </View>
+            </View>
+        </>
+    );
+}
+
+export function EditorForm({ opening, resident }: { opening: Opening; resident?: Resident }) {
+    const { t } = useTranslation(['editor', 'diary', 'common']);
+    const moment = useMoment();
+    const editor = useEditor(opening);
+    const { form, standing } = editor;
+    const { values } = form;
+    const textField = useRef<TextInput>(null);
+
+    const { draft, target } = opening.basis;
+    const task = t(target || draft?.target ? 'edit' : draft ? 'change' : 'new');
+    const readers = (values.staffOnly ? [] : (resident?.readers ?? []))
+        .filter((reader) => reader.health_notes || values.category !== 'health_note')
+        .map((reader) => reader.display_name);
+    const categories = category.options.map((value) => ({
+        value,
+        label: t(`diary:categories.${value}`),
+        icon: CATEGORY_LOOK[value].icon,
+    }));
+
+    function chooseCategory(value: Category) {
+        form.set('category', value);
+        if (!values.text) textField.current?.focus();
+    }
+
+    return (
+        <Screen
+            title={resident?.name ?? t('unknownResident')}
+            subtitle={resident?.room ? `${t('common:room', { room: resident.room })} · ${task}` : task}
+            actions={<LockButton />}
+            footer={<EditorFooter editor={editor} />}
+        >
+            <EditorNotices editor={editor} restored={opening.restored !== null} />
+            <ChoiceChips
+                label={t('category')}
+                options={categories}
+                value={values.category}
+                onChange={chooseCategory}
+                error={form.errorOf('category')}
+            />
+            <Field
+                ref={textField}
+                label={t('text')}
+                placeholder={t('placeholder')}
+                hint={standing.editableUntil && t('editableUntil', { when: moment(standing.editableUntil) })}
+                limit={limits.entryText}
+                multiline
+                style={styles.text}
+                {...form.field('text')}
+            />
+            {standing.needsReason && <Field label={t('reason')} hint={t('reasonHint')} {...form.field('reason')} />}
+            <EditorPhoto editor={editor} />
+            <RowGroup>
+                <ToggleRow
+                    label={t('staffOnly')}
+                    icon={Lock}
+                    detail={readers.length > 0 ? t('readers.family', { names: readers.join(', ') }) : t('readers.staff')}
+                    value={values.staffOnly}
+                    onChange={(value) => form.set('staffOnly', value)}
+                />
+                {!standing.timeIsFixed && (
+                    <EditorTime
+                        value={values.happenedAt}
+                        savedAt={standing.closed ? undefined : draft?.saved.believed}
+                        onChange={(value) => form.set('happenedAt', value)}
+                    />
+                )}
+            </RowGroup>
+            <LeaveGuard when={editor.cannotKeepTyping && form.unsaved} />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    text: { minHeight: 150 },
+    footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+    author: { flexGrow: 1, flexBasis: 130, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    name: { flex: 1 },
+    save: { flexGrow: 1, minWidth: 130, maxWidth: '100%' },
+});

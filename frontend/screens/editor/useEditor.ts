@@ -1,0 +1,81 @@
+import { category, entryText, reason } from '@carehome/contract/diary';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useMemo, useState } from 'react';
+import * as z from 'zod';
+import { useForm } from '../../hooks/useForm';
+import { useOutbox } from '../../hooks/useOutbox';
+import { inBackground } from '../../services/Background';
+import { goBack } from '../../services/Navigation';
+import type { NotePhoto, TypedNote } from '../../services/outbox/DraftFormat';
+import { samePhoto, sameWording } from '../../services/outbox/DraftRules';
+import type { PhotoFile } from '../../services/outbox/OutboxPorts';
+import type { Opening } from './EditorOpening';
+import { useEditorStanding } from './useEditorStanding';
+import { useEditorTyping } from './useEditorTyping';
+
+const noteSchema = z.object({
+    category,
+    text: entryText,
+    staffOnly: z.boolean(),
+    reason: z.string().transform(() => null),
+    happenedAt: z.number().nullable(),
+    photo: z.custom<NotePhoto>(),
+});
+const noteWithReason = noteSchema.extend({ reason });
+
+const valuesOf = (note: TypedNote) => ({ ...note, reason: note.reason ?? '' });
+
+const isUntouched = (note: TypedNote, original: TypedNote) =>
+    sameWording(note, original) && samePhoto(note, original) && note.happenedAt === original.happenedAt;
+
+export function useEditor({ slot, basis, original, restored }: Opening) {
+    const { outbox } = useOutbox();
+    const standing = useEditorStanding(basis);
+    const [file, setFile] = useState<PhotoFile | null>(null);
+    const [start] = useState(() => valuesOf(restored ?? original));
+
+    const form = useForm<typeof start, z.output<typeof noteSchema | typeof noteWithReason>>({
+        schema: standing.needsReason ? noteWithReason : noteSchema,
+        initialValues: start,
+        async onSubmit(note) {
+            // Stays paused after success, so a second tap while the screen slides away saves nothing.
+            if (typing.paused.current) return;
+            typing.paused.current = true;
+            try {
+                await outbox.save({ slot, basis: standing.saveOnto, note, file }, { asNewEntry: standing.closed !== null });
+            } catch (error) {
+                typing.paused.current = false;
+                throw error;
+            }
+            goBack();
+        },
+    });
+
+    const note = form.values;
+    const writing = useMemo(() => {
+        const blank = note.text.trim() === '' && note.photo.kind !== 'local';
+        return blank || isUntouched(note, original) ? null : { slot, basis, note, file };
+    }, [slot, basis, original, note, file]);
+    const typing = useEditorTyping(outbox, slot, writing);
+
+    useEffect(() => {
+        inBackground(outbox.readPhoto(start).then((kept) => setFile((picked) => picked ?? kept)));
+    }, [outbox, start]);
+
+    return {
+        form,
+        standing,
+        file,
+        cannotKeepTyping: typing.failed && writing !== null,
+        setPhoto(picked: PhotoFile | null) {
+            setFile(picked);
+            form.set('photo', picked ? { kind: 'local', id: randomUUID(), contentType: picked.contentType } : { kind: 'none' });
+        },
+        async discardTyped() {
+            setFile(await outbox.readPhoto(original));
+            form.resetForm({ values: valuesOf(original) });
+        },
+    };
+}
+
+export type Editor = ReturnType<typeof useEditor>;

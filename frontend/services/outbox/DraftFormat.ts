@@ -1,0 +1,71 @@
+import { category } from '@carehome/contract/diary';
+import * as z from 'zod';
+
+const photo = z.discriminatedUnion('kind', [
+    /** Whatever the entry has, which for a new note is nothing. */
+    z.object({ kind: z.literal('unchanged') }),
+    z.object({ kind: z.literal('none') }),
+    z.object({ kind: z.literal('stored'), key: z.string() }),
+    z.object({ kind: z.literal('local'), id: z.string(), contentType: z.string() }),
+]);
+export type NotePhoto = z.infer<typeof photo>;
+
+const note = z.object({
+    category,
+    text: z.string(),
+    staffOnly: z.boolean(),
+    reason: z.string().nullable(),
+    /** On the believed clock; null is the moment of Save. */
+    happenedAt: z.number().nullable(),
+    photo,
+});
+export type Note = z.infer<typeof note>;
+
+/** The version of an entry that a change is made to, and what that version says. */
+const target = z.object({ id: z.string(), version: z.number(), note });
+export type Target = z.infer<typeof target>;
+
+/** A saved note, until the server has all of it. */
+export const draftFormat = z.object({
+    format: z.literal(1),
+    id: z.string(),
+    clientId: z.string(),
+    memberId: z.string(),
+    residentId: z.string(),
+    /** The place in the queue, which a clock cannot be trusted with. */
+    order: z.number(),
+    saved: z.object({ wall: z.number(), ticks: z.number(), run: z.string(), believed: z.number() }),
+    /** Counts the author's changes. */
+    revision: z.number(),
+    note,
+    /** Null until the server has confirmed that the entry exists. */
+    target: target.nullable(),
+    /** A request with no answer yet, which may have reached the server. Stored before it leaves. */
+    attempt: z.object({ revision: z.number(), note }).nullable(),
+    textSent: z.boolean(),
+    /** The local photo that the entry is waiting for. */
+    declaredPhoto: z.string().nullable(),
+    uploaded: z.object({ photoId: z.string(), key: z.string() }).nullable(),
+    /** Set when the note was discarded too late to be simply dropped. */
+    withdrawReason: z.string().nullable(),
+    refusal: z.object({ code: z.string(), message: z.string() }).nullable(),
+    /** The half-typed text that this draft took the place of. */
+    typedToken: z.string().nullable(),
+});
+export type Draft = z.infer<typeof draftFormat>;
+
+/** What an editor was opened on: nothing, an entry, a queued note, or a queued note and its entry's newest version. */
+const basis = z.object({ residentId: z.string(), draft: draftFormat.nullable(), target: target.nullable() });
+export type Basis = z.infer<typeof basis>;
+
+/** Text still in the editor. It is never sent. */
+export const typedFormat = z.object({
+    format: z.literal(1),
+    /** The id of the draft, entry or resident that the editor was opened with. */
+    slot: z.string(),
+    token: z.string(),
+    basis,
+    note: note.extend({ category: category.nullable() }),
+});
+export type Typed = z.infer<typeof typedFormat>;
+export type TypedNote = Typed['note'];

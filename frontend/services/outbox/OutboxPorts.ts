@@ -1,0 +1,51 @@
+import type * as z from 'zod';
+import type { Api } from '../ApiClient';
+
+export interface PhotoFile {
+    bytes: Uint8Array;
+    contentType: string;
+}
+
+/** One member's storage. A write is whole or absent, and survives a crash once it has returned. */
+export interface OutboxStorage {
+    read<Schema extends z.ZodType>(key: string, schema: Schema): Promise<z.output<Schema> | null>;
+    write(key: string, value: object): Promise<void>;
+    remove(key: string): Promise<void>;
+    keys(prefix: string): Promise<string[]>;
+    readBlob(key: string): Promise<Uint8Array | null>;
+    writeBlob(key: string, bytes: Uint8Array): Promise<void>;
+    removeBlob(key: string): Promise<void>;
+    blobKeys(prefix: string): Promise<string[]>;
+    /** Reports the writes of other browser tabs. */
+    onChange(listener: (key: string) => void): () => void;
+}
+
+export interface ClockReading {
+    /** The device's date and time, which may jump. */
+    wall: number;
+    /** Milliseconds that never jump, but stand still while the device sleeps and start again with each `run`. */
+    ticks: number;
+    run: string;
+    /** What the app takes the server's time to be, from their last contact. */
+    believed: number;
+}
+
+export interface OutboxClock {
+    read(): ClockReading;
+    /** Answers with a function that cancels the wait. */
+    after(milliseconds: number, action: () => void): () => void;
+}
+
+/** Everything that one member's outbox takes from the world. */
+export interface OutboxPorts {
+    memberId: string;
+    storage: OutboxStorage;
+    clock: OutboxClock;
+    api: Pick<Api, 'call'>;
+    /** Answers with the media key; the same id gives the same key. */
+    upload(photoId: string, file: PhotoFile): Promise<string>;
+    /** Holds across browser tabs. */
+    lock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+    newId(): string;
+    reportError(error: unknown): void;
+}
