@@ -44,7 +44,10 @@ test('it catches a retry that takes a new id', async () => {
         ...ports,
         api: {
             call: (endpoint, sent) =>
-                ports.api.call(endpoint, sent?.body?.client_id ? { ...sent, body: { ...sent.body, client_id: ports.newId() } } : sent),
+                ports.api.call(
+                    endpoint,
+                    sent?.body?.client_id ? { ...sent, body: { ...sent.body, client_id: ports.newId() } } : sent,
+                ),
         },
     });
 
@@ -63,7 +66,10 @@ test('it catches an outbox that forgets that a request may have arrived', async 
 test('it catches a Save that answers before the note is stored', async () => {
     const unawaitedWrite: Sabotage = (ports) => ({
         ...ports,
-        storage: { ...ports.storage, write: async (key, value) => void ports.storage.write(key, value).catch(ports.reportError) },
+        storage: {
+            ...ports.storage,
+            write: async (key, value) => void ports.storage.write(key, value).catch(ports.reportError),
+        },
     });
 
     await expect(simulate(200, unawaitedWrite)).rejects.toThrow(/lost|left in the outbox/);

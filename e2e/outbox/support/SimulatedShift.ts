@@ -127,8 +127,11 @@ export class SimulatedShift {
     private async edit(): Promise<void> {
         const opening = await this.open();
         const queued = [...this.world.device.entries.values()].filter((value) => typeof value === 'string');
-        const settled = (entry: Entry) => entry.text && !queued.some((json) => json.includes(`"${tagOf(entry.text!)} `));
-        const entry = this.world.pick(this.world.server.entries.filter((e) => e.author_id === this.carer.id && settled(e)));
+        const settled = (entry: Entry) =>
+            entry.text && !queued.some((json) => json.includes(`"${tagOf(entry.text!)} `));
+        const entry = this.world.pick(
+            this.world.server.entries.filter((e) => e.author_id === this.carer.id && settled(e)),
+        );
         if (!entry || !opening.opened) return;
         const target = targetOf(entry);
         const from = { ...target.note, photo: { kind: 'unchanged' } } as const;
@@ -225,7 +228,10 @@ export class SimulatedShift {
                 const entry = draft.refusal!.code === 'version_conflict' && world.server.entries[+draft.target!.id];
                 const basis = entry && { residentId: draft.residentId, draft, target: targetOf(entry) };
                 const note = draft.note;
-                await world.tap(tab, basis ? outbox.save({ slot: '', basis, note, file: null }) : outbox.retry(draft.id));
+                await world.tap(
+                    tab,
+                    basis ? outbox.save({ slot: '', basis, note, file: null }) : outbox.retry(draft.id),
+                );
             }
         }
     }

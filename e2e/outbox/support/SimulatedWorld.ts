@@ -185,7 +185,8 @@ export class SimulatedWorld {
                     carer.tokenExpired = false;
                     return fail(refusal('signed_out'));
                 }
-                if (this.fault('busy server', 0.04)) return fail(refusal(this.pick(['unavailable', 'too_many_tries'])!));
+                if (this.fault('busy server', 0.04))
+                    return fail(refusal(this.pick(['unavailable', 'too_many_tries'])!));
                 if (this.fault('login page', 0.02)) return fail(new ApiError(this.pick(['not_api', 'certificate'])!));
                 if (this.fault('request overtaken by its retry', 0.05)) {
                     this.events.push(() => this.events.push(() => this.events.push(arrive)));

@@ -22,7 +22,7 @@ export default {
         label: 'When it happened',
         now: 'Now',
         atSave: 'When it was saved',
-        ago: { 15: '15 min ago', 30: '30 min ago', 60: '1 hour ago', 120: '2 hours ago' },
+        ago: { m15: '15 min ago', m30: '30 min ago', m60: '1 hour ago', m120: '2 hours ago' },
         day: 'Day',
         time: 'Time',
         set: 'Set time',
@@ -82,7 +82,8 @@ export default {
         sendNow: 'Send now',
         empty: 'Everything is sent',
         emptyHint: 'Notes that you save without a connection wait here.',
-        unreadable: 'A note on this device is damaged and cannot be opened. Check the diary, and write it again if it is missing.',
+        unreadable:
+            'A note on this device is damaged and cannot be opened. Check the diary, and write it again if it is missing.',
         count_one: '1 note not sent yet',
         count_other: '{{count}} notes not sent yet',
         attention_one: '1 needs attention',

@@ -35,7 +35,10 @@ function EditorFooter({ editor: { form, standing } }: { editor: Editor }) {
     return (
         <>
             {Boolean(form.failure) && (
-                <Banner tone="alert" message={t(form.failure instanceof StorageFullError ? 'failure.full' : 'failure.other')} />
+                <Banner
+                    tone="alert"
+                    message={t(form.failure instanceof StorageFullError ? 'failure.full' : 'failure.other')}
+                />
             )}
             <View style={styles.footer}>
                 <View style={styles.author}>
@@ -107,7 +110,9 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
                 <ToggleRow
                     label={t('staffOnly')}
                     icon={Lock}
-                    detail={readers.length > 0 ? t('readers.family', { names: readers.join(', ') }) : t('readers.staff')}
+                    detail={
+                        readers.length > 0 ? t('readers.family', { names: readers.join(', ') }) : t('readers.staff')
+                    }
                     value={values.staffOnly}
                     onChange={(value) => form.set('staffOnly', value)}
                 />

@@ -14,7 +14,14 @@ export interface Opening {
     restored: TypedNote | null;
 }
 
-const BLANK: TypedNote = { category: null, text: '', staffOnly: false, reason: null, happenedAt: null, photo: UNCHANGED };
+const BLANK: TypedNote = {
+    category: null,
+    text: '',
+    staffOnly: false,
+    reason: null,
+    happenedAt: null,
+    photo: UNCHANGED,
+};
 
 function basisOf(address: EditorAddress, { drafts }: Pick<StoreContents, 'drafts'>, entry?: Entry): Basis | null {
     // An entry with a change or photo still queued is edited through that draft.

@@ -19,7 +19,9 @@ function EditorPlaceholder({ loading, error, onRetry }: { loading: boolean; erro
     const { t } = useTranslation('editor');
     const missing = <EmptyState icon={NotebookPen} title={t('missing.title')} message={t('missing.message')} />;
     const settled = loading ? <LoadingState /> : missing;
-    return <Screen title={t('text')}>{error && onRetry ? <ErrorState error={error} onRetry={onRetry} /> : settled}</Screen>;
+    return (
+        <Screen title={t('text')}>{error && onRetry ? <ErrorState error={error} onRetry={onRetry} /> : settled}</Screen>
+    );
 }
 
 /** Decides once what the editor starts from, so that nothing that arrives later replaces typed text. */

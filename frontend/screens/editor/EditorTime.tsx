@@ -43,7 +43,11 @@ function EditorTimeDialog({ value, savedAt, onChange, onClose }: Props & { onClo
             const parsed = parseClock(clock);
             const time = parsed ? wallTimeToInstant(day, parsed, zone).getTime() : null;
             if (time !== null && time <= latest) return time;
-            context.addIssue({ code: 'custom', path: ['clock'], message: t(parsed ? 'when.future' : 'when.unreadable') });
+            context.addIssue({
+                code: 'custom',
+                path: ['clock'],
+                message: t(parsed ? 'when.future' : 'when.unreadable'),
+            });
             return z.NEVER;
         }),
         onSubmit: choose,
@@ -54,7 +58,11 @@ function EditorTimeDialog({ value, savedAt, onChange, onClose }: Props & { onClo
             <Cluster>
                 <Chip label={t(savedAt ? 'when.atSave' : 'when.now')} onPress={() => choose(null)} />
                 {QUICK_MINUTES.filter((minutes) => now - minutes * MINUTE <= latest).map((minutes) => (
-                    <Chip key={minutes} label={t(`when.ago.${minutes}`)} onPress={() => choose(now - minutes * MINUTE)} />
+                    <Chip
+                        key={minutes}
+                        label={t(`when.ago.m${minutes}`)}
+                        onPress={() => choose(now - minutes * MINUTE)}
+                    />
                 ))}
             </Cluster>
             <DayField
@@ -65,7 +73,7 @@ function EditorTimeDialog({ value, savedAt, onChange, onClose }: Props & { onClo
                 onChange={(day) => form.set('day', day)}
             />
             <TimeField label={t('when.time')} {...form.field('clock')} onSubmitEditing={form.submit} />
-            <DialogButtons confirmLabel={t('when.set')} onConfirm={form.submit} onCancel={onClose} />
+            <DialogButtons busy={false} confirmLabel={t('when.set')} onConfirm={form.submit} onCancel={onClose} />
         </Dialog>
     );
 }

@@ -37,7 +37,11 @@ function HalfTypedCard({ typed }: { typed: Typed }) {
                 <Button label={t('actions.discard')} variant="quiet" compact onPress={() => setDiscarding(true)} />
             </Cluster>
             {discarding && (
-                <DiscardDialog what="typed" onConfirm={() => outbox.forgetTyped(typed.slot)} onClose={() => setDiscarding(false)} />
+                <DiscardDialog
+                    what="typed"
+                    onConfirm={() => outbox.forgetTyped(typed.slot)}
+                    onClose={() => setDiscarding(false)}
+                />
             )}
         </Card>
     );
@@ -52,7 +56,11 @@ function UnreadableNotice({ storageKey }: { storageKey: string }) {
         <>
             <Banner tone="alert" message={t('unsent.unreadable')} action={action} />
             {removing && (
-                <DiscardDialog what="unreadable" onConfirm={() => outbox.removeUnreadable(storageKey)} onClose={() => setRemoving(false)} />
+                <DiscardDialog
+                    what="unreadable"
+                    onConfirm={() => outbox.removeUnreadable(storageKey)}
+                    onClose={() => setRemoving(false)}
+                />
             )}
         </>
     );
@@ -64,9 +72,13 @@ export function EditorUnsentScreen() {
     const { outbox, loaded, drafts, typed, unreadable } = useOutbox();
     const { residents } = useResidents();
     const refusedFirst = [...drafts.filter(({ refusal }) => refusal), ...drafts.filter(({ refusal }) => !refusal)];
-    const residentIds = new Set([...refusedFirst, ...typed.map(({ basis }) => basis)].map(({ residentId }) => residentId));
+    const residentIds = new Set(
+        [...refusedFirst, ...typed.map(({ basis }) => basis)].map(({ residentId }) => residentId),
+    );
     const waiting = drafts.some(({ refusal }) => !refusal);
-    const sendNow = <Button label={t('unsent.sendNow')} icon={Send} variant="secondary" onPress={() => outbox.wake()} />;
+    const sendNow = (
+        <Button label={t('unsent.sendNow')} icon={Send} variant="secondary" onPress={() => outbox.wake()} />
+    );
 
     return (
         <Screen title={t('unsent.title')} footer={waiting ? sendNow : undefined}>
@@ -74,7 +86,11 @@ export function EditorUnsentScreen() {
             {loaded && residentIds.size + unreadable.length === 0 && (
                 <EmptyState icon={CircleCheck} title={t('unsent.empty')} message={t('unsent.emptyHint')} />
             )}
-            {waiting && <AppText variant="caption" tone="soft">{t('unsent.about')}</AppText>}
+            {waiting && (
+                <AppText variant="caption" tone="soft">
+                    {t('unsent.about')}
+                </AppText>
+            )}
             {unreadable.map((key) => (
                 <UnreadableNotice key={key} storageKey={key} />
             ))}

@@ -42,7 +42,10 @@ export function useEditor({ slot, basis, original, restored }: Opening) {
             if (typing.paused.current) return;
             typing.paused.current = true;
             try {
-                await outbox.save({ slot, basis: standing.saveOnto, note, file }, { asNewEntry: standing.closed !== null });
+                await outbox.save(
+                    { slot, basis: standing.saveOnto, note, file },
+                    { asNewEntry: standing.closed !== null },
+                );
             } catch (error) {
                 typing.paused.current = false;
                 throw error;
@@ -69,7 +72,10 @@ export function useEditor({ slot, basis, original, restored }: Opening) {
         cannotKeepTyping: typing.failed && writing !== null,
         setPhoto(picked: PhotoFile | null) {
             setFile(picked);
-            form.set('photo', picked ? { kind: 'local', id: randomUUID(), contentType: picked.contentType } : { kind: 'none' });
+            form.set(
+                'photo',
+                picked ? { kind: 'local', id: randomUUID(), contentType: picked.contentType } : { kind: 'none' },
+            );
         },
         async discardTyped() {
             setFile(await outbox.readPhoto(original));

@@ -17,7 +17,11 @@ export function useEditorStanding(opened: Basis) {
     if (queued && queued !== draft) setDraft(queued);
 
     const base = opened.target ?? draft?.target;
-    const { item: entry } = useItem(diaryEndpoints.read, { params: { id: base?.id ?? '' } }, { enabled: Boolean(base) });
+    const { item: entry } = useItem(
+        diaryEndpoints.read,
+        { params: { id: base?.id ?? '' } },
+        { enabled: Boolean(base) },
+    );
     const right = entry && editRight(entry, me, now);
     const refusal = draft?.refusal?.code;
     const withdrawn = Boolean(entry?.withdrawn_at) || refusal === 'entry_withdrawn';

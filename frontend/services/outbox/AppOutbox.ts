@@ -1,4 +1,3 @@
-import { diaryEndpoints } from '@carehome/contract/diary';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { useConnectionStore } from '../../store/connectionStore';
@@ -6,6 +5,7 @@ import type { Account } from '../Account';
 import { accounts } from '../AccountService';
 import { inBackground } from '../Background';
 import { withLock } from '../DeviceLock';
+import { storeEntry } from '../DiaryCache';
 import { uploadMedia } from '../MediaUpload';
 import { socket } from '../SocketService';
 import { OutboxService } from './OutboxService';
@@ -47,11 +47,7 @@ export function startOutboxes(): () => void {
         useConnectionStore.subscribe(({ state }) => state === 'online' && outboxes.wake()),
         socket.subscribe(({ type }) => type === 'ready' && outboxes.wake()),
         outboxes.changed.subscribe((account) => account !== accounts.active() && accounts.settle()),
-        outboxes.delivered.subscribe((entry, account) => {
-            const newer = (held: typeof entry) => (held.id === entry.id && held.version <= entry.version ? entry : held);
-            account.updateItems(diaryEndpoints.list, { id: entry.resident_id }, newer);
-            account.updateItems(diaryEndpoints.read, { id: entry.id }, newer);
-        }),
+        outboxes.delivered.subscribe((entry, account) => storeEntry(account, entry)),
     ];
     followSessions();
     return () => stops.forEach((stop) => stop());

@@ -75,7 +75,9 @@ export function changeDropped(draft: Draft, target: Target): Draft {
 
 /** Null when giving the photo up was refused as well, which leaves nothing more to try. */
 export const photoDropped = (draft: Draft): Draft | null =>
-    draft.refusal && !localPhotoId(draft.note) ? null : { ...revised(draft, { ...draft.note, photo: UNCHANGED }), textSent: true };
+    draft.refusal && !localPhotoId(draft.note)
+        ? null
+        : { ...revised(draft, { ...draft.note, photo: UNCHANGED }), textSent: true };
 
 export const attempted = (draft: Draft): Draft =>
     draft.attempt ? draft : { ...draft, attempt: { revision: draft.revision, note: draft.note } };

@@ -3,7 +3,17 @@ import { meEndpoints } from '@carehome/contract/me';
 import type { ErrorCode } from '@carehome/contract/refusals';
 import { ApiError, isRefusal } from '../ApiError';
 import type { Draft, Note, Target } from './DraftFormat';
-import { attempted, changed, created, localPhotoId, nextStep, onlyPhotoLeft, photoSettled, refused, type Step } from './DraftRules';
+import {
+    attempted,
+    changed,
+    created,
+    localPhotoId,
+    nextStep,
+    onlyPhotoLeft,
+    photoSettled,
+    refused,
+    type Step,
+} from './DraftRules';
 import type { DraftStore } from './DraftStore';
 import { timesToSend, type ClockFix } from './DraftTime';
 import type { OutboxPorts } from './OutboxPorts';

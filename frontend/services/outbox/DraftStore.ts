@@ -30,12 +30,12 @@ export class DraftStore {
     ) {}
 
     get contents(): StoreContents {
-        return this.snapshot ??= {
+        return (this.snapshot ??= {
             loaded: this.loaded,
             drafts: [...this.drafts.values()].sort((one, other) => one.order - other.order),
             typed: [...this.typed.values()],
             unreadable: [...this.unreadable],
-        };
+        });
     }
 
     /** Every read that leads to a write happens inside this, so that no tab overwrites another. */

@@ -134,11 +134,17 @@ export class Outbox {
             if (seen.withdrawReason || !seen.target) {
                 const draft = stored ?? presumedDelivered(seen);
                 const withdrawing = mayHaveArrived(draft) && !seen.withdrawReason;
-                await this.store.put(seen.id, withdrawing ? { ...revised(draft, draft.note), withdrawReason: reason } : null);
+                await this.store.put(
+                    seen.id,
+                    withdrawing ? { ...revised(draft, draft.note), withdrawReason: reason } : null,
+                );
                 return true;
             }
             if (!stored?.target || onlyPhotoLeft(stored) !== onlyPhotoLeft(seen)) return false;
-            await this.store.put(seen.id, onlyPhotoLeft(stored) ? photoDropped(stored) : changeDropped(stored, stored.target));
+            await this.store.put(
+                seen.id,
+                onlyPhotoLeft(stored) ? photoDropped(stored) : changeDropped(stored, stored.target),
+            );
             return true;
         });
         this.wake();
