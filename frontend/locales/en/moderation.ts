@@ -1,1 +1,52 @@
-export default {} as const;
+export default {
+    report: {
+        action: 'Report',
+        titles: {
+            diary: 'Report this entry',
+            comment: 'Report this comment',
+            photo: 'Report this photo',
+            video: 'Report this video',
+            post: 'Report this post',
+        },
+        message: 'Only the home’s admins see your report and your name.',
+        reason: 'What is wrong?',
+        send: 'Send report',
+        sent: 'Report sent',
+        sentMessage: 'An admin will look at it. The item stays visible until then.',
+    },
+    kinds: { diary: 'Diary entry', comment: 'Comment', photo: 'Photo', video: 'Video message', post: 'Post' },
+    hidden: 'Hidden',
+    staffOnly: 'Staff only',
+    showAgain: 'Show again',
+    commentOptions: 'Options for this comment',
+    actions: { dismissed: 'Dismiss', hidden: 'Hide', deleted: 'Delete' },
+    entryActions: { dismissed: 'Dismiss', hidden: 'Make staff only', deleted: 'Withdraw' },
+    questions: {
+        dismissed: { title: 'Dismiss the report?', message: 'The item stays as it is.' },
+        hidden: { title: 'Hide this item?', message: 'Only admins will see it, and they can show it again.' },
+        deleted: { title: 'Delete this item?', message: 'It goes for everyone. This cannot be undone.' },
+    },
+    entryQuestions: {
+        hidden: { title: 'Make this entry staff only?', message: 'The family will no longer see it or its comments.' },
+        deleted: {
+            title: 'Withdraw this entry?',
+            message: 'Staff will see it struck through. The family will see only that an entry was withdrawn.',
+        },
+        reason: 'Reason, for the entry’s history',
+    },
+    queue: {
+        title: 'Moderation',
+        detail: 'Reported entries, comments, photos, videos and posts',
+        waiting_one: '{{count}} report to review',
+        waiting_other: '{{count}} reports to review',
+        empty: 'Nothing to review',
+        emptyHint: 'What members report appears here.',
+        about: 'About {{name}}',
+        byline: '{{name}} · {{moment}}',
+        reportedBy: 'Reported by {{name}} · {{moment}}',
+        erased: 'This text was erased.',
+        gone: 'This item has been deleted or withdrawn meanwhile.',
+        open: { diary: 'Open the entry', post: 'Open the post' },
+        watch: 'Watch the video',
+    },
+} as const;

@@ -1,0 +1,38 @@
+import type { Report, ReportDecision, ReportTarget } from '@carehome/contract/reports';
+import type { Db, Queryable } from '../config/Database';
+import { changeEntry, readEntry, withdrawEntry } from '../repository/DiaryRepository';
+import { deletePhoto, setPhotoHidden } from '../repository/GalleryRepository';
+import { changePost, deletePost } from '../repository/PostRepository';
+import { closeReports, deleteComment, isItemGone, readReport, setCommentHidden } from '../repository/ReportRepository';
+import { deleteMessage, setMessageHidden } from '../repository/VideoMessageRepository';
+import { Refusal } from '../security/Refusal';
+
+type Measure = (db: Queryable, id: string, reason: string) => Promise<unknown>;
+
+async function makeStaffOnly(db: Queryable, id: string, reason: string) {
+    const { version } = await readEntry(db, id);
+    return changeEntry(db, id, { version, staff_only: true, reason });
+}
+
+const MEASURES: Record<ReportTarget, Record<'hidden' | 'deleted', Measure>> = {
+    diary: { hidden: makeStaffOnly, deleted: withdrawEntry },
+    comment: { hidden: (db, id) => setCommentHidden(db, id, true), deleted: deleteComment },
+    photo: { hidden: (db, id) => setPhotoHidden(db, id, true), deleted: deletePhoto },
+    video: { hidden: (db, id) => setMessageHidden(db, id, true), deleted: deleteMessage },
+    post: { hidden: (db, id) => changePost(db, id, { hidden: true }), deleted: deletePost },
+};
+
+/** The item and its reports change together or not at all. */
+export const resolveReport = (db: Db, id: string, { outcome, reason }: ReportDecision): Promise<Report> =>
+    db.transaction(async (transaction) => {
+        const report = await readReport(transaction, id);
+        if (report.outcome === outcome) return report;
+
+        const resolved = report.state === 'open' && (await closeReports(transaction, report, outcome));
+        if (!resolved) throw new Refusal('report_resolved');
+        if (outcome === 'dismissed' || (await isItemGone(transaction, id))) return resolved;
+
+        if (report.target_type === 'diary' && !reason) throw new Refusal('reason_required');
+        await MEASURES[report.target_type][outcome](transaction, report.target_id, reason ?? '');
+        return resolved;
+    });
