@@ -196,6 +196,14 @@ describe('slow clients', () => {
         expect(await answer).toContain('{"received":"a video!"}');
     });
 
+    test('neither an unused connection nor a stalled upload holds up a stop', async () => {
+        const { app, dial } = await serve({}, { stop: 200 });
+        const [unused, stalled] = [await dial(), await dial()];
+        stalled.write(head('PUT /api/upload', 'Content-Type: video/mp4', 'Content-Length: 8'));
+        await once(app.server, 'request');
+        expect(await Promise.all([lastWords(unused), lastWords(stalled), app.close()])).toEqual(['', '', undefined]);
+    });
+
     test('an upload that has stopped is dropped', async () => {
         const socket = await (await serve({}, { silence: 1000 })).dial();
         socket.write(head('PUT /api/upload', 'Content-Type: video/mp4', 'Content-Length: 8'));

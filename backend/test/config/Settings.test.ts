@@ -3,7 +3,7 @@ import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { prepareDataFolder } from '../../src/config/DataFolder';
+import { prepareDataFolder, readOrCreatePrivateFile } from '../../src/config/DataFolder';
 import { isStrongSecret, loadSecret } from '../../src/config/Secret';
 import { loadSettings } from '../../src/config/Settings';
 import { StartError } from '../../src/config/StartError';
@@ -89,6 +89,12 @@ describe('the data folder', () => {
         mkdirSync(dataDir, { mode: 0o755 });
         await prepareDataFolder(loadSettings({ DATA_DIR: dataDir }));
         expect([modeOf(dataDir), modeOf(join(dataDir, 'media'))]).toEqual([0o700, 0o700]);
+    });
+
+    test('keeps the file of whichever server finished it first', async () => {
+        const file = join(scratchFolder(), 'key');
+        const overtaken = async () => `${await readOrCreatePrivateFile(file, () => 'first')}, then another`;
+        expect(await readOrCreatePrivateFile(file, overtaken)).toBe('first');
     });
 
     test('names its setting when it cannot be made', async () => {
