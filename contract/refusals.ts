@@ -1,4 +1,5 @@
 import { authRefusals } from './auth';
+import { callRefusals } from './calls';
 import { diaryRefusals } from './diary';
 import { commonRefusals } from './errors';
 import { mediaRefusals } from './media';
@@ -10,6 +11,7 @@ export const refusals = {
     ...memberRefusals,
     ...diaryRefusals,
     ...mediaRefusals,
+    ...callRefusals,
 };
 export type ErrorCode = keyof typeof refusals;
 

@@ -1,4 +1,5 @@
 import { wireAuth } from './AuthController';
+import { wireCalls } from './CallController';
 import { wireDiary } from './DiaryController';
 import { wireDiaryExport } from './DiaryExportController';
 import { wireGallery } from './GalleryController';
@@ -23,6 +24,7 @@ const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wireMedia,
     wireGallery,
     wireVideoMessages,
+    wireCalls,
 ];
 
 export async function wireApi(wiring: Wiring): Promise<void> {

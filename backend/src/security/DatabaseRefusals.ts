@@ -9,6 +9,9 @@ const FIELDS: Partial<Record<ErrorCode, string>> = {
     same_resident: 'resident_id',
     one_resident_needed: 'links',
     address_taken: 'email',
+    call_in_past: 'starts_at',
+    call_too_far_ahead: 'starts_at',
+    call_invitee_unknown: 'invitee_ids',
 };
 
 function named(code: ErrorCode): Refusal {
