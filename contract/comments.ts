@@ -17,6 +17,8 @@ export const comment = z.object({
     author_role: role.nullable(),
     /** Null once its author's data is erased. */
     text: z.string().nullable(),
+    /** Only admins see a hidden comment. */
+    hidden: z.boolean(),
     created_at: instant,
 });
 export type Comment = z.infer<typeof comment>;

@@ -28,7 +28,11 @@ export const itemEvent = z.object({
         'photo.created',
         'message.created',
         'call.state',
+        'post.created',
         'post.pinned',
+        // Its id is the facility's, since a hidden or deleted post can be named to nobody.
+        'intranet.changed',
+        'report.changed',
     ]),
     id,
     resident_id: id.nullable(),

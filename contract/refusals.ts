@@ -4,6 +4,7 @@ import { diaryRefusals } from './diary';
 import { commonRefusals } from './errors';
 import { mediaRefusals } from './media';
 import { memberRefusals } from './members';
+import { reportRefusals } from './reports';
 
 export const refusals = {
     ...commonRefusals,
@@ -12,6 +13,7 @@ export const refusals = {
     ...diaryRefusals,
     ...mediaRefusals,
     ...callRefusals,
+    ...reportRefusals,
 };
 export type ErrorCode = keyof typeof refusals;
 

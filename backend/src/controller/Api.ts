@@ -6,6 +6,8 @@ import { wireGallery } from './GalleryController';
 import { wireInvites } from './InviteController';
 import { wireMedia } from './MediaController';
 import { wireMembers } from './MemberController';
+import { wirePosts } from './PostController';
+import { wireReports } from './ReportController';
 import { wireResidents } from './ResidentController';
 import type { Wiring } from './Route';
 import { wireSocket } from './SocketController';
@@ -25,6 +27,8 @@ const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wireGallery,
     wireVideoMessages,
     wireCalls,
+    wirePosts,
+    wireReports,
 ];
 
 export async function wireApi(wiring: Wiring): Promise<void> {

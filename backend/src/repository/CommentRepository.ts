@@ -10,7 +10,7 @@ export const commentColumns = sql`
     id, target_type, target_id, author_id,
     (select display_name from members where id = comments.author_id) as author_name,
     (select role from members where id = comments.author_id) as author_role,
-    text, created_at`;
+    text, hidden, created_at`;
 
 export const listComments = (db: Queryable, target: CommentTarget, targetId: string, page: PageQuery) =>
     readPage<Comment>(
