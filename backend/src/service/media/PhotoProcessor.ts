@@ -4,6 +4,7 @@ import { photoFormatOf } from '@carehome/contract/photoFormat';
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
+import { codeOf } from '../../config/DataFolder';
 import { workerQueue } from '../WorkerQueue';
 import type { HeicPixels, HeicTask } from './HeicWorker';
 
@@ -27,8 +28,11 @@ export class PhotoProcessor {
         return this.inTurn(async () => {
             const bytes = await readFile(path);
             if (!photoFormatOf(bytes)) return 'not_a_photo';
-            // The decoders report a broken file with plain errors, and touch nothing but these bytes.
-            return this.convert(bytes).catch(() => 'photo_damaged' as const);
+            return this.convert(bytes).catch((error: unknown) => {
+                // The decoders report a broken file with plain errors. One with a code is the server's own fault.
+                if (codeOf(error)) throw error;
+                return 'photo_damaged' as const;
+            });
         });
     }
 
