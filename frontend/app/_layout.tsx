@@ -2,11 +2,13 @@ import '../services/ZodSetup';
 import '../locales/i18n';
 import { DeviceProvider } from '../contexts/DeviceProvider';
 import { ThemeProvider } from '../contexts/ThemeContext';
+import { useOutboxSending } from '../hooks/useOutbox';
 import { ShellFrame } from '../screens/shell/ShellFrame';
 import { ShellStack } from '../screens/shell/ShellStack';
 import { useSession } from '../store/sessionStore';
 
 export default function RootLayout() {
+    useOutboxSending();
     const residentMode = useSession(({ me }) => me?.role === 'resident');
     return (
         <ThemeProvider residentMode={residentMode}>

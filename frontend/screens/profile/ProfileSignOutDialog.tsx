@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useUnsentCount } from '../../hooks/useOutbox';
 import { accounts } from '../../services/AccountService';
 
 export function ProfileSignOutDialog({ onClose }: { onClose: () => void }) {
     const { t } = useTranslation('profile');
+    const { unsent, attention } = useUnsentCount();
     return (
         <ConfirmDialog
             title={t('signOut.title')}
@@ -13,6 +15,9 @@ export function ProfileSignOutDialog({ onClose }: { onClose: () => void }) {
             danger
             onConfirm={() => accounts.signOut()}
             onClose={onClose}
-        ></ConfirmDialog>
+        >
+            {unsent > 0 && <Banner message={t('signOut.unsent', { count: unsent })} />}
+            {attention > 0 && <Banner tone="caution" message={t('signOut.attention', { count: attention })} />}
+        </ConfirmDialog>
     );
 }

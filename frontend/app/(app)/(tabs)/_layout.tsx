@@ -1,8 +1,10 @@
+import { UnsentBanner } from '../../../components/UnsentBanner';
 import { ShellTabs } from '../../../screens/shell/ShellTabs';
 
 export default function TabsLayout() {
     return (
         <>
+            <UnsentBanner />
             <ShellTabs />
         </>
     );
