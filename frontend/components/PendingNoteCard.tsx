@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CATEGORY_LOOK } from '../constants/categories';
+import { useAttempt } from '../hooks/useAttempt';
 import { useConnection } from '../hooks/useConnection';
 import { useMoment } from '../hooks/useMoment';
 import { useOutbox, type PendingNote } from '../hooks/useOutbox';
@@ -24,11 +25,13 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Cluster } from './Cluster';
 import { DiscardDialog, type Discarded } from './DiscardDialog';
+import { ErrorBanner } from './ErrorBanner';
 import { IconTile } from './IconTile';
 
 const STATE_LOOK = { sent: { icon: Check, tone: 'good' }, attention: { icon: CircleAlert, tone: 'alert' } } as const;
 const WAITING_LOOK = { icon: Clock, tone: 'caution' } as const;
-const NEED_THE_EDITOR = ['version_conflict', 'edit_window_closed', 'entry_withdrawn', 'reason_required'];
+const TOO_LATE_TO_EDIT = ['edit_window_closed', 'entry_withdrawn'];
+const NO_USE_RETRYING = [...TOO_LATE_TO_EDIT, 'version_conflict', 'reason_required'];
 
 function stateOf({ draft, sent }: PendingNote, online: boolean) {
     if (sent) return 'sent';
@@ -52,9 +55,16 @@ function PendingNoteActions({ draft }: { draft: Draft }) {
     const [discarding, setDiscarding] = useState<Draft | null>(null);
     const code = draft.refusal?.code;
     const open = () => router.push({ pathname: '/write', params: { resident: draft.residentId, draft: draft.id } });
+    const basis = { residentId: draft.residentId, draft, target: null };
+    const saveAsNew = useAttempt(() =>
+        outbox.save({ slot: draft.id, basis, note: draft.note, file: null }, { asNewEntry: true }),
+    );
+    const offersNewEntry = code && TOO_LATE_TO_EDIT.includes(code) && !draft.withdrawReason;
     return (
         <Cluster>
-            {code && !NEED_THE_EDITOR.includes(code) && (
+            <ErrorBanner error={saveAsNew.error} />
+            {offersNewEntry && <Button label={t('saveAsNew')} compact busy={saveAsNew.busy} onPress={saveAsNew.run} />}
+            {code && !NO_USE_RETRYING.includes(code) && (
                 <Button label={t('common:retry')} compact onPress={() => inBackground(outbox.retry(draft.id))} />
             )}
             {!draft.withdrawReason && (

@@ -124,7 +124,7 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
                     />
                 )}
             </RowGroup>
-            <LeaveGuard when={editor.cannotKeepTyping && form.unsaved} />
+            <LeaveGuard when={editor.cannotKeepTyping} />
         </Screen>
     );
 }

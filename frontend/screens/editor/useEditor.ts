@@ -32,6 +32,7 @@ export function useEditor({ slot, basis, original, restored }: Opening) {
     const { outbox } = useOutbox();
     const standing = useEditorStanding(basis);
     const [file, setFile] = useState<PhotoFile | null>(null);
+    const [saved, setSaved] = useState(false);
     const [start] = useState(() => valuesOf(restored ?? original));
 
     const form = useForm<typeof start, z.output<typeof noteSchema | typeof noteWithReason>>({
@@ -50,7 +51,7 @@ export function useEditor({ slot, basis, original, restored }: Opening) {
                 typing.paused.current = false;
                 throw error;
             }
-            goBack();
+            setSaved(true);
         },
     });
 
@@ -65,11 +66,16 @@ export function useEditor({ slot, basis, original, restored }: Opening) {
         inBackground(outbox.readPhoto(start).then((kept) => setFile((picked) => picked ?? kept)));
     }, [outbox, start]);
 
+    // After the render that lifts the question about leaving.
+    useEffect(() => {
+        if (saved) goBack();
+    }, [saved]);
+
     return {
         form,
         standing,
         file,
-        cannotKeepTyping: typing.failed && writing !== null,
+        cannotKeepTyping: typing.failed && writing !== null && !saved,
         setPhoto(picked: PhotoFile | null) {
             setFile(picked);
             form.set(

@@ -169,9 +169,9 @@ export class Outbox {
     /** A refused draft is replaced in one write, so that its text is never in two places or in none. */
     private async rewritten({ residentId, draft: seen }: Basis, note: Note): Promise<Draft> {
         const stored = seen && (await this.store.read(seen.id));
+        if (stored && stored.revision !== seen?.revision) throw new DraftChangedError(stored);
         const draft = this.newDraft(residentId, { ...note, reason: null });
-        const replaces = stored?.refusal && stored.revision === seen?.revision;
-        return replaces ? { ...draft, id: stored.id, revision: stored.revision + 1 } : draft;
+        return stored?.refusal ? { ...draft, id: stored.id, revision: stored.revision + 1 } : draft;
     }
 
     private newDraft(residentId: string, note: Note): Draft {
