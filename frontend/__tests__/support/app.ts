@@ -1,7 +1,11 @@
-import { act, cleanup, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
+import { cleanup, render, waitFor } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/testing-library';
+import https from 'node:https';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createElement } from 'react';
 import { accounts } from '../../services/AccountService';
 import { useSession } from '../../store/sessionStore';
 import { newSession } from './server';
@@ -10,13 +14,22 @@ import { setOnline } from './standIns/netInfo';
 /** Gives the app a session of its own, so that signing out leaves the test's client for that member working. */
 export async function signIn({ email }) {
     const tokens = await newSession(email);
-    await act(() => accounts.signIn(tokens));
+    await accounts.signIn(tokens);
+}
+
+/** As `renderRouter`, but with no spell of fake timers, after which rendering on real timers stalls now and then. */
+function renderRoutes(location) {
+    process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+    const context = getMockContext(join(__dirname, '../../app'));
+    return Object.assign(render(createElement(ExpoRoot, { context, location })), {
+        getPathname: () => store.getRouteInfo().pathname,
+        getPathnameWithParams: () => store.getRouteInfo().pathnameWithParams,
+    });
 }
 
 /** Renders the real routes at `path`, signed in as `member` unless that is null. */
 export async function openApp(member, path = '/') {
-    const app = renderRouter(join(__dirname, '../../app'), { initialUrl: member ? '/' : path });
-    jest.useRealTimers();
+    const app = renderRoutes(member ? '/' : path);
     // A real server and socket update the screens at any time, which no act() can wrap.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     await waitFor(() => expect(useSession.getState().status).not.toBe('starting'));
@@ -24,7 +37,7 @@ export async function openApp(member, path = '/') {
 
     await signIn(member);
     await waitFor(() => expect(['/', '/sign-in']).not.toContain(app.getPathname()));
-    if (path !== '/') act(() => router.navigate(path));
+    if (path !== '/') router.navigate(path);
     return app;
 }
 
@@ -32,4 +45,10 @@ afterEach(async () => {
     cleanup();
     setOnline(true);
     await accounts.signOut();
+});
+
+// Ending the session on the server follows in the background, and would find Jest's environment gone.
+afterAll(async () => {
+    do await sleep(250);
+    while (Object.keys(https.globalAgent.sockets).length > 0);
 });
