@@ -28,7 +28,10 @@ export const readExportHeading = (db: Queryable, residentId: string, query: Expo
             from residents where id = ${residentId}`,
     );
 
-/** Nothing here looks at the asker's role: the policies empty the versions, and hide entries and comments. */
+/**
+ * Nothing here looks at the asker's role: the policies empty the versions, and hide entries and comments. A comment that
+ * moderation hid is left out even for an admin, whose printout may be handed on.
+ */
 export const listExportedEntries = (db: Queryable, residentId: string, query: ExportQuery, page: PageQuery) =>
     readPage<ExportedEntry>(
         db,
@@ -46,7 +49,7 @@ export const listExportedEntries = (db: Queryable, residentId: string, query: Ex
                     ) as versions,
                     (
                         select coalesce(json_agg(made order by created_at, id), '[]')
-                        from (select ${commentColumns} from comments where target_id = entry.id) made
+                        from (select ${commentColumns} from comments where target_id = entry.id and not hidden) made
                     ) as comments
                 from (
                     select ${entryColumns} from diary_entries where resident_id = ${residentId} and ${withinDays(query)}

@@ -73,6 +73,15 @@ test('staff get versions and withdrawals, and family only what is shared with th
     ]);
 });
 
+test('a comment that an admin hid is in nobody’s export', async () => {
+    const resident = await newResident();
+    const entry = await writeEntry(home.employee, resident);
+    const comment = (text) => home.employee.must.post(`/diary/${entry.id}/comments`, { text });
+    await comment('Kind');
+    await server.sql('update comments set hidden = true where id = $1', [(await comment('Unkind')).id]);
+    expect((await asJson(home.admin, resident)).entries[0].comments).toMatchObject([{ text: 'Kind' }]);
+});
+
 test('each export is logged, and a refused one is not', async () => {
     const resident = await newResident();
     const { admin: stranger } = await createFacility(server);
