@@ -34,8 +34,19 @@ export class ApiCaller {
         return JSON.parse(String(answer));
     }
 
-    /** A first sign-in, with consent. */
-    async join(email: string, invite_code: string, mailedCode: (email: string) => Promise<string>) {
+    /** Creates a home with the operator's command, and becomes its admin. */
+    async openHome(name: string, email: string, mailedCode: (email: string) => Promise<string>) {
+        const printed = await this.server.run(
+            'add-facility',
+            '--name',
+            name,
+            '--time-zone',
+            'UTC',
+            '--admin-email',
+            email,
+        );
+        const invite_code = printed.trim().split('\n').at(-1)!;
+        this.credentials.add(invite_code);
         await this.call('POST', '/auth/request-code', { email });
         const first = await this.call('POST', '/auth/verify', { email, invite_code, code: await mailedCode(email) });
         const second = await this.call('POST', '/auth/refresh', { refresh_token: first.refresh_token });

@@ -13,7 +13,7 @@ export function careServerOn(host: Host, dataDir: string, env: NodeJS.ProcessEnv
         url,
         caFile: join(dataDir, 'tls', 'ca.pem'),
         start,
-        serve: () => start('serve').waitFor(/Server listening/),
+        serve: () => start('serve').waitFor(/is ready at/),
         run: (...args: string[]) => host.run(process.execPath, [COMMAND, ...args], settings),
     };
 }

@@ -9,6 +9,8 @@ import type { Host } from './Namespaces';
 export const DATABASE_PASSWORD = 'marzipan-lighthouse';
 export const MAIL_PASSWORD = 'gooseberry-anvil';
 
+export const codeIn = (mail: string) => /(?<=\s)\d{6}(?=[\s.,])/.exec(mail)?.[0];
+
 export const startScript = (host: Host, name: string, ...args: string[]) =>
     host.start(process.execPath, [join(import.meta.dirname, name), host.address, ...args]).waitFor(/listening/);
 
@@ -67,7 +69,7 @@ export async function startMailServer(host: Host, options: object) {
         const unused = () =>
             mails()
                 .filter(({ to }) => to === email)
-                .map(({ raw }) => /(?<=\s)\d{6}(?=[\s.,])/.exec(raw)?.[0])
+                .map(({ raw }) => codeIn(raw))
                 .find((code) => code && !usedCodes.has(code));
         const code = await vi.waitUntil(unused, { timeout: 30_000 });
         usedCodes.add(code);
@@ -76,4 +78,3 @@ export async function startMailServer(host: Host, options: object) {
 
     return { url: `smtp://home:${MAIL_PASSWORD}@${host.address}:587`, program, mails, nextCode, usedCodes };
 }
-export type MailServer = Awaited<ReturnType<typeof startMailServer>>;
