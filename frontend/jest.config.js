@@ -24,6 +24,9 @@ function project(displayName, platform, extension) {
             '^axios$': inPackages('axios/dist/node/axios.cjs'),
             '^lucide-react-native/icons/(.*)$': inPackages('lucide-react-native/dist/cjs/icons/$1.js'),
         },
+        // renderRouter fakes the timers for a moment. StatusBar would keep a fake id and later hand it to the real
+        // clearImmediate, after which Node runs no immediates and React stops rendering.
+        fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
         setupFiles: [...preset.setupFiles, '<rootDir>/__tests__/support/standIns/install.js'],
         setupFilesAfterEnv: ['<rootDir>/__tests__/support/aroundEach.js'],
     };

@@ -1,11 +1,9 @@
-import { cleanup, render, waitFor } from '@testing-library/react-native';
-import { ExpoRoot, router } from 'expo-router';
-import { store } from 'expo-router/build/global-state/router-store';
-import { getMockContext } from 'expo-router/testing-library';
+import { cleanup, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
 import https from 'node:https';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createElement } from 'react';
 import { accounts } from '../../services/AccountService';
 import { useSession } from '../../store/sessionStore';
 import { newSession } from './server';
@@ -17,19 +15,10 @@ export async function signIn({ email }) {
     await accounts.signIn(tokens);
 }
 
-/** As `renderRouter`, but with no spell of fake timers, after which rendering on real timers stalls now and then. */
-function renderRoutes(location) {
-    process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-    const context = getMockContext(join(__dirname, '../../app'));
-    return Object.assign(render(createElement(ExpoRoot, { context, location })), {
-        getPathname: () => store.getRouteInfo().pathname,
-        getPathnameWithParams: () => store.getRouteInfo().pathnameWithParams,
-    });
-}
-
 /** Renders the real routes at `path`, signed in as `member` unless that is null. */
 export async function openApp(member, path = '/') {
-    const app = renderRoutes(member ? '/' : path);
+    const app = renderRouter(join(__dirname, '../../app'), { initialUrl: member ? '/' : path });
+    jest.useRealTimers();
     // A real server and socket update the screens at any time, which no act() can wrap.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     await waitFor(() => expect(useSession.getState().status).not.toBe('starting'));

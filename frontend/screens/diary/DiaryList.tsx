@@ -7,13 +7,15 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
+import { PendingNoteCard } from '../../components/PendingNoteCard';
 import { useMe } from '../../hooks/useAccount';
 import { useDiary } from '../../hooks/useDiary';
+import { usePendingNotes } from '../../hooks/useOutbox';
 import { useServerNow } from '../../hooks/useServerNow';
 import { isFiltering, type DiaryFilter } from '../../services/DiaryFilter';
 import { dayHeading, dayKey, formatMoment } from '../../services/TimeFormat';
@@ -38,6 +40,7 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
     const today = dayKey(now, zone);
     const filtering = isFiltering(filter);
     const { whole, shown, savedOnly, searchTooLong } = useDiary(resident.id, filter);
+    const pending = usePendingNotes(resident.id, whole.items);
     const { isNew, buried, dismissBuried } = useDiaryUnread(resident, whole, !filtering);
     const rows = useMemo(() => withDayHeadings(shown.items, zone), [shown.items, zone]);
 
@@ -76,6 +79,9 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
                     action={{ label: t('late.show'), onPress: () => showBuried(buried.occurred_at) }}
                 />
             )}
+            {pending.map((note) => (
+                <PendingNoteCard key={note.draft.id} note={note} />
+            ))}
         </>
     );
 
@@ -102,7 +108,7 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
             items={rows}
             renderItem={({ item }) => renderRow(item)}
             header={header}
-            empty={empty}
+            empty={pending.length > 0 && !filtering ? <View /> : empty}
             windowSize={7}
         />
     );
