@@ -1,4 +1,4 @@
-import { FUTURE_SLACK, OLDEST_BELIEVABLE } from '@carehome/contract/diaryRules';
+import { FUTURE_SLACK, OLDEST_BELIEVABLE, TRAVEL_TIME } from '@carehome/contract/diaryRules';
 import type { Draft } from './DraftFormat';
 import type { ClockReading } from './OutboxPorts';
 
@@ -16,7 +16,9 @@ export interface ClockFix extends ClockReading {
 export function serverTimeOf(saved: ClockReading, now: ClockFix): number | null {
     const sameRun = saved.run === now.run;
     const latest = now.server - (sameRun ? now.ticks - saved.ticks : 0);
-    const countedBack = now.server - (now.wall - saved.wall);
+    // A small difference is the reply's own travel time, and correcting for it would shuffle notes.
+    const drift = now.server - now.wall;
+    const countedBack = saved.wall + (Math.abs(drift) <= TRAVEL_TIME ? 0 : drift);
     const possible = [countedBack, saved.believed].filter(
         (time) => time <= latest + FUTURE_SLACK && time >= latest - OLDEST_BELIEVABLE,
     );
