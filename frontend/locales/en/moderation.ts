@@ -19,11 +19,12 @@ export default {
     staffOnly: 'Staff only',
     showAgain: 'Show again',
     commentOptions: 'Options for this comment',
-    actions: { dismissed: 'Dismiss', hidden: 'Hide', deleted: 'Delete' },
+    actions: { dismissed: 'Dismiss', hidden: 'Hide', shown: 'Show again', deleted: 'Delete' },
     entryActions: { dismissed: 'Dismiss', hidden: 'Make staff only', deleted: 'Withdraw' },
     questions: {
         dismissed: { title: 'Dismiss the report?', message: 'The item stays as it is.' },
         hidden: { title: 'Hide this item?', message: 'Only admins will see it, and they can show it again.' },
+        shown: { title: 'Show this item again?', message: 'Everyone who could see it before will see it.' },
         deleted: { title: 'Delete this item?', message: 'It goes for everyone. This cannot be undone.' },
     },
     entryQuestions: {
@@ -39,6 +40,7 @@ export default {
         detail: 'Reported entries, comments, photos, videos and posts',
         waiting_one: '{{count}} report to review',
         waiting_other: '{{count}} reports to review',
+        waitingOver: 'Over {{count}} reports to review',
         empty: 'Nothing to review',
         emptyHint: 'What members report appears here.',
         about: 'About {{name}}',

@@ -1,0 +1,69 @@
+import { limits } from '@carehome/contract/limits';
+import { newPost, postEndpoints } from '@carehome/contract/posts';
+import { router } from 'expo-router';
+import Pin from 'lucide-react-native/icons/pin';
+import { lazy, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Field } from '../../components/Field';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { LoadingState } from '../../components/LoadingState';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ToggleRow } from '../../components/ToggleRow';
+import { useMe } from '../../hooks/useAccount';
+import { useConnection } from '../../hooks/useConnection';
+import { useForm } from '../../hooks/useForm';
+import { useWrite } from '../../hooks/useWrite';
+
+// On the web the rich text library brings ProseMirror, which the diary's first load can do without.
+const IntranetBodyField = lazy(() => import('./IntranetBodyField'));
+
+export function IntranetEditorScreen() {
+    const { t } = useTranslation('intranet');
+    const { role } = useMe();
+    const { online } = useConnection();
+    const { send } = useWrite(postEndpoints.create, { invalidates: [postEndpoints.list] });
+    const form = useForm({
+        schema: newPost,
+        initialValues: { title: '', body_html: '', pinned: false },
+        async onSubmit(body) {
+            await send({ body });
+            router.dismissTo('/intranet');
+        },
+    });
+
+    const footer = (
+        <>
+            <ErrorBanner error={form.failure} />
+            {!online && (
+                <AppText variant="caption" tone="soft">
+                    {t('editor.offline')}
+                </AppText>
+            )}
+            <Button label={t('editor.publish')} disabled={!online} busy={form.isSubmitting} onPress={form.submit} />
+        </>
+    );
+    return (
+        <Screen title={t('editor.title')} subtitle={t('editor.audience')} footer={footer}>
+            <LeaveGuard when={form.unsaved} />
+            <Field label={t('editor.titleField')} limit={limits.postTitle} {...form.field('title')} />
+            <Suspense fallback={<LoadingState />}>
+                <IntranetBodyField error={form.errorOf('body_html')} onChange={(html) => form.set('body_html', html)} />
+            </Suspense>
+            {role === 'admin' && (
+                <RowGroup>
+                    <ToggleRow
+                        label={t('editor.pin')}
+                        detail={t('editor.pinHint')}
+                        icon={Pin}
+                        value={form.values.pinned}
+                        onChange={(pinned) => form.set('pinned', pinned)}
+                    />
+                </RowGroup>
+            )}
+        </Screen>
+    );
+}
