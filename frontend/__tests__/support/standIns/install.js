@@ -28,3 +28,11 @@ jest.mock('../../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES', () =>
     require('../../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.web'),
 );
 jest.mock('expo-file-system', () => require('./fileSystem').withNetwork(jest.requireActual('expo-file-system')));
+
+jest.mock('react-native-webrtc', () => require('./webRtc'));
+jest.mock('react-native-incall-manager', () => ({
+    start: jest.fn(),
+    stop: jest.fn(),
+    startRingtone: jest.fn(),
+    stopRingtone: jest.fn(),
+}));
