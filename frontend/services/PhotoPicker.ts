@@ -1,16 +1,14 @@
 import { limits } from '@carehome/contract/limits';
 import { photoFormatOf, type PhotoFormat } from '@carehome/contract/photoFormat';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { discardFile, readFile } from './LocalFile';
+import { choosePicture, type ChosenPicture, type PhotoSource } from './PhotoChooser';
 
 export interface PickedPhoto {
     bytes: Uint8Array;
     contentType: string;
 }
-
-export type PhotoSource = 'camera' | 'library';
 
 export class PhotoError extends Error {
     override readonly name = 'PhotoError';
@@ -22,22 +20,10 @@ export class PhotoError extends Error {
     }
 }
 
-const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: false };
 const JPEG_QUALITY = 0.85;
 
-async function launch(source: PhotoSource): Promise<ImagePicker.ImagePickerResult> {
-    if (source === 'camera') {
-        if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) throw new PhotoError('camera_denied');
-        return ImagePicker.launchCameraAsync(OPTIONS);
-    }
-    return ImagePicker.launchImageLibraryAsync(OPTIONS).catch((error: unknown) => {
-        // In a browser, the picker fails only on a file that is no picture.
-        throw Platform.OS === 'web' ? new PhotoError('not_a_photo') : error;
-    });
-}
-
 /** Drawing the picture anew also turns it upright and leaves its location behind. */
-async function downscale({ uri, width, height }: ImagePicker.ImagePickerAsset, format: PhotoFormat) {
+async function downscale({ uri, width, height }: ChosenPicture, format: PhotoFormat) {
     const context = ImageManipulator.manipulate(uri);
     if (Math.max(width, height) > limits.photoEdge) {
         context.resize(width > height ? { width: limits.photoEdge } : { height: limits.photoEdge });
@@ -50,12 +36,14 @@ async function downscale({ uri, width, height }: ImagePicker.ImagePickerAsset, f
         return { bytes: await readFile(saved.uri), contentType: `image/${savedAs}` };
     } finally {
         discardFile(saved.uri);
+        // In a browser the rendered image is a copy of its own, which `release` leaves in memory.
+        if ('uri' in image) discardFile(String(image.uri));
         context.release();
         image.release();
     }
 }
 
-async function prepare(asset: ImagePicker.ImagePickerAsset): Promise<PickedPhoto> {
+async function prepare(asset: ChosenPicture): Promise<PickedPhoto> {
     if ((asset.fileSize ?? 0) > limits.photoBytes) throw new PhotoError('photo_too_large');
     const bytes = await readFile(asset.uri);
     const format = photoFormatOf(bytes);
@@ -73,7 +61,8 @@ async function prepare(asset: ImagePicker.ImagePickerAsset): Promise<PickedPhoto
 
 /** Null if the member cancels. The picker's own copy is deleted, so the photo is then in memory only. */
 export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto | null> {
-    const asset = (await launch(source)).assets?.[0];
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) throw new PhotoError('camera_denied');
+    const asset = await choosePicture(source);
     if (!asset) return null;
     try {
         return await prepare(asset);
