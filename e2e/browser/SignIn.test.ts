@@ -27,6 +27,7 @@ test('acceptance check 1: a new home’s admin invites a relative, who consents 
     await page.getByLabel('Time zone').fill('Narnia');
     await press(page, 'Create home');
     await page.getByText('Enter a time zone such as Europe/London.').waitFor();
+    await expect.poll(() => page.locator(':focus').getAttribute('aria-label')).toBe('Time zone');
     await admin.screenshot('setup');
     expect(await accessProblems(page)).toEqual([]);
     await page.getByLabel('Time zone').fill('europe/london');

@@ -1,5 +1,5 @@
 import { countCharacters } from '@carehome/contract/text';
-import { useId, type Ref } from 'react';
+import { useId, useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
@@ -17,12 +17,17 @@ export interface FieldProps extends TextInputProps {
     /** Shows a counter. Text past the limit is kept, and refused on save. */
     limit?: number;
     ref?: Ref<TextInput>;
+    /** The form's own hold on the input, which leaves `ref` free for the screen. */
+    formRef?: Ref<TextInput>;
 }
 
-export function Field({ label, error, hint, limit, style, ...input }: FieldProps) {
+export function Field({ label, error, hint, limit, style, ref, formRef, ...input }: FieldProps) {
     const { t } = useTranslation();
     const { colors, scheme } = useTheme();
     const styles = useFieldStyles();
+    const inputRef = useRef<TextInput>(null);
+    useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+    useImperativeHandle(formRef, () => inputRef.current as TextInput, []);
     const noteId = useId();
     const note = error ?? hint;
     const count = countCharacters(input.value);
@@ -30,6 +35,7 @@ export function Field({ label, error, hint, limit, style, ...input }: FieldProps
         <View style={styles.field}>
             <AppText variant="label">{label}</AppText>
             <TextInput
+                ref={inputRef}
                 aria-label={label}
                 aria-invalid={Boolean(error)}
                 aria-describedby={note ? noteId : undefined}

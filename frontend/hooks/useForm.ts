@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@carehome/contract/refusals';
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type * as z from 'zod';
 import { isRefusal } from '../services/ApiError';
 
@@ -49,6 +50,16 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
         },
     });
 
+    // The refused field may be scrolled out of view, so each failed try takes the writer to it.
+    const inputs = useRef<Record<string, TextInput | null>>({});
+    const focusRefused = useEffectEvent(() => {
+        const name = Object.keys(inputs.current).find((field) => formik.errors[field]);
+        if (name) inputs.current[name]?.focus();
+    });
+    useEffect(() => {
+        if (formik.submitCount > 0 && !formik.isSubmitting) focusRefused();
+    }, [formik.submitCount, formik.isSubmitting]);
+
     const errorOf = (name: Name<Values>) =>
         formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined;
 
@@ -67,6 +78,7 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
             value: formik.values[name] as string,
             onChangeText: (text: string) => void formik.setFieldValue(name, text),
             error: errorOf(name),
+            formRef: (input: TextInput | null) => void (inputs.current[name] = input),
         }),
         submit() {
             if (!formik.isSubmitting) void formik.submitForm();

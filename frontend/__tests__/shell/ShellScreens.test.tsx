@@ -86,6 +86,7 @@ test('a resident gets large text, can choose the dark theme and signs out', asyn
     act(() => useAppearanceStore.setState({ mode: 'automatic' }));
 
     await press('Sign out');
+    await screen.findByText('Sign out?');
     fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
     await screen.findByRole('button', { name: 'Send code' });
 });

@@ -16,7 +16,7 @@ export function ProfileSignOutDialog({ onClose }: { onClose: () => void }) {
             onConfirm={() => accounts.signOut()}
             onClose={onClose}
         >
-            {unsent > 0 && <Banner message={t('signOut.unsent', { count: unsent })} />}
+            {unsent > attention && <Banner message={t('signOut.unsent', { count: unsent - attention })} />}
             {attention > 0 && <Banner tone="caution" message={t('signOut.attention', { count: attention })} />}
         </ConfirmDialog>
     );
