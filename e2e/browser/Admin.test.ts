@@ -179,6 +179,7 @@ test.each([
 
         await page.getByRole('tab', { name: 'Admin' }).click();
         await check('admin', 'Access log');
+        expect(await page.getByText('No entries yet').isVisible(), 'the tab left behind').toBe(false);
         for (const [row, name, shown] of [
             ['Invite a member', 'invite', 'Samuel Sample'],
             ['Pending invites', 'invites', 'Valid until'],

@@ -38,6 +38,7 @@ const useStyles = themedStyles(({ colors, target }) => ({
         maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         gap: space.sm,
         paddingHorizontal: space.lg,
         paddingVertical: space.xs,

@@ -71,7 +71,12 @@ function Day({ date, marking, state, onPress }: DayProps) {
             onPress={() => onPress?.(date)}
             style={[styles.day, state === 'today' && styles.today, selected && styles.selected]}
         >
-            <AppText variant="label" tone={selected ? 'onAction' : 'text'} maxFontSizeMultiplier={1.5}>
+            <AppText
+                variant="label"
+                tone={selected ? 'onAction' : 'text'}
+                maxFontSizeMultiplier={1.3}
+                style={styles.number}
+            >
                 {date.day}
             </AppText>
         </Touchable>
@@ -97,7 +102,7 @@ export default function DayCalendar({ value, onChange, min, max }: DayCalendarPr
     );
 }
 
-const useStyles = themedStyles(({ colors, target }) => ({
+const useStyles = themedStyles(({ colors, target, crowded }) => ({
     calendar: { marginHorizontal: -space.lg, paddingLeft: 0, paddingRight: 0 },
     line: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.xs },
     share: { flex: 1 },
@@ -108,6 +113,8 @@ const useStyles = themedStyles(({ colors, target }) => ({
         justifyContent: 'center',
         borderRadius: radius.pill,
     },
+    // Seven columns share the width, however large the text.
+    number: crowded ? { fontSize: 20 } : {},
     today: { backgroundColor: colors.actionWash },
     selected: { backgroundColor: colors.action },
 }));

@@ -25,8 +25,8 @@ export const TABS: Tab[] = [
 /** The width that a one-word label such as "Messages" needs, in multiples of its font size. */
 export const TAB_EMS = 5.1;
 
-export function splitTabs<Item>(tabs: Item[], width: number, fontSize: number) {
-    const places = Math.max(2, Math.floor(width / (fontSize * TAB_EMS)));
+export function splitTabs<Item>(tabs: Item[], length: number, fontSize: number) {
+    const places = Math.max(2, Math.floor(length / (fontSize * TAB_EMS)));
     const shown = tabs.length <= places ? tabs.length : places - 1;
     return { shown: tabs.slice(0, shown), overflow: tabs.slice(shown) };
 }

@@ -14,8 +14,10 @@ const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, 
 test('a form keeps its text through every kind of failure, and closes only on success', async () => {
     const onConfirm = jest
         .fn()
-        .mockRejectedValueOnce(REFUSED_FIELD)
-        .mockRejectedValueOnce(REFUSED_403)
+        .mockRejectedValueOnce(
+            new ApiError('refused', { status: 400, code: 'bad_input', fields: { reason: 'Say more.' } }),
+        )
+        .mockRejectedValueOnce(new ApiError('refused', { status: 403, code: 'not_allowed' }))
         .mockRejectedValueOnce(new ApiError('timeout'));
     const onClose = jest.fn();
     show(<ReasonDialog title="Withdraw" label="Reason" confirmLabel="Go" onConfirm={onConfirm} onClose={onClose} />);

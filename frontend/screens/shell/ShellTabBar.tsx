@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionMenu } from '../../components/ActionMenu';
 import { AppText } from '../../components/AppText';
@@ -69,7 +69,8 @@ export function ShellTabBar({ tabs, current, rail, onChoose }: Props) {
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const width = useWindowDimensions().width - insets.left - insets.right;
+    const { width, height } = useWindowDimensions();
+    const length = rail ? height - insets.top - insets.bottom : width - insets.left - insets.right;
     const labelSize = useLabelSize();
     const [menuOpen, setMenuOpen] = useState(false);
 
@@ -79,7 +80,7 @@ export function ShellTabBar({ tabs, current, rail, onChoose }: Props) {
         selected: name === current,
         onPress: () => onChoose(name),
     }));
-    const { shown, overflow } = splitTabs(choices, rail ? Infinity : width, labelSize);
+    const { shown, overflow } = splitTabs(choices, length, labelSize);
     const list = (
         <View role="tablist" aria-label={t('tabs.label')} style={!rail && styles.line}>
             {shown.map((choice) => (
@@ -103,7 +104,7 @@ export function ShellTabBar({ tabs, current, rail, onChoose }: Props) {
                 { paddingBottom: insets.bottom },
             ]}
         >
-            {rail ? <ScrollView>{list}</ScrollView> : list}
+            {list}
             {menuOpen && <ActionMenu title={t('tabs.more')} actions={overflow} onClose={() => setMenuOpen(false)} />}
         </View>
     );

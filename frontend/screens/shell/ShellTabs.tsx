@@ -1,11 +1,19 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { RoleGuard } from '../../components/RoleGuard';
 import { TABS } from '../../constants/tabs';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useMe } from '../../hooks/useAccount';
 import { WIDE_FROM } from '../../styles/scales';
 import { ShellTabBar } from './ShellTabBar';
+
+/** On the web a tab that is left only goes behind the others, where the keyboard would still walk through it. */
+function TabScene({ children }: { children: ReactNode }) {
+    const behind = !useIsFocused() && Platform.OS === 'web';
+    return <View style={[{ flex: 1 }, behind && { visibility: 'hidden' }]}>{children}</View>;
+}
 
 export function ShellTabs() {
     const { role } = useMe();
@@ -20,7 +28,9 @@ export function ShellTabs() {
                 sceneStyle: { backgroundColor: colors.page },
             }}
             screenLayout={({ route, children }) => (
-                <RoleGuard allow={() => tabs.some(({ name }) => name === route.name)}>{children}</RoleGuard>
+                <RoleGuard allow={() => tabs.some(({ name }) => name === route.name)}>
+                    <TabScene>{children}</TabScene>
+                </RoleGuard>
             )}
             tabBar={({ state, navigation }) => (
                 <ShellTabBar
