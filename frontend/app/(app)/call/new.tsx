@@ -1,0 +1,13 @@
+import { mayContribute } from '@carehome/contract/roles';
+import { useLocalSearchParams } from 'expo-router';
+import { RoleGuard } from '../../../components/RoleGuard';
+import { CallFormScreen } from '../../../screens/calls/CallFormScreen';
+
+export default function NewCallRoute() {
+    const { resident = '', when } = useLocalSearchParams<{ resident?: string; when?: string }>();
+    return (
+        <RoleGuard allow={mayContribute}>
+            <CallFormScreen residentId={resident} atOnce={when === 'now'} />
+        </RoleGuard>
+    );
+}

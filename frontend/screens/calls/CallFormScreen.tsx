@@ -1,0 +1,27 @@
+import { callEndpoints } from '@carehome/contract/calls';
+import { limits } from '@carehome/contract/limits';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { useList } from '../../hooks/useList';
+import { useResident } from '../../hooks/useResidents';
+import { useWholeList } from '../../hooks/useWholeList';
+import { CallForm } from './CallForm';
+
+export function CallFormScreen({ residentId, atOnce }: { residentId: string; atOnce: boolean }) {
+    const { t } = useTranslation('calls');
+    const resident = useResident(residentId);
+    const people = useWholeList(
+        useList(callEndpoints.invitees, { params: { id: residentId }, query: { limit: limits.maxPageSize } }),
+    );
+    const title = t(atOnce ? 'callNow' : 'schedule');
+    if (resident && !people.loading && !people.hasMore && !people.error) {
+        return <CallForm title={title} resident={resident} people={people.items} atOnce={atOnce} />;
+    }
+    return (
+        <Screen title={title} subtitle={resident?.name}>
+            {people.error ? <ErrorState error={people.error} onRetry={people.refresh} /> : <LoadingState />}
+        </Screen>
+    );
+}
