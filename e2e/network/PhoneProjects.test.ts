@@ -24,7 +24,7 @@ function usePrebuild(files = {}) {
         for (const [name, content] of Object.entries(files)) writeFileSync(join(folder, name), content);
         symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'));
         await npx(['expo', 'prebuild', '--no-install']);
-    });
+    }, 300_000);
     afterAll(() => rmSync(folder, { recursive: true, force: true }));
 
     return {
