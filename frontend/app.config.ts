@@ -47,7 +47,7 @@ const config: ExpoConfig = {
     web: { output: 'single', favicon: './assets/favicon.png', themeColor: BLUE },
     extra: { crashReports: hasFirebase },
     plugins: [
-        'expo-router',
+        ['expo-router', { sitemap: false }],
         'expo-image',
         'expo-video',
         ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BLUE }],
