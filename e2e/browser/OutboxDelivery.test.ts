@@ -133,7 +133,7 @@ test('killed offline: the saved note keeps its photo, the half-typed one returns
     await app.killAndReopen();
     await expect
         .poll(() => pendingCards(app).allInnerTexts())
-        .toEqual([expect.stringMatching(/gooseberries\s+With a photo/)]);
+        .toEqual([expect.stringMatching(/gooseberries\s+Waiting to send\s+With a photo/)]);
     await app.screenshot('outbox-pending');
     await button(app, 'Add entry').click();
     expect(await noteField(app).inputValue()).toBe('Seemed lightheaded at');

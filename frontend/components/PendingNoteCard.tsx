@@ -26,7 +26,6 @@ import { Card } from './Card';
 import { Cluster } from './Cluster';
 import { DiscardDialog, type Discarded } from './DiscardDialog';
 import { ErrorBanner } from './ErrorBanner';
-import { IconTile } from './IconTile';
 
 const STATE_LOOK = { sent: { icon: Check, tone: 'good' }, attention: { icon: CircleAlert, tone: 'alert' } } as const;
 const WAITING_LOOK = { icon: Clock, tone: 'caution' } as const;
@@ -55,10 +54,7 @@ function PendingNoteActions({ draft }: { draft: Draft }) {
     const [discarding, setDiscarding] = useState<Draft | null>(null);
     const code = draft.refusal?.code;
     const open = () => router.push({ pathname: '/write', params: { resident: draft.residentId, draft: draft.id } });
-    const basis = { residentId: draft.residentId, draft, target: null };
-    const saveAsNew = useAttempt(() =>
-        outbox.save({ slot: draft.id, basis, note: draft.note, file: null }, { asNewEntry: true }),
-    );
+    const saveAsNew = useAttempt(() => outbox.saveAsNewEntry(draft));
     const offersNewEntry = code && TOO_LATE_TO_EDIT.includes(code) && !draft.withdrawReason;
     return (
         <Cluster>
@@ -96,29 +92,22 @@ export function PendingNoteCard({ note: pending }: { note: PendingNote }) {
     const state = stateOf(pending, useConnection().online);
     const { draft } = pending;
     const { note, refusal } = draft;
+    const look = state === 'sent' || state === 'attention' ? STATE_LOOK[state] : WAITING_LOOK;
     return (
         <View testID="pending-note">
             <Card style={[styles.card, refusal && styles.refused]}>
                 <View style={styles.heading}>
-                    <IconTile {...CATEGORY_LOOK[note.category]} />
-                    <View style={styles.titles}>
-                        <AppText bold>{t(`diary:categories.${note.category}`)}</AppText>
-                        <AppText variant="caption" tone="soft">
-                            {moment(new Date(believedTimeOf(draft)).toISOString())}
-                        </AppText>
-                    </View>
-                    <Badge
-                        label={t(`state.${state}`)}
-                        {...(state === 'sent' || state === 'attention' ? STATE_LOOK[state] : WAITING_LOOK)}
-                    />
+                    <Badge label={t(`diary:categories.${note.category}`)} {...CATEGORY_LOOK[note.category]} />
+                    <AppText variant="caption" tone="soft" bold>
+                        {moment(new Date(believedTimeOf(draft)).toISOString())}
+                    </AppText>
                 </View>
                 <AppText selectable>{note.text}</AppText>
-                {(note.staffOnly || note.photo.kind === 'local') && (
-                    <Cluster>
-                        {note.staffOnly && <Badge label={t('staffOnly')} icon={Lock} />}
-                        {note.photo.kind === 'local' && <Badge label={t('photo.waiting')} icon={ImageIcon} />}
-                    </Cluster>
-                )}
+                <Cluster>
+                    <Badge label={t(`state.${state}`)} {...look} />
+                    {note.staffOnly && <Badge label={t('staffOnly')} icon={Lock} />}
+                    {note.photo.kind === 'local' && <Badge label={t('photo.waiting')} icon={ImageIcon} />}
+                </Cluster>
                 {refusal && (
                     <Banner
                         tone="alert"
@@ -134,6 +123,11 @@ export function PendingNoteCard({ note: pending }: { note: PendingNote }) {
 const useStyles = themedStyles(({ colors }) => ({
     card: { gap: space.md, borderStyle: 'dashed', borderColor: colors.outline },
     refused: { borderStyle: 'solid', borderColor: colors.alert },
-    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-    titles: { flexGrow: 1 },
+    heading: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: space.sm,
+    },
 }));

@@ -15,7 +15,8 @@ export default {
     staffOnly: 'Staff only',
     readers: {
         staff: 'Only staff will be able to read this.',
-        family: 'Staff and {{names}} will be able to read this.',
+        family_one: 'Staff and {{last}} will be able to read this.',
+        family_other: 'Staff, {{others}} and {{last}} will be able to read this.',
     },
     photo: { label: 'Photo with this note', remove: 'Remove photo', waiting: 'With a photo' },
     when: {
@@ -88,7 +89,7 @@ export default {
         count_other: '{{count}} notes not sent yet',
         attention_one: '1 needs attention',
         attention_other: '{{count}} need attention',
-        halfTyped_one: '1 note is typed but not saved',
-        halfTyped_other: '{{count}} notes are typed but not saved',
+        halfTyped_one: '1 half-typed note',
+        halfTyped_other: '{{count}} half-typed notes',
     },
 } as const;

@@ -3,7 +3,7 @@ import { limits } from '@carehome/contract/limits';
 import type { Resident } from '@carehome/contract/residents';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -27,6 +27,9 @@ import type { Opening } from './EditorOpening';
 import { EditorPhoto } from './EditorPhoto';
 import { EditorTime } from './EditorTime';
 import { useEditor, type Editor } from './useEditor';
+
+const TEXT_HEIGHT = 150;
+const BORDERS = 2;
 
 function EditorFooter({ editor: { form, standing } }: { editor: Editor }) {
     const { t } = useTranslation(['editor', 'common']);
@@ -62,12 +65,15 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
     const { form, standing } = editor;
     const { values } = form;
     const textField = useRef<TextInput>(null);
+    // A phone's field grows with its text by itself; a browser's does not.
+    const [textHeight, setTextHeight] = useState(0);
 
     const { draft, target } = opening.basis;
     const task = t(target || draft?.target ? 'edit' : draft ? 'change' : 'new');
     const readers = (values.staffOnly ? [] : (resident?.readers ?? []))
         .filter((reader) => reader.health_notes || values.category !== 'health_note')
         .map((reader) => reader.display_name);
+    const named = { count: readers.length, others: readers.slice(0, -1).join(', '), last: readers.at(-1) };
     const categories = category.options.map((value) => ({
         value,
         label: t(`diary:categories.${value}`),
@@ -101,7 +107,8 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
                 hint={standing.editableUntil && t('editableUntil', { when: moment(standing.editableUntil) })}
                 limit={limits.entryText}
                 multiline
-                style={styles.text}
+                style={{ minHeight: Math.max(TEXT_HEIGHT, textHeight + BORDERS) }}
+                onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
                 {...form.field('text')}
             />
             {standing.needsReason && <Field label={t('reason')} hint={t('reasonHint')} {...form.field('reason')} />}
@@ -110,9 +117,7 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
                 <ToggleRow
                     label={t('staffOnly')}
                     icon={Lock}
-                    detail={
-                        readers.length > 0 ? t('readers.family', { names: readers.join(', ') }) : t('readers.staff')
-                    }
+                    detail={readers.length > 0 ? t('readers.family', named) : t('readers.staff')}
                     value={values.staffOnly}
                     onChange={(value) => form.set('staffOnly', value)}
                 />
@@ -130,9 +135,8 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
 }
 
 const styles = StyleSheet.create({
-    text: { minHeight: 150 },
     footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-    author: { flexGrow: 1, flexBasis: 130, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    author: { flexGrow: 8, flexBasis: 130, flexDirection: 'row', alignItems: 'center', gap: space.sm },
     name: { flex: 1 },
-    save: { flexGrow: 1, minWidth: 130, maxWidth: '100%' },
+    save: { flexGrow: 1, minWidth: 120, maxWidth: '100%' },
 });

@@ -101,6 +101,17 @@ export class Outbox {
         return draft;
     }
 
+    /** Turns a refused change into an entry of its own. */
+    async saveAsNewEntry(draft: Draft): Promise<void> {
+        await this.store.exclusively(async () => {
+            const stored = await this.store.read(draft.id);
+            if (!stored?.refusal) return;
+            const basis = { residentId: stored.residentId, draft: stored, target: null };
+            await this.store.put(stored.id, await this.rewritten(basis, stored.note));
+        });
+        this.wake();
+    }
+
     keepTyped({ slot, basis, note, file }: Writing<TypedNote>): Promise<void> {
         return this.store.exclusively(async () => {
             await this.store.keepPhoto(note, file);
