@@ -8,9 +8,11 @@ import { useMoment } from '../../hooks/useMoment';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { AppText } from '../AppText';
+import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ErrorBanner } from '../ErrorBanner';
 import { LoadingState } from '../LoadingState';
+import { CommentMenu } from './CommentMenu';
 
 export interface CommentsProps {
     endpoints: CommentEndpoints;
@@ -21,6 +23,7 @@ export interface CommentsProps {
 export function CommentThread({ endpoints, targetId }: CommentsProps) {
     const { t } = useTranslation('diary');
     const styles = useStyles();
+    const me = useMe();
     const { items, loading, error, refresh, hasMore, loadingMore, loadMore } = useComments(endpoints, targetId);
 
     return (
@@ -29,7 +32,10 @@ export function CommentThread({ endpoints, targetId }: CommentsProps) {
             {loading && <LoadingState />}
             {!loading && !error && items.length === 0 && <AppText tone="soft">{t('comments.none')}</AppText>}
             {items.map((comment) => (
-                <CommentBubble key={comment.id} comment={comment} />
+                <View key={comment.id} style={[styles.line, comment.author_id === me.id && styles.ownLine]}>
+                    <CommentBubble comment={comment} />
+                    <CommentMenu comment={comment} endpoints={endpoints} />
+                </View>
             ))}
             <ErrorBanner error={error} onRetry={refresh} />
             {hasMore && <Button variant="quiet" label={t('comments.more')} busy={loadingMore} onPress={loadMore} />}
@@ -38,7 +44,7 @@ export function CommentThread({ endpoints, targetId }: CommentsProps) {
 }
 
 function CommentBubble({ comment }: { comment: Comment }) {
-    const { t } = useTranslation(['diary', 'common']);
+    const { t } = useTranslation(['diary', 'moderation']);
     const styles = useStyles();
     const moment = useMoment();
     const own = comment.author_id === useMe().id;
@@ -50,6 +56,7 @@ function CommentBubble({ comment }: { comment: Comment }) {
             <AppText variant="caption" tone="action" bold>
                 {fromStaff ? t('comments.byStaff', { name }) : name}
             </AppText>
+            {comment.hidden && <Badge label={t('moderation:hidden')} tone="caution" />}
             <AppText selectable tone={comment.text === null ? 'soft' : 'text'}>
                 {comment.text ?? t('comments.erased')}
             </AppText>
@@ -62,8 +69,16 @@ function CommentBubble({ comment }: { comment: Comment }) {
 
 const useStyles = themedStyles(({ colors }) => ({
     thread: { gap: space.sm },
-    bubble: { maxWidth: '88%', paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: radius.card },
-    own: { alignSelf: 'flex-end', backgroundColor: colors.actionWash, borderBottomRightRadius: space.xs },
-    other: { alignSelf: 'flex-start', backgroundColor: colors.raised, borderBottomLeftRadius: space.xs },
+    line: { flexDirection: 'row', alignItems: 'center' },
+    ownLine: { flexDirection: 'row-reverse' },
+    bubble: {
+        flexShrink: 1,
+        maxWidth: '88%',
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+        borderRadius: radius.card,
+    },
+    own: { backgroundColor: colors.actionWash, borderBottomRightRadius: space.xs },
+    other: { backgroundColor: colors.raised, borderBottomLeftRadius: space.xs },
     time: { alignSelf: 'flex-end' },
 }));

@@ -16,6 +16,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { MediaPhoto } from '../../components/MediaPhoto';
+import { ReportButton } from '../../components/ReportButton';
 import { Screen } from '../../components/Screen';
 import { useScrollContent } from '../../components/ScreenBody';
 import { useMe } from '../../hooks/useAccount';
@@ -62,6 +63,10 @@ function OpenEntry({ entry }: { entry: Entry }) {
         <Screen
             title={t('entry.title')}
             subtitle={resident?.name}
+            actions={
+                entry.author_id !== me.id &&
+                !entry.withdrawn_at && <ReportButton targetType="diary" targetId={entry.id} />
+            }
             scroll={false}
             footer={mayComment && <CommentComposer {...comments} onSent={showOwnComment} />}
         >

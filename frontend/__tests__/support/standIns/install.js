@@ -29,6 +29,7 @@ jest.mock('../../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES', () =>
 );
 jest.mock('expo-file-system', () => require('./fileSystem').withNetwork(jest.requireActual('expo-file-system')));
 
+jest.mock('react-native-webview', () => require('./webView'));
 jest.mock('react-native-webrtc', () => require('./webRtc'));
 jest.mock('react-native-incall-manager', () => ({
     start: jest.fn(),
