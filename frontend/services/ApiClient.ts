@@ -1,13 +1,9 @@
 import type { Answer, Endpoint, Sent } from '@carehome/contract/endpoint';
 import { errorBody } from '@carehome/contract/errors';
 import axios, { type AxiosResponse } from 'axios';
-import * as z from 'zod';
 import { ApiError, isRefusal } from './ApiError';
 import { serverOrigin } from './ServerAddress';
 import { Signal } from './Signal';
-
-// Zod would otherwise try to compile its parsers with eval, which the page's content security policy forbids.
-z.config({ jitless: true });
 
 const CALL_TIMEOUT_MS = 15_000;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
