@@ -276,13 +276,33 @@ begin
     end loop;
 end $$;
 
--- Tells every server, at commit, that a row changed. Each passes it on to the members who can see that row.
+-- A transaction that notifies holds a cluster-wide lock until its fsync is done, so such commits go one at a time.
+-- Connections that set carehome.batch_events leave their events here instead, and publish them after the commit.
+create unlogged table pending_events (id bigint generated always as identity, payload text not null);
+alter table pending_events enable row level security;
+
+-- Tells every server, once committed, that a row changed. Each passes it on to the members who can see that row.
 create function app.emit(
     type text, relation name, facility uuid, item uuid, resident uuid default null, target uuid default null
-) returns void language sql
-    return pg_notify('carehome', json_build_object(
+) returns void language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+    event constant text := json_build_object(
         'type', type, 'relation', relation, 'facility_id', facility, 'id', item, 'resident_id', resident,
-        'target_id', target, 'actor_id', app.member_id())::text);
+        'target_id', target, 'actor_id', app.member_id());
+begin
+    if current_setting('carehome.batch_events', true) = 'on' then
+        insert into pending_events (payload) values (event);
+        raise info 'event pending';
+    else
+        perform pg_notify('carehome', event);
+    end if;
+end $$;
+
+create function internal.publish_events() returns void language sql
+begin atomic
+    with taken as (delete from pending_events returning id, payload)
+    select pg_notify('carehome', payload) from taken order by id;
+end;
 
 create function app.audit(facility uuid, action text, member uuid, resident uuid, details jsonb default '{}')
 returns void language sql security definer set search_path = public, pg_temp

@@ -60,6 +60,7 @@ export const tables = {
     sign_in_codes: 'owner only',
     throttles: 'owner only',
     job_runs: 'owner only',
+    pending_events: 'owner only',
     facilities: { readers: [...HOME, 'unconsented'], row: ({ id }) => ({ id }) },
     members: {
         readers: READERS,
