@@ -14,10 +14,14 @@ export function pdfTextRuns(pdf) {
             .flatMap(hexStrings)
             .map((hex) => Buffer.from(hex, 'hex').swap16().toString('utf16le'));
 
+    const fonts = new Map(
+        [...objects.values()].filter((body) => body.includes('/ToUnicode')).map((font) => [font, charactersOf(font)]),
+    );
+
     const pages = [...objects.values()].filter((body) => body.includes('/Type /Page\n'));
     return pages.flatMap((page) =>
         Array.from(streamOf(referred(page, 'Contents')).matchAll(/^BT$.*?\/(F\d+) (.*?)^ET$/gms), ([, font, run]) => {
-            const characters = charactersOf(referred(referred(page, 'Resources'), font));
+            const characters = fonts.get(referred(referred(page, 'Resources'), font));
             const glyphs = hexStrings(run).join('').match(/.{4}/g) ?? [];
             return glyphs.map((glyph) => characters[parseInt(glyph, 16)]).join('');
         }),
