@@ -15,11 +15,12 @@ const ALLOWED: IOptions = {
     nonTextTags: ['script', 'style', 'textarea', 'option', 'title', 'noscript', 'template', 'iframe', 'xmp'],
     transformTags: {
         ...Object.fromEntries(OTHER_BLOCKS.map((tag) => [tag, 'p'])),
-        a(_, attributes): sanitizeHtml.Tag {
+        a(tagName, attributes): sanitizeHtml.Tag {
             const href = toPostLink(attributes.href ?? '');
-            return href ? { tagName: 'a', attribs: { href } } : { tagName: 'span', attribs: {} };
+            return { tagName, attribs: href ? { href } : {} };
         },
     },
+    exclusiveFilter: ({ tag, attribs }) => tag === 'a' && !attribs.href && 'excludeTag',
 };
 
 // The cleaner writes no other entity, and no < or > that is not part of a tag.
