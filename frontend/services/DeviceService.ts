@@ -33,6 +33,7 @@ function followEvent(message: Envelope): void {
     if (message.type === 'ready' || message.type === 'access.changed') catchUp();
     if (message.type === 'resident.changed') inBackground(recheck(accessEvent.parse(message).resident_id));
     if (message.type === 'diary.withdrawn') inBackground(recheck(itemEvent.parse(message).resident_id));
+    if (message.type === 'intranet.changed') inBackground(recheck());
 }
 
 /** Starts everything that runs as long as the app does, and answers with the function that stops it. */
