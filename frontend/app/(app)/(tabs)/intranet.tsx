@@ -1,0 +1,5 @@
+import { IntranetScreen } from '../../../screens/intranet/IntranetScreen';
+
+export default function IntranetRoute() {
+    return <IntranetScreen />;
+}
