@@ -5,6 +5,7 @@ import { commonRefusals } from './errors';
 import { mediaRefusals } from './media';
 import { memberRefusals } from './members';
 import { reportRefusals } from './reports';
+import { tabletRefusals } from './tablets';
 
 export const refusals = {
     ...commonRefusals,
@@ -14,6 +15,7 @@ export const refusals = {
     ...mediaRefusals,
     ...callRefusals,
     ...reportRefusals,
+    ...tabletRefusals,
 };
 export type ErrorCode = keyof typeof refusals;
 

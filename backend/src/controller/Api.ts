@@ -12,6 +12,7 @@ import { wireResidents } from './ResidentController';
 import type { Wiring } from './Route';
 import { wireSocket } from './SocketController';
 import { wireStatus } from './StatusController';
+import { wireTablets } from './TabletController';
 import { wireVideoMessages } from './VideoMessageController';
 
 const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
@@ -29,6 +30,7 @@ const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wireCalls,
     wirePosts,
     wireReports,
+    wireTablets,
 ];
 
 export async function wireApi(wiring: Wiring): Promise<void> {
