@@ -185,7 +185,6 @@ test('a note that arrives 30 hours after Save is listed when it happened, with i
     await app.context.clock.setSystemTime(then);
     await app.page.reload();
     await shown(app, 'No entries yet').waitFor();
-    await serviceWorkerReady(app);
     app.link.cut();
     await writeNote(app, 'Restless night');
     await app.page.goto('about:blank');

@@ -42,6 +42,7 @@ export default {
         mine: 'Your version',
     },
     failure: {
+        incomplete: 'Not saved yet. See what is marked above.',
         full: 'This device’s storage is full, so the note is not saved. Free some space, then save again. Your text is still here.',
         other: 'The note could not be stored on this device. Your text is still here. Try again.',
         typed: 'This device cannot keep what you are typing. Stay here until the note is saved.',

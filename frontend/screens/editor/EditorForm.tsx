@@ -12,6 +12,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { Field } from '../../components/Field';
+import { FieldError } from '../../components/FieldError';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { LockButton } from '../../components/LockButton';
 import { RowGroup } from '../../components/RowGroup';
@@ -43,6 +44,7 @@ function EditorFooter({ editor: { form, standing } }: { editor: Editor }) {
                     message={t(form.failure instanceof StorageFullError ? 'failure.full' : 'failure.other')}
                 />
             )}
+            {form.submitCount > 0 && !form.isValid && <FieldError message={t('failure.incomplete')} />}
             <View style={styles.footer}>
                 <View style={styles.author}>
                     <Avatar name={name} size={36} />
