@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { newAddress, writeEntry } from '../../backend/test/support/TestHome';
 import { accessProblems } from '../support/access';
 import { useSite } from '../support/Site';
+import { openTab } from '../support/tabs';
 
 const site = useSite();
 
@@ -88,7 +89,7 @@ test('links, the health-note switch, address, removal and restoring all reach th
     await page.getByRole('searchbox').waitFor();
 
     await press(page, 'Back');
-    await page.getByRole('tab', { name: 'Admin' }).click();
+    await openTab(page, 'Admin');
     await press(page, 'Access log');
     for (const line of ['Robin Example restored', 'Robin Example linked to Samuel Sample', 'Health notes withheld']) {
         await page.getByText(line).first().waitFor();
@@ -132,8 +133,10 @@ test('the picker reaches past the first page, counts unread entries and is remem
     await app.page.getByRole('searchbox').fill('samuel');
     await press(app.page, 'Samuel Sample Room 7 1 new');
     await app.page.getByText('Ate well.').waitFor();
-    await app.page.reload();
-    await app.page.getByRole('button', { name: /Samuel Sample.*Change resident/ }).waitFor();
+    // Not a reload, which on a busy machine can cut off the write of the choice.
+    const later = await app.context.newPage();
+    await later.goto(site.server.url);
+    await later.getByRole('button', { name: /Samuel Sample.*Change resident/ }).waitFor();
 });
 
 test.each([
@@ -163,7 +166,7 @@ test.each([
             expect.soft(await accessProblems(page), name).toEqual([]);
         }
 
-        await page.getByRole('tab', { name: 'Profile' }).click();
+        await openTab(page, 'Profile');
         await page.getByRole('radio', { name: text }).click();
         await page.reload();
         await page.getByRole('radio', { name: text, checked: true }).waitFor();
@@ -171,13 +174,13 @@ test.each([
         await press(page, 'Your sessions');
         await check('sessions', 'This device');
         await press(page, 'Back');
-        await page.getByRole('tab', { name: 'Diary' }).click();
+        await openTab(page, 'Diary');
         await check('home', 'No entries yet');
         await press(page, 'Change resident');
         await check('picker', 'Samuel Sample');
         await press(page, 'Back');
 
-        await page.getByRole('tab', { name: 'Admin' }).click();
+        await openTab(page, 'Admin');
         await check('admin', 'Access log');
         expect(await page.getByText('No entries yet').isVisible(), 'the tab left behind').toBe(false);
         for (const [row, name, shown] of [

@@ -1,8 +1,10 @@
-import type { Role } from '@carehome/contract/roles';
+import { isStaff, type Role } from '@carehome/contract/roles';
 import type { LucideIcon } from 'lucide-react-native';
 import BookHeart from 'lucide-react-native/icons/book-heart';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Video from 'lucide-react-native/icons/video';
 import type common from '../locales/en/common';
 
 export interface Tab {
@@ -18,6 +20,8 @@ export const isAdmin = (role: Role) => role === 'admin';
 /** In order of importance: on a narrow screen the last ones go under More. A refused tab's address leads Home. */
 export const TABS: Tab[] = [
     { name: 'diary', icon: BookHeart, allow: everyone },
+    { name: 'calls', icon: Video, allow: everyone },
+    { name: 'intranet', icon: Newspaper, allow: isStaff },
     { name: 'admin', icon: ShieldCheck, allow: isAdmin },
     { name: 'profile', icon: UserRound, allow: everyone },
 ];

@@ -17,6 +17,7 @@ import moderation from './en/moderation';
 import notifications from './en/notifications';
 import profile from './en/profile';
 import residents from './en/residents';
+import tablets from './en/tablets';
 
 const en = {
     common,
@@ -36,6 +37,7 @@ const en = {
     moderation,
     notifications,
     deletion,
+    tablets,
 };
 
 declare module 'i18next' {

@@ -1,14 +1,18 @@
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { useDiaryLive } from '../../hooks/useDiary';
+import { usePostsLive } from '../../hooks/usePosts';
+import { CallRinger } from '../../screens/calls/CallRinger';
 import { SessionGuard } from '../../screens/shell/SessionGuard';
 import { ShellStack } from '../../screens/shell/ShellStack';
 
 function SignedIn() {
     useDiaryLive();
+    usePostsLive();
     return (
         <>
             <ConnectionBanner />
             <ShellStack />
+            <CallRinger />
         </>
     );
 }

@@ -23,7 +23,17 @@ export default {
     nextMonth: 'Next month',
     timeHint: 'For example 14:30',
     roles: { resident: 'Resident', relative: 'Relative', employee: 'Employee', admin: 'Admin' },
-    tabs: { label: 'Sections', more: 'More', diary: 'Diary', admin: 'Admin', profile: 'Profile' },
+    tabs: {
+        label: 'Sections',
+        more: 'More',
+        diary: 'Diary',
+        gallery: 'Gallery',
+        messages: 'Messages',
+        calls: 'Calls',
+        intranet: 'Intranet',
+        admin: 'Admin',
+        profile: 'Profile',
+    },
     leave: {
         title: 'Leave without saving?',
         message: 'What you changed here will be lost.',

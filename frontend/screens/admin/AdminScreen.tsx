@@ -5,6 +5,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
+import { ModerationRow } from '../../components/ModerationRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/TabScreen';
@@ -27,6 +28,7 @@ export function AdminScreen() {
                 <Row icon={Mail} {...page('invites')} />
             </RowGroup>
             <RowGroup title={t('records')}>
+                <ModerationRow />
                 <Row icon={ScrollText} {...page('log')} />
             </RowGroup>
         </TabScreen>
