@@ -75,7 +75,7 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
     const readers = (values.staffOnly ? [] : (resident?.readers ?? []))
         .filter((reader) => reader.health_notes || values.category !== 'health_note')
         .map((reader) => reader.display_name);
-    const named = { count: readers.length, others: readers.slice(0, -1).join(', '), last: readers.at(-1) };
+    const named = { count: readers.length, others: readers.slice(0, -1).join(', '), last: readers.at(-1) ?? '' };
     const categories = category.options.map((value) => ({
         value,
         label: t(`diary:categories.${value}`),
