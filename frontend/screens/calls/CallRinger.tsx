@@ -2,6 +2,7 @@ import { callEndpoints, type Call } from '@carehome/contract/calls';
 import Video from 'lucide-react-native/icons/video';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -12,6 +13,7 @@ import { useList } from '../../hooks/useList';
 import { useServerNow } from '../../hooks/useServerNow';
 import { startRinging } from '../../services/calls/CallPlatform';
 import { useCallStore } from '../../store/callStore';
+import { space } from '../../styles/scales';
 import { CallBigJoin } from './CallBigJoin';
 import { openCall } from './CallNavigation';
 
@@ -29,8 +31,11 @@ function CallRingDialog({ call, onClose }: { call: Call; onClose: () => void }) 
     return (
         <Dialog title={t('ring.title', { name: call.creator_name ?? t('relative') })} persistent onClose={onClose}>
             {!residentMode && <AppText tone="soft">{t('ring.about', { name: call.resident_name })}</AppText>}
-            {residentMode ? <CallBigJoin {...join} /> : <Button {...join} icon={Video} />}
-            <Button label={t('ring.decline')} variant="quiet" onPress={onClose} />
+            {/* Declining takes the focus, so that a key pressed just as it rings cannot turn the camera on. */}
+            <View style={{ gap: space.sm, flexDirection: 'column-reverse' }}>
+                <Button label={t('ring.decline')} variant="quiet" onPress={onClose} />
+                {residentMode ? <CallBigJoin {...join} /> : <Button {...join} icon={Video} />}
+            </View>
         </Dialog>
     );
 }

@@ -1,7 +1,8 @@
 import type { Call } from '@carehome/contract/calls';
 import { useKeepAwake } from 'expo-keep-awake';
+import { useFocusEffect } from 'expo-router';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,18 +71,20 @@ function CallInProgress({ call, session, view }: { call: Call | undefined; sessi
     );
 }
 
-/** The member is in the call for as long as this is mounted. */
+/** The member is in the call for as long as this is in view, so that no camera runs behind another screen. */
 export function CallRoom({ id, call }: Props) {
     const { t } = useTranslation(['calls', 'common']);
     const [session] = useState(() => new CallSession(id));
     const view = useStore(session.view);
-    useEffect(() => {
-        inBackground(session.start());
-        return () => {
-            session.close();
-            useCallStore.setState(({ joinedId }) => ({ joinedId: joinedId === id ? null : joinedId }));
-        };
-    }, [session, id]);
+    useFocusEffect(
+        useCallback(() => {
+            inBackground(session.start());
+            return () => {
+                session.close();
+                useCallStore.setState(({ joinedId }) => ({ joinedId: joinedId === id ? null : joinedId }));
+            };
+        }, [session, id]),
+    );
 
     if (view.refusal) {
         return (

@@ -83,13 +83,27 @@ export class CallDevices {
                 audio: kinds.includes('audio'),
                 video: kinds.includes('video') && camera,
             });
-            for (const track of tracks) {
-                this.change({ [track.kind]: track, problems: { ...this.media.problems, [track.kind]: null } });
-            }
+            for (const track of tracks) this.adopt(track);
         } catch (error) {
             const problem = REFUSED.includes((error as { name: string }).name) ? 'denied' : 'unavailable';
-            for (const kind of kinds) this.change({ problems: { ...this.media.problems, [kind]: problem } });
+            for (const kind of kinds) this.report(kind, problem);
         }
+    }
+
+    private adopt(track: MediaStreamTrack): void {
+        const kind = track.kind as TrackKind;
+        // Unplugged, or taken by another app. The others would otherwise be left with a frozen picture.
+        track.onended = () => {
+            if (this.media[kind] !== track) return;
+            this.release(kind);
+            this.report(kind, 'unavailable');
+        };
+        this.change(kind === 'audio' ? { audio: track, muted: false } : { video: track });
+        this.report(kind, null);
+    }
+
+    private report(kind: TrackKind, problem: DeviceProblem | null): void {
+        this.change({ problems: { ...this.media.problems, [kind]: problem } });
     }
 
     private release(kind: TrackKind): void {

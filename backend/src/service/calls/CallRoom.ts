@@ -90,11 +90,20 @@ export class CallRoom {
 
     /** False if the seat that it is for is another server's. A signal from or to an empty seat goes nowhere. */
     deliver(signal: RelayedSignal): boolean {
-        const isTaken = (id: string) => this.seats.some((seat) => seat.id === id);
-        if (!isTaken(signal.from) || !isTaken(signal.to)) return true;
+        if (!this.isTaken(signal.from) || !this.isTaken(signal.to)) return true;
         const receiver = [...this.present.keys()].find((connection) => this.seatOf(connection) === signal.to);
         receiver?.send(signal);
         return receiver !== undefined;
+    }
+
+    /** A newcomer's offer may cross from another server ahead of the news of their seat. */
+    async deliverFromAfar(signal: RelayedSignal): Promise<void> {
+        if (!this.isTaken(signal.from)) await this.refresh();
+        this.deliver(signal);
+    }
+
+    private isTaken(seatId: string): boolean {
+        return this.seats.some((seat) => seat.id === seatId);
     }
 
     private announce(): void {

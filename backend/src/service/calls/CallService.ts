@@ -36,7 +36,7 @@ export class CallService {
         if (notice.type === 'call.seats') this.inOpenRoom(notice.id, (room) => room.refresh());
         if (notice.type === 'access.changed') this.inEveryRoom((room) => room.refresh());
         const signal = this.courier.receive(notice);
-        if (signal) this.inOpenRoom(signal.call_id, (room) => room.deliver(signal));
+        if (signal) this.inOpenRoom(signal.call_id, (room) => room.deliverFromAfar(signal));
     }
 
     forget(connection: Connection): void {
