@@ -1,1 +1,42 @@
-export default {} as const;
+export default {
+    title: 'Gallery',
+    empty: {
+        title: 'No photos yet',
+        hint: 'Add the first photo for {{name}}. Staff and family will see it here.',
+        resident: 'Photos from your family and carers will appear here.',
+    },
+    add: {
+        action: 'Add photo',
+        title: 'Add a photo for {{name}}',
+        chosen: 'The chosen photo',
+        caption: 'Caption (optional)',
+        submit: 'Upload',
+    },
+    formerMember: 'A former family member',
+    photoBy: 'Photo by {{name}}, {{moment}}',
+    byline: '{{name}} · {{moment}}',
+    viewer: {
+        title: 'Photo',
+        previous: 'Previous photo',
+        next: 'Next photo',
+        gone: 'This photo is no longer available',
+    },
+    actions: {
+        photo: { options: 'Options for this photo', delete: 'Delete photo', question: 'Delete this photo?' },
+        video: { options: 'Options for this message', delete: 'Delete message', question: 'Delete this message?' },
+    },
+    upload: {
+        photo: 'Photo that is not sent yet',
+        progress: 'Upload',
+        sending: 'Sending… {{percent}}%',
+        checking: 'Finishing…',
+        failed: 'Failed to send',
+        interrupted: 'The app was closed before this was sent.',
+        unreadable: 'This file was not saved whole on this device, so it cannot be sent.',
+        deviceFull: 'This device’s storage is full. Free some space and try again.',
+        discard: 'Discard',
+        keep: 'Keep it',
+        discardTitle: { photo: 'Discard this photo?', video: 'Discard this recording?' },
+        discardMessage: 'It has not been sent, and will be deleted from this app.',
+    },
+} as const;

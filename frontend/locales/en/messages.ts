@@ -1,1 +1,50 @@
-export default {} as const;
+export default {
+    title: 'Messages',
+    empty: {
+        title: 'No video messages yet',
+        hint: 'Record up to 3 minutes for {{name}}. Staff and family can watch it here.',
+        resident: 'Videos from your family will appear here.',
+    },
+    you: 'You',
+    video: 'Video message',
+    from: 'From {{name}}',
+    playFrom: 'Play the message from {{name}}, {{moment}}',
+    details: '{{length}} · {{moment}}',
+    state: { new: 'New', sent: 'Sent', seen: 'Seen', seenBy: 'Seen by {{name}}' },
+    player: {
+        play: 'Play',
+        pause: 'Pause',
+        again: 'Play again',
+        gone: 'This message is no longer available',
+        unplayable: {
+            title: 'This device cannot play this video',
+            message: 'Try another device or browser, or ask the sender to record it again.',
+        },
+        stopped: { title: 'The video could not be loaded', message: 'Check your connection and try again.' },
+    },
+    recorder: {
+        action: 'Record',
+        title: 'New message',
+        subtitle: 'For {{name}}',
+        start: 'Start recording',
+        stop: 'Stop recording',
+        switchCamera: 'Switch camera',
+        timer: '{{elapsed}} / {{limit}}',
+        preview: 'Preview',
+        timeUp: 'The recording stopped at 3 minutes, the longest that a message can be.',
+        send: 'Send',
+        openSettings: 'Open settings',
+        browserSteps: 'Choose the icon beside this page’s address, allow both, and try again.',
+        problems: {
+            denied: {
+                title: 'Allow the camera and microphone',
+                message: 'A video message needs both, and the app may not use them.',
+            },
+            unavailable: {
+                title: 'The camera did not start',
+                message: 'Check that this device has a camera and a microphone, and that no other app is using them.',
+            },
+            failed: { title: 'Nothing was recorded', message: 'Check that this device has free space, and try again.' },
+        },
+    },
+} as const;

@@ -1,0 +1,1 @@
+export { TabletListScreen as default } from '../../../screens/tablets/TabletListScreen';

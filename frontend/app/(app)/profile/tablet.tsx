@@ -1,0 +1,11 @@
+import { isStaff } from '@carehome/contract/roles';
+import { RoleGuard } from '../../../components/RoleGuard';
+import { TabletCodeScreen } from '../../../screens/tablets/TabletCodeScreen';
+
+export default function TabletCodeRoute() {
+    return (
+        <RoleGuard allow={isStaff}>
+            <TabletCodeScreen />
+        </RoleGuard>
+    );
+}

@@ -1,0 +1,1 @@
+export { SignInTabletScreen as default } from '../../screens/auth/SignInTabletScreen';

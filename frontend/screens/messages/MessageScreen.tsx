@@ -1,0 +1,39 @@
+import { messageEndpoints, type VideoMessage } from '@carehome/contract/messages';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useTranslation } from 'react-i18next';
+import { MediaActions } from '../../components/MediaActions';
+import { MediaMissing } from '../../components/MediaMissing';
+import { MessagePlayer } from '../../components/MessagePlayer';
+import { Screen } from '../../components/Screen';
+import { useAccount, useMe } from '../../hooks/useAccount';
+import { useItem } from '../../hooks/useItem';
+import { inBackground } from '../../services/Background';
+import { isNewTo, originOf } from './MessageTexts';
+
+export function MessageScreen({ id }: { id: string }) {
+    const { t } = useTranslation('messages');
+    const account = useAccount();
+    const me = useMe();
+    const read = useItem(messageEndpoints.read, { params: { id } });
+    const message = read.item;
+    if (!message) return <MediaMissing title={t('video')} gone={t('player.gone')} icon={VideoOff} {...read} />;
+
+    async function markSeen() {
+        const seen = await account.api.call(messageEndpoints.markSeen, { params: { id } });
+        const replace = (held: VideoMessage) => (held.id === id ? seen : held);
+        account.updateItems(messageEndpoints.list, { id: seen.resident_id }, replace);
+        account.updateItems(messageEndpoints.read, { id }, replace);
+    }
+
+    const origin = originOf(me, message);
+    return (
+        <Screen
+            title={t('from', origin)}
+            subtitle={origin.moment}
+            scroll={false}
+            actions={<MediaActions kind="video" item={message} senderId={message.sender_id} />}
+        >
+            <MessagePlayer id={id} onWatched={() => isNewTo(me, message) && inBackground(markSeen())} />
+        </Screen>
+    );
+}
