@@ -17,10 +17,9 @@ import { VideoPlayer } from './VideoPlayer';
 const LINK_MS = (LINK_SECONDS - 60) * 1000;
 
 type Stage =
-    | { name: 'asking'; position: number }
     | { name: 'playing'; position: number; uri: string; signedAt: number }
     | { name: 'refused'; position: number; error: Error }
-    | { name: 'unplayable' | 'stopped'; position: number };
+    | { name: 'asking' | 'unplayable' | 'stopped'; position: number };
 
 interface Props {
     id: string;

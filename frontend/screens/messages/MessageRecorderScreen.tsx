@@ -19,19 +19,21 @@ export function MessageRecorderScreen({ residentId }: { residentId: string }) {
     const recorder = useMessageRecorder();
     const focused = useIsFocused();
     const [queued, setQueued] = useState(false);
-    const { stage } = recorder;
+    const { stage, stop } = recorder;
 
     async function send(recording: Recording) {
         await queue.add({ purpose: 'video', residentId, caption: null }, recording);
         setQueued(true);
     }
 
+    // A call that covers this screen needs the camera. What was recorded until then waits in the preview.
+    useEffect(() => (focused ? undefined : stop()), [focused, stop]);
+
     // Leaves only once the guard has been rendered open.
     useEffect(() => void (queued && router.dismissTo('/messages')), [queued]);
 
     function content() {
-        // A call that covers this screen needs the camera. Letting it go ends a recording, which is then previewed.
-        if (!focused || queued) return null;
+        if (queued || (!focused && stage.name !== 'recording')) return null;
         if (stage.name === 'problem') return <MessageCameraHelp problem={stage.problem} onRetry={recorder.reset} />;
         if (stage.name !== 'preview') return <MessageViewfinder {...recorder} />;
         return (

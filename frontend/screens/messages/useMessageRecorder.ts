@@ -1,5 +1,5 @@
 import { limits } from '@carehome/contract/limits';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { noteActivity } from '../../services/IdleLock';
 import { discardFile } from '../../services/LocalFile';
@@ -19,7 +19,7 @@ export function useMessageRecorder() {
     const camera = useRef<CameraHandle>(null);
     const mounted = useRef(false);
     const [stage, setStage] = useState<RecorderStage>({ name: 'camera' });
-    const stop = () => camera.current?.stop();
+    const stop = useCallback(() => camera.current?.stop(), []);
     const fail = (problem: CameraProblem) => setStage({ name: 'problem', problem });
 
     useEffect(() => {
