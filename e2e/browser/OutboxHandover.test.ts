@@ -3,6 +3,7 @@ import type { App } from '../support/App';
 import { button, shown } from '../support/diary';
 import { entriesOf, noteField, pendingCards, storedCount, typeNote, writeNote } from '../support/editor';
 import { useSite } from '../support/Site';
+import { openTab } from '../support/tabs';
 
 const site = useSite();
 const NOTES = ['Night note one', 'Night note two', 'Night note three'];
@@ -41,7 +42,7 @@ async function sharedPhone(home) {
 }
 
 async function signOut(app: App) {
-    await app.page.getByRole('tab', { name: 'Profile' }).click();
+    await openTab(app.page, 'Profile');
     await button(app, /^Sign out/).click();
     await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 }
