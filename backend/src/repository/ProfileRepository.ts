@@ -1,0 +1,12 @@
+import type { ProfileChange } from '@carehome/contract/me';
+import sql from 'sql-template-tag';
+import type { Queryable } from '../config/Database';
+import { assignments, readOne } from './Queries';
+
+export async function changeProfile(db: Queryable, { display_name, avatar_key }: ProfileChange): Promise<void> {
+    if (display_name === undefined && avatar_key === undefined) return;
+    await db.query(sql`update members set ${assignments({ display_name, avatar_key })} where id = app.member_id()`);
+}
+
+export const readAvatarKey = (db: Queryable, memberId: string) =>
+    readOne<{ avatar_key: string | null }>(db, sql`select avatar_key from members where id = ${memberId}`);
