@@ -5,7 +5,7 @@ import { chmodSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { vi } from 'vitest';
+import { waitFor } from '../../../backend/test/support/waiting';
 
 /** A range that is reserved for documentation. */
 const SUBNET = '198.51.100';
@@ -23,7 +23,7 @@ export class Program {
     }
 
     async waitFor(pattern: RegExp) {
-        await vi.waitUntil(() => pattern.test(this.output) || this.child.exitCode !== null, { timeout: 90_000 });
+        await waitFor(() => pattern.test(this.output) || this.child.exitCode !== null, String(pattern), 90_000);
         if (!pattern.test(this.output)) throw new Error(`The program ended before ${pattern}:\n${this.output}`);
         return this;
     }
