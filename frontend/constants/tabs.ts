@@ -1,6 +1,8 @@
 import { isStaff, type Role } from '@carehome/contract/roles';
 import type { LucideIcon } from 'lucide-react-native';
 import BookHeart from 'lucide-react-native/icons/book-heart';
+import Images from 'lucide-react-native/icons/images';
+import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -20,6 +22,8 @@ export const isAdmin = (role: Role) => role === 'admin';
 /** In order of importance: on a narrow screen the last ones go under More. A refused tab's address leads Home. */
 export const TABS: Tab[] = [
     { name: 'diary', icon: BookHeart, allow: everyone },
+    { name: 'gallery', icon: Images, allow: everyone },
+    { name: 'messages', icon: MessageSquareHeart, allow: everyone },
     { name: 'calls', icon: Video, allow: everyone },
     { name: 'intranet', icon: Newspaper, allow: isStaff },
     { name: 'admin', icon: ShieldCheck, allow: isAdmin },

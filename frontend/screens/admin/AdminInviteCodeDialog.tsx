@@ -2,22 +2,18 @@ import type { SentInvite } from '@carehome/contract/invites';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CodeToCopy } from '../../components/CodeToCopy';
 import { Dialog } from '../../components/Dialog';
 import { useMe } from '../../hooks/useAccount';
 import { dayKey, formatDay } from '../../services/TimeFormat';
-import { radius, space } from '../../styles/scales';
-import { themedStyles } from '../../styles/themedStyles';
 
 export function AdminInviteCodeDialog({ invite, onClose }: { invite: SentInvite; onClose: () => void }) {
     const { t } = useTranslation(['admin', 'common']);
-    const styles = useStyles();
     const day = formatDay(dayKey(invite.expires_at, useMe().facility.time_zone));
     return (
         <Dialog title={t('invite.codeTitle')} onClose={onClose} persistent>
             <AppText tone="soft">{t('invite.codeMessage', { email: invite.email, day })}</AppText>
-            <AppText testID="invite-code" tone="action" selectable center style={styles.code}>
-                {invite.code}
-            </AppText>
+            <CodeToCopy testID="invite-code" code={invite.code} />
             <AppText variant="caption" tone="soft">
                 {t('invite.codeNote')}
             </AppText>
@@ -25,13 +21,3 @@ export function AdminInviteCodeDialog({ invite, onClose }: { invite: SentInvite;
         </Dialog>
     );
 }
-
-const useStyles = themedStyles(({ colors, type }) => ({
-    code: {
-        ...type.title,
-        letterSpacing: 1,
-        padding: space.lg,
-        borderRadius: radius.card,
-        backgroundColor: colors.actionWash,
-    },
-}));

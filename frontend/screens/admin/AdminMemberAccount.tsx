@@ -11,6 +11,7 @@ import { EmailField } from '../../components/EmailField';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
+import { TabletsOfCarer } from '../../components/TabletsOfCarer';
 import { useConnection } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
 import { useAdminMemberWrite } from './useAdminMemberWrite';
@@ -64,7 +65,9 @@ function StandingDialog({ member, verb, onClose }: DialogProps & { verb: 'remove
             danger={verb === 'remove'}
             onConfirm={() => write.send({ params: { id: member.id } })}
             onClose={onClose}
-        />
+        >
+            {verb === 'remove' && <TabletsOfCarer memberId={member.id} />}
+        </ConfirmDialog>
     );
 }
 

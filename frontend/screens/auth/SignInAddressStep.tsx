@@ -12,7 +12,7 @@ import { useSession } from '../../store/sessionStore';
 import { AuthFrame } from './AuthFrame';
 
 export function SignInAddressStep({ email, onSent }: { email: string; onSent: (email: string) => void }) {
-    const { t } = useTranslation(['auth', 'device']);
+    const { t } = useTranslation(['auth', 'device', 'tablets']);
     const { people, ended, sealedDrafts, shared } = useSession();
     const form = useForm({
         schema: codeRequest,
@@ -35,6 +35,9 @@ export function SignInAddressStep({ email, onSent }: { email: string; onSent: (e
             />
             <ErrorBanner error={form.failure} onRetry={form.submit} />
             <Button label={t('address.send')} busy={form.isSubmitting} onPress={form.submit} />
+            {!shared && (
+                <Button label={t('tablets:signIn.link')} variant="quiet" onPress={() => router.push('/tablet')} />
+            )}
             {people.length > 0 && (
                 <Button label={t('device:backToPins')} variant="quiet" onPress={() => router.dismissTo('/unlock')} />
             )}

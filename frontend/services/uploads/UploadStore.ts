@@ -55,11 +55,11 @@ export class UploadStore {
         return part;
     }
 
-    /** Unseals the file for as long as `use` runs. */
-    async withFile({ id, parts, size, contentType }: StoredUpload, use: (file: UploadSource) => Promise<unknown>) {
+    /** Unseals the file for as long as `send` runs. */
+    async withFile({ id, parts, size, contentType }: StoredUpload, send: (file: UploadSource) => Promise<unknown>) {
         const uri = await joinParts(parts, (index) => this.readPart(id, index));
         try {
-            await use({ uri, size, contentType });
+            await send({ uri, size, contentType });
         } finally {
             discardFile(uri);
         }
