@@ -33,6 +33,7 @@ export const itemEvent = z.object({
         // Its id is the facility's, since a hidden or deleted post can be named to nobody.
         'intranet.changed',
         'report.changed',
+        'deletion.changed',
     ]),
     id,
     resident_id: id.nullable(),

@@ -1,5 +1,6 @@
 import { authRefusals } from './auth';
 import { callRefusals } from './calls';
+import { deletionRefusals } from './deletion';
 import { diaryRefusals } from './diary';
 import { commonRefusals } from './errors';
 import { mediaRefusals } from './media';
@@ -16,6 +17,7 @@ export const refusals = {
     ...callRefusals,
     ...reportRefusals,
     ...tabletRefusals,
+    ...deletionRefusals,
 };
 export type ErrorCode = keyof typeof refusals;
 

@@ -1,12 +1,15 @@
 import { wireAuth } from './AuthController';
 import { wireCalls } from './CallController';
+import { wireDeletion } from './DeletionController';
 import { wireDiary } from './DiaryController';
 import { wireDiaryExport } from './DiaryExportController';
 import { wireGallery } from './GalleryController';
 import { wireInvites } from './InviteController';
 import { wireMedia } from './MediaController';
 import { wireMembers } from './MemberController';
+import { wireNotifications } from './NotificationController';
 import { wirePosts } from './PostController';
+import { wireProfile } from './ProfileController';
 import { wireReports } from './ReportController';
 import { wireResidents } from './ResidentController';
 import type { Wiring } from './Route';
@@ -31,6 +34,9 @@ const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wirePosts,
     wireReports,
     wireTablets,
+    wireProfile,
+    wireDeletion,
+    wireNotifications,
 ];
 
 export async function wireApi(wiring: Wiring): Promise<void> {
