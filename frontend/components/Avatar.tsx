@@ -1,15 +1,15 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../styles/themedStyles';
 import { AppText } from './AppText';
+import { MediaPhoto } from './MediaPhoto';
 
 function initialsOf(name: string): string {
     const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}\p{M}*/u) ?? []);
     return [letters.shift(), letters.pop()].join('').toUpperCase();
 }
 
-/** `children` is the person's photo, drawn over their initials. */
-export function Avatar({ name, size = 44, children }: { name: string; size?: number; children?: ReactNode }) {
+/** A photo is drawn over the initials once it has loaded. */
+export function Avatar({ name, size = 44, photoKey }: { name: string; size?: number; photoKey?: string | null }) {
     const styles = useStyles();
     const fontSize = Math.max(15, Math.round(size * 0.38));
     return (
@@ -17,7 +17,9 @@ export function Avatar({ name, size = 44, children }: { name: string; size?: num
             <AppText tone="action" bold allowFontScaling={false} style={{ fontSize, lineHeight: fontSize + 4 }}>
                 {initialsOf(name)}
             </AppText>
-            {children && <View style={StyleSheet.absoluteFill}>{children}</View>}
+            {photoKey && (
+                <MediaPhoto mediaKey={photoKey} size="thumbnail" label={name} quiet style={StyleSheet.absoluteFill} />
+            )}
         </View>
     );
 }

@@ -6,11 +6,16 @@ import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
 
-export function MemberCard({ member, detail }: { member: Pick<Member, 'display_name' | 'email'>; detail: string }) {
+interface Props {
+    member: Pick<Member, 'display_name' | 'email' | 'avatar_key'>;
+    detail: string;
+}
+
+export function MemberCard({ member, detail }: Props) {
     const { crowded } = useTheme();
     return (
         <Card style={!crowded && styles.card}>
-            <Avatar name={member.display_name} size={64} />
+            <Avatar name={member.display_name} size={64} photoKey={member.avatar_key} />
             <View style={styles.texts}>
                 <AppText variant="heading">{member.display_name}</AppText>
                 <AppText variant="caption" tone="soft">

@@ -13,6 +13,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
     name: string;
+    photoKey?: string | null;
     detail?: string;
     unread?: number;
     selected?: boolean;
@@ -20,13 +21,13 @@ interface Props {
     onPress?: () => void;
 }
 
-export function PersonRow({ name, detail, unread = 0, selected, trailing, onPress }: Props) {
+export function PersonRow({ name, photoKey, detail, unread = 0, selected, trailing, onPress }: Props) {
     const { t } = useTranslation();
     const styles = useStyles();
     const { crowded } = useTheme();
     const content = (
         <>
-            {!crowded && <Avatar name={name} />}
+            {!crowded && <Avatar name={name} photoKey={photoKey} />}
             <View style={styles.texts}>
                 <AppText bold>{name}</AppText>
                 {Boolean(detail) && (

@@ -1,0 +1,5 @@
+import { DeletionQueueScreen } from '../../../screens/deletion/DeletionQueueScreen';
+
+export default function DeletionQueueRoute() {
+    return <DeletionQueueScreen />;
+}
