@@ -8,7 +8,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
+import { MemberAvatar } from '../../components/MemberAvatar';
 import { Card } from '../../components/Card';
 import { CommentComposer } from '../../components/comments/CommentComposer';
 import { CommentThread } from '../../components/comments/CommentThread';
@@ -89,7 +89,7 @@ function OpenEntry({ entry }: { entry: Entry }) {
                         />
                     )}
                     <View style={styles.line}>
-                        <Avatar name={entry.author_name} size={36} />
+                        <MemberAvatar id={entry.author_id} name={entry.author_name} size={36} />
                         <AppText variant="label" style={styles.fill}>
                             {entry.author_name}
                         </AppText>
