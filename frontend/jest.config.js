@@ -1,6 +1,8 @@
 const { join } = require('node:path');
 
 const inPackages = (path) => join(__dirname, '../node_modules', path);
+// Jest cannot run the import() of a part that loads lazily.
+const LAZY_IMPORTS = require.resolve('babel-plugin-dynamic-import-node');
 
 function project(displayName, platform, extension) {
     const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -13,7 +15,10 @@ function project(displayName, platform, extension) {
         testMatch: [`<rootDir>/__tests__/**/*.test.${extension}`],
         transform: {
             ...preset.transform,
-            [scripts]: [transformer, { ...options, presets: [require.resolve('babel-preset-expo')] }],
+            [scripts]: [
+                transformer,
+                { ...options, presets: [require.resolve('babel-preset-expo')], plugins: [LAZY_IMPORTS] },
+            ],
         },
         transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
             pattern.replace('(?!(', '(?!(@noble|'),

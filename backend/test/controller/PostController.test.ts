@@ -1,7 +1,7 @@
 import { POST_BODY_LIMIT } from '@carehome/contract/posts';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createFacility, createHome, writeEntry } from '../support/TestHome';
-import { HOSTILE_HTML, writeComment, writePost } from '../support/TestPosts';
+import { hostileHtml, writeComment, writePost } from '../support/TestPosts';
 import { startServer } from '../support/TestServer';
 
 let server, home;
@@ -30,10 +30,10 @@ test('the feed has pinned posts first and then the newest, across pages', async 
 });
 
 test('HTML is cleaned before it is stored, and a title stays text', async () => {
-    const post = await writePost(home.employee, { title: ' <b>Tea</b> & cake ', body_html: HOSTILE_HTML });
+    const post = await writePost(home.employee, { title: ' <b>Tea</b> & cake ', body_html: hostileHtml(server.url) });
     expect(post).toMatchObject({ title: '<b>Tea</b> & cake', excerpt: 'Plain words Tempting link Last words' });
     const [stored] = await server.sql('select body_html from posts where id = $1', [post.id]);
-    expect(stored.body_html).not.toMatch(/script|onclick|onerror|invalid|style/);
+    expect(stored.body_html).not.toMatch(/script|onclick|onerror|tracker|style/);
 });
 
 test('a post that is blank or too long is refused by its field, and one at the limits is taken', async () => {

@@ -2,7 +2,7 @@ import { toPostLink } from '@carehome/contract/postLinks';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { cleanPostBody } from '../../src/security/PostCleaner';
-import { HOSTILE_HTML } from '../support/TestPosts';
+import { hostileHtml } from '../support/TestPosts';
 
 const cleaned = (html) => cleanPostBody(html).html.replace(/\s*\n\s*/g, '');
 
@@ -13,7 +13,7 @@ test('what the editor makes is kept', () => {
 });
 
 test('scripts, handlers, styles and pictures go, and the words stay', () => {
-    expect(cleaned(HOSTILE_HTML)).toBe('<p>Plain words</p>Tempting link<p>Last words</p>');
+    expect(cleaned(hostileHtml('https://localhost'))).toBe('<p>Plain words</p>Tempting link<p>Last words</p>');
 });
 
 test.each([' JaVaScRiPt:alert(1)', 'java&#9;script:alert(1)', 'data:text/html,x', '//example.org', '/api/me', '#top'])(

@@ -8,11 +8,11 @@ export const writeComment = (author, item, text = 'Thank you') =>
 export const report = (reporter, type, item, reason = 'Not suitable') =>
     reporter.must.post('/reports', { target_type: type, target_id: item.id, reason });
 
-/** A script, event handlers, a `javascript:` link and remote loads. The `.invalid` host exists nowhere. */
-export const HOSTILE_HTML = `
+/** A script, event handlers, a `javascript:` link and loads from `/tracker` on the given server. */
+export const hostileHtml = (origin) => `
     <p onclick="document.title = 'ran'">Plain words</p>
     <script>document.title = 'ran'; top.postMessage('ran', '*')</script>
     <a href="javascript:top.postMessage('ran', '*')">Tempting link</a>
-    <img src="https://tracker.invalid/pixel.png" onerror="top.postMessage('ran', '*')">
-    <link rel="stylesheet" href="https://tracker.invalid/style.css">
-    <p style="background: url(https://tracker.invalid/back.png)">Last words</p>`;
+    <img src="${origin}/tracker/pixel.png" onerror="top.postMessage('ran', '*')">
+    <link rel="stylesheet" href="${origin}/tracker/style.css">
+    <p style="background: url(${origin}/tracker/back.png)">Last words</p>`;

@@ -10,6 +10,7 @@ import { noteActivity } from '../../services/IdleLock';
 import { space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { IntranetLinkDialog, type LinkRange } from './IntranetLinkDialog';
+import { SYSTEM_FONTS } from './IntranetPage';
 import { IntranetToolbar } from './IntranetToolbar';
 
 // The library's own pattern also makes a link of two sentences with no space between them.
@@ -100,6 +101,6 @@ const useStyles = themedStyles(({ colors, type }) => ({
         color: colors.text,
         fontSize: type.body.fontSize,
         lineHeight: type.body.lineHeight,
-        ...Platform.select({ web: { fontFamily: 'system-ui, sans-serif' } }),
+        ...Platform.select({ web: { fontFamily: SYSTEM_FONTS } }),
     },
 }));

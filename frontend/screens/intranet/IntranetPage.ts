@@ -8,6 +8,9 @@ export interface FrameProps {
     page: string;
 }
 
+/** What react-native-web draws the rest of the app in. */
+export const SYSTEM_FONTS = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
 
 const escapeText = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
@@ -15,7 +18,7 @@ const escapeText = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<
 /** A post as a page that loads nothing, even if its HTML had escaped the server's cleaning. */
 export function postPage(post: Post, byline: string, { colors, scheme, type }: Theme, fontScale: number): string {
     const font = ({ fontWeight, fontSize, lineHeight }: Theme['type']['body']) =>
-        `font: ${fontWeight} ${fontSize * fontScale}px / ${lineHeight * fontScale}px system-ui, sans-serif`;
+        `font: ${fontWeight} ${fontSize * fontScale}px / ${lineHeight * fontScale}px ${SYSTEM_FONTS}`;
 
     return `<!doctype html>
 <html lang="en">
