@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Browser } from 'playwright-core';
 import { waitFor } from '../../../backend/test/support/waiting';
 import { WATCH_CALLS } from '../../support/CallProbe';
+import { openTab } from '../../support/tabs';
 import { ApiCaller } from './ApiCaller';
 import { launchBrowser } from './Browser';
 import { careServerOn } from './CareServer';
@@ -44,7 +45,7 @@ export async function openCallHome(network: Network, host: Host, residentName: s
         const visit = await new Visit().open(browser, care.url);
         await visit.join(email, invite.code, name, mailedCode);
         await visit.page.evaluate(`{ ${WATCH_CALLS} }`);
-        await visit.page.getByRole('tab', { name: 'Calls' }).click();
+        await openTab(visit.page, 'Calls');
         const { items } = await admin.call('GET', '/members');
         return Object.assign(visit, { name, device, id: items.find((member) => member.email === email).id });
     }
