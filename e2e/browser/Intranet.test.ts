@@ -177,7 +177,9 @@ test('a relative reports a comment and an entry, which leave their open screen w
     await report(home.relative, 'photo', await addPhoto(home.employee, home.resident, { caption: 'Asleep' }));
     await report(home.relative, 'video', await addVideo(home.employee, home.resident));
     await card('Asleep').locator('img').first().waitFor();
-    await button(admin, 'Watch the video').waitFor();
+    const fetched = admin.page.waitForResponse(/\/api\/messages\/[\w-]+(\?|$)/);
+    await button(admin, 'Watch the video').click();
+    expect((await fetched).status()).toBe(200);
     await admin.screenshot('moderation-media');
     await card('Asleep').getByRole('button', { name: 'Delete' }).click();
     await dialogButton(admin, 'Delete').click();

@@ -28,11 +28,14 @@ const ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&amp;': '&
 
 const textOf = (cleanHtml: string) =>
     cleanHtml
-        .replace(/<\/?(p|br|li)\b[^>]*>/g, ' ')
+        .replace(/[\s\u200b]+/g, ' ')
+        .replace(/<\/?(p|br|li)\b[^>]*>/g, '\n')
         .replace(/<[^>]*>/g, '')
         .replace(/&\w+;/g, (entity) => ENTITIES[entity] ?? entity)
-        .replace(/[\s\u200b]+/g, ' ')
-        .trim();
+        .split('\n')
+        .map((line) => line.trim())
+        .filter(Boolean)
+        .join('\n');
 
 /** Keeps paragraphs, bold, italic, lists and links, and refuses a body that has no words left. */
 export function cleanPostBody(untrustedHtml: string): { html: string; excerpt: string } {

@@ -31,7 +31,7 @@ test('the feed has pinned posts first and then the newest, across pages', async 
 
 test('HTML is cleaned before it is stored, and a title stays text', async () => {
     const post = await writePost(home.employee, { title: ' <b>Tea</b> & cake ', body_html: hostileHtml(server.url) });
-    expect(post).toMatchObject({ title: '<b>Tea</b> & cake', excerpt: 'Plain words Tempting link Last words' });
+    expect(post).toMatchObject({ title: '<b>Tea</b> & cake', excerpt: 'Plain words\nTempting link\nLast words' });
     const [stored] = await server.sql('select body_html from posts where id = $1', [post.id]);
     expect(stored.body_html).not.toMatch(/script|onclick|onerror|tracker|style/);
 });

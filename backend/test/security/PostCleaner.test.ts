@@ -27,7 +27,7 @@ test('pasted headings and quotes keep their own lines', () => {
 
 test('the excerpt is plain text, cut between characters', () => {
     expect(cleanPostBody('<p>Tea &amp; c<b>ake</b></p><ul><li>1 &lt; 2 "so" &amp;lt;</li></ul>').excerpt).toBe(
-        'Tea & cake 1 < 2 "so" &lt;',
+        'Tea & cake\n1 < 2 "so" &lt;',
     );
     expect(cleanPostBody('🎂'.repeat(300)).excerpt).toBe(`${'🎂'.repeat(200)}…`);
 });
