@@ -8,6 +8,7 @@ await build({
     entryNames: '[name]',
     outdir: 'dist/server',
     bundle: true,
+    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',

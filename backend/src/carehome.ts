@@ -5,8 +5,10 @@ import { demoSettings, prepareDemo } from './command/DemoCommand';
 import { explainFailure } from './command/Failure';
 import { runOperatorTask } from './command/OperatorChannel';
 import type { OperatorTask } from './command/OperatorTasks';
-import { serve } from './command/ServeCommand';
 import { loadSettings } from './config/Settings';
+
+// Loading the HTTP, image and PDF libraries would double the time of every other command.
+const loadServer = () => import('./command/ServeCommand');
 
 const run = async (task: OperatorTask, input: unknown) =>
     console.log(await runOperatorTask(loadSettings(process.env), task, input));
@@ -19,12 +21,12 @@ program
 program
     .command('serve')
     .description('serve the API and the web app')
-    .action(() => serve(loadSettings(process.env)));
+    .action(async () => (await loadServer()).serve(loadSettings(process.env)));
 
 program
     .command('demo')
     .description('serve a fictional home, kept apart from your own data')
-    .action(() => serve(demoSettings(process.env), prepareDemo));
+    .action(async () => (await loadServer()).serve(demoSettings(process.env), prepareDemo));
 
 program
     .command('add-facility')

@@ -1,6 +1,7 @@
 import { execFile, fork } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDatabase, runStatements } from './Postgres';
@@ -8,17 +9,42 @@ import { freePort, waitFor } from './waiting';
 
 export const ROOT = join(import.meta.dirname, '../../..');
 export const COMMAND = join(ROOT, 'dist/server/carehome.js');
+const TEMPLATES = join(ROOT, 'dist/test-databases');
 
 /** Runs the built `carehome` command to its end. */
-export const carehome = (args, env) =>
+export const carehome = (args, env, program = COMMAND) =>
     new Promise((resolve) =>
         execFile(
             process.execPath,
-            [COMMAND, ...args],
+            [program, ...args],
             { env: { PATH: process.env.PATH, ...env } },
             (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr }),
         ),
     );
+
+/** Making an embedded database takes two thirds of a first start, so it is done once for each set of migrations. */
+async function emptyDatabase() {
+    const migrations = readdirSync(join(ROOT, 'backend/migrations')).map((name) => `backend/migrations/${name}`);
+    const hash = createHash('sha256');
+    for (const file of [...migrations, 'node_modules/@electric-sql/pglite/package.json'])
+        hash.update(file).update(readFileSync(join(ROOT, file)));
+    const template = join(TEMPLATES, hash.digest('hex').slice(0, 16));
+    if (existsSync(template)) return template;
+
+    mkdirSync(TEMPLATES, { recursive: true });
+    const draft = mkdtempSync(`${template}-`);
+    // This command migrates, finds no home and changes nothing else.
+    const { stderr } = await carehome(['invite-admin', '--email', 'nobody@example.org'], { DATA_DIR: draft });
+    if (!stderr.includes('none yet')) throw new Error(`The database was not made:\n${stderr}`);
+    try {
+        renameSync(join(draft, 'database'), template);
+    } catch (error) {
+        // Another test file may have been quicker.
+        if (!existsSync(template)) throw error;
+    }
+    rmSync(draft, { recursive: true });
+    return template;
+}
 
 /**
  * Runs the built server as a process of its own, on a free port and a new data folder.
@@ -30,6 +56,8 @@ export async function startServer({ env: extra = {}, dataDir: givenDir, command 
     const env = { PATH: process.env.PATH, PORT: String(await freePort()), DATA_DIR: dataDir, ...extra };
     if (process.env.TEST_POSTGRES_URL && !('DATABASE_URL' in env))
         env.DATABASE_URL = await createDatabase(process.env.TEST_POSTGRES_URL);
+    if (!env.DATABASE_URL && !givenDir && command === 'serve')
+        cpSync(await emptyDatabase(), join(dataDir, 'database'), { recursive: true });
 
     let child;
     let output = '';
