@@ -32,7 +32,7 @@ test('an offer that is never answered is reported and made afresh, and a late an
     expect([link.status, states()]).toEqual(['failed', ['closed', 'new']]);
 
     link.receive({ type: 'call.answer', attempt: 1, sdp: 'late' });
-    await pass(0);
+    await pass(40_000);
     expect(phone.connections[1].remoteDescription).toBeNull();
     phone.connections[1].become('connected');
     await pass(60_000);

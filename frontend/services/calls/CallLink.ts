@@ -5,6 +5,8 @@ import type { Tracks } from './CallDevices';
 export type LinkStatus = 'connecting' | 'connected' | 'failed';
 
 const CONNECT_WITHIN_MS = 20_000;
+// Starting again costs an overloaded device more than finishing would, so later tries get longer.
+const CONNECT_AGAIN_WITHIN_MS = 45_000;
 const RECOVER_WITHIN_MS = 8000;
 const RETRY_AFTER_MS = 3000;
 
@@ -53,7 +55,7 @@ export class CallLink {
         this.close();
         this.connection = new CallConnection(this.mesh, this.seatId, attempt, (state) => this.follow(state));
         if (this.status === 'connected') this.show('connecting');
-        this.giveUpIn(CONNECT_WITHIN_MS);
+        this.giveUpIn(this.status === 'failed' ? CONNECT_AGAIN_WITHIN_MS : CONNECT_WITHIN_MS);
         return this.connection;
     }
 
