@@ -13,6 +13,7 @@ import type { Logger } from './Logger';
 import { limitBodyTime, limitJsonBodies, SLOW_CLIENT_MS } from './RequestLimits';
 import { securityHeadersFor } from './SecurityHeaders';
 import type { Settings } from './Settings';
+import { finishRequestsOnClose } from './Shutdown';
 
 const HOUR = 60 * 60 * 1000;
 
@@ -69,17 +70,13 @@ export async function createHttpsApp(
     certificates.onRenewal((pair) => app.server.setSecureContext({ ...TLS_RULES, ...pair }));
     // A ticket key that lived as long as the process would undo forward secrecy for resumed sessions.
     const ticketRotation = setInterval(() => app.server.setTicketKeys(randomBytes(48)), HOUR).unref();
-    // Browsers open connections ahead of need, and Node would wait for those as for a request in flight.
-    app.addHook(
-        'preClose',
-        async () => void setTimeout(() => app.server.closeAllConnections(), slowClientMs.stop).unref(),
-    );
     app.addHook('onClose', async () => clearInterval(ticketRotation));
 
     app.addHook('onRequest', (request, reply, done) => {
         reply.headers(securityHeadersFor(request));
         done();
     });
+    finishRequestsOnClose(app, slowClientMs.stop);
     limitJsonBodies(app);
     limitBodyTime(app, slowClientMs.body);
     return app;

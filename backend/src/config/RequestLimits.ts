@@ -1,7 +1,7 @@
 import { limits } from '@carehome/contract/limits';
 import type { FastifyInstance } from 'fastify';
 
-export const SLOW_CLIENT_MS = { handshake: 10_000, headers: 20_000, body: 30_000, silence: 120_000, stop: 5_000 };
+export const SLOW_CLIENT_MS = { handshake: 10_000, headers: 20_000, body: 30_000, silence: 120_000, stop: 30_000 };
 
 /** Runs before parsing, so that no validator or serialiser ever recurses through a hostile value. */
 export function isNestedTooDeeply(json: string): boolean {
