@@ -40,6 +40,10 @@ test('a hashed file is compressed and kept for good, and another is checked each
     const app = await serve();
     const script = await app.inject({ url: SCRIPT, headers: { 'accept-encoding': 'gzip, br' } });
     expect(String(brotliDecompressSync(script.rawPayload))).toBe('the script');
+    expect(script.headers).toMatchObject({
+        'content-encoding': 'br',
+        'content-type': expect.stringMatching(/javascript/),
+    });
     expect(script.headers['cache-control']).toContain('immutable');
     expect((await app.inject(SCRIPT)).body).toBe('the script');
 
