@@ -1,10 +1,12 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { description, version } from '../../package.json';
+import { backup } from './command/BackupCommand';
 import { demoSettings, prepareDemo } from './command/DemoCommand';
 import { explainFailure } from './command/Failure';
 import { runOperatorTask } from './command/OperatorChannel';
 import type { OperatorTask } from './command/OperatorTasks';
+import { restore } from './command/RestoreCommand';
 import { loadSettings } from './config/Settings';
 
 // Loading the HTTP, image and PDF libraries would double the time of every other command.
@@ -44,6 +46,18 @@ program
     .requiredOption('--email <address>', 'an address that no member has yet')
     .option('--facility <name or id>', 'needed when there are several homes')
     .action((options) => run('inviteAdmin', options));
+
+program
+    .command('backup')
+    .description('write the database, media and keys to a new file; the server may be running')
+    .argument('<file>')
+    .action((file: string) => backup(loadSettings(process.env), file));
+
+program
+    .command('restore')
+    .description('fill a new data folder, and an empty database if DATABASE_URL is set, from a backup')
+    .argument('<file>')
+    .action((file: string) => restore(loadSettings(process.env), file));
 
 // Whatever this process creates is a health record or a key.
 process.umask(0o077);

@@ -16,7 +16,7 @@ const SOCKET_NAME = 'operator.sock';
 
 interface Request {
     task: OperatorTask;
-    input: unknown;
+    input?: unknown;
 }
 
 type Outcome = { text: string } | { failure: string };
@@ -74,17 +74,15 @@ async function handToServer(dataDir: string, request: Request): Promise<string> 
     return outcome.text;
 }
 
-export async function runOperatorTask(settings: Settings, task: OperatorTask, input: unknown): Promise<string> {
-    let core: Core;
-    try {
-        core = await openCore(settings);
-    } catch (error) {
-        if (error instanceof FolderInUse) return handToServer(settings.dataDir, { task, input });
+/** Does the work here, unless a running server holds the embedded database. */
+export const orThroughServer = ({ dataDir }: Settings, request: Request, work: () => Promise<string>) =>
+    work().catch((error: unknown) => {
+        if (error instanceof FolderInUse) return handToServer(dataDir, request);
         throw error;
-    }
-    try {
-        return await operatorTasks[task](core, input);
-    } finally {
-        await core.close();
-    }
-}
+    });
+
+export const runOperatorTask = (settings: Settings, task: OperatorTask, input: unknown) =>
+    orThroughServer(settings, { task, input }, async () => {
+        const core = await openCore(settings);
+        return operatorTasks[task](core, input).finally(() => core.close());
+    });

@@ -5,6 +5,7 @@ import { foldForSearch } from '@carehome/contract/text';
 import * as z from 'zod';
 import { StartError } from '../config/StartError';
 import { listFacilities } from '../repository/system/FacilityRepository';
+import { takeSnapshot } from '../service/backup/BackupSnapshot';
 import type { Core } from '../service/Core';
 import { addFacility, inviteAdmin } from '../service/FacilityService';
 
@@ -22,7 +23,7 @@ async function chooseFacility(core: Core, nameOrId: string | undefined) {
     throw new StartError(`Pass --facility with the name or id of one of: ${choices || 'none yet'}`);
 }
 
-/** What an operator can do whether or not the server is running. Each answers with the text to print. */
+/** What an operator can do whether or not the server is running. Each answers with text for its command. */
 export const operatorTasks = {
     async addFacility(core: Core, input: unknown) {
         return describeInvite(core, await addFacility(core, newFacility.parse(input)));
@@ -34,5 +35,6 @@ export const operatorTasks = {
             await inviteAdmin(core, await chooseFacility(core, options.facility), options.email),
         );
     },
+    snapshot: ({ database, settings }: Core) => takeSnapshot(database.system, settings),
 };
 export type OperatorTask = keyof typeof operatorTasks;

@@ -15,11 +15,13 @@ export const isStrongSecret = (secret: string) =>
     secret.replace(REPETITION, '$1').length >= 20 &&
     !PLACEHOLDER.test(secret);
 
+export const secretFile = (dataDir: string) => join(dataDir, 'keys', 'secret');
+
 /** The root of every token, code hash and signed link. */
 export async function loadSecret(settings: Settings): Promise<Buffer> {
     if (settings.secret) return Buffer.from(settings.secret);
 
-    const file = join(settings.dataDir, 'keys', 'secret');
+    const file = secretFile(settings.dataDir);
     const secret = (await readOrCreatePrivateFile(file, () => `${randomBytes(32).toString('hex')}\n`)).trim();
     if (!isStrongSecret(secret)) throw new StartError(`The secret in ${file} ${WEAK_SECRET}.`);
     return Buffer.from(secret);

@@ -1,10 +1,8 @@
 import type { Database } from '../config/Database';
+import { openDatabase } from '../config/DatabaseEngine';
 import { prepareDataFolder } from '../config/DataFolder';
-import { openEmbeddedDatabase } from '../config/EmbeddedDatabase';
 import { MIGRATIONS_DIR } from '../config/Installation';
 import { createLogger, type Logger } from '../config/Logger';
-import { postgresOptions } from '../config/PostgresConnection';
-import { openPostgresDatabase } from '../config/PostgresDatabase';
 import { loadSecret } from '../config/Secret';
 import type { Settings } from '../config/Settings';
 import { migrate } from '../repository/system/MigrationRepository';
@@ -27,9 +25,7 @@ export async function openCore(settings: Settings): Promise<Core> {
     const log = createLogger();
     await prepareDataFolder(settings);
     const signer = new Signer(await loadSecret(settings));
-    const database = settings.databaseUrl
-        ? await openPostgresDatabase(postgresOptions(settings), log)
-        : await openEmbeddedDatabase(settings.dataDir, log);
+    const database = await openDatabase(settings, log);
     await migrate(database.system, MIGRATIONS_DIR);
     const mail = createMailService(settings, log);
 

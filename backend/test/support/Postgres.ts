@@ -43,7 +43,8 @@ export async function startPostgres(settings = {}) {
     await runStatements(url, [['create role carehome_member nologin']]);
     return {
         url,
-        restart: () => control('-m', 'fast', 'restart'),
+        halt: () => control('-m', 'fast', 'stop'),
+        resume: () => control('start'),
         stop() {
             control('-m', 'immediate', 'stop');
             rmSync(folder, { recursive: true, force: true });

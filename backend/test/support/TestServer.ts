@@ -50,7 +50,13 @@ async function emptyDatabase() {
  * Runs the built server as a process of its own, on a free port and a new data folder.
  * Give a second server the first one's `dataDir` and `env.DATABASE_URL` to have two on one database.
  */
-export async function startServer({ env: extra = {}, dataDir: givenDir, command = 'serve', nodeOptions = [] } = {}) {
+export async function startServer({
+    env: extra = {},
+    dataDir: givenDir,
+    command = 'serve',
+    nodeOptions = [],
+    program = COMMAND,
+} = {}) {
     const scratch = mkdtempSync(join(tmpdir(), 'carehome-test-'));
     const dataDir = givenDir ?? join(scratch, 'data');
     const env = { PATH: process.env.PATH, PORT: String(await freePort()), DATA_DIR: dataDir, ...extra };
@@ -61,12 +67,13 @@ export async function startServer({ env: extra = {}, dataDir: givenDir, command 
 
     let child;
     let output = '';
+    const listeners = [(text) => (output += text)];
     let lastQuestion = 0;
     const hasExited = () => child.exitCode !== null || child.signalCode !== null;
 
     async function launch() {
         const before = output.length;
-        child = fork(COMMAND, [command], {
+        child = fork(program, [command], {
             env,
             cwd: ROOT,
             execArgv: [
@@ -79,7 +86,7 @@ export async function startServer({ env: extra = {}, dataDir: givenDir, command 
             serialization: 'advanced',
         }).setMaxListeners(0);
         for (const stream of [child.stdout, child.stderr])
-            stream.setEncoding('utf8').on('data', (text) => (output += text));
+            stream.setEncoding('utf8').on('data', (text) => listeners.forEach((hear) => hear(text)));
         await waitFor(
             () => output.includes('is ready at', before) || (hasExited() && child.stderr.closed),
             'the server to start',
@@ -120,6 +127,8 @@ export async function startServer({ env: extra = {}, dataDir: givenDir, command 
         ca: caFile && readFileSync(caFile, 'utf8'),
         pid: () => child.pid,
         output: () => output,
+        onOutput: (listener) => void listeners.push(listener),
+        exitCode: () => child.exitCode,
         transaction,
         sql: (text, values) => transaction([[text, values]]),
         /** Plain SQL as the restricted role, in this member's session. */
