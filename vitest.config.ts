@@ -28,6 +28,12 @@ export default defineConfig({
                 withPostgres,
             ),
             project('browser', ['e2e/browser/**/*.test.ts'], { testTimeout: 180_000 }),
+            project('two-servers', ['e2e/browser/**/*.test.ts'], {
+                ...withPostgres,
+                env: { TEST_TWO_SERVERS: '1' },
+                testTimeout: 180_000,
+            }),
+            project('package', ['e2e/package/**/*.test.ts'], { hookTimeout: 600_000, testTimeout: 180_000 }),
             project('network', ['e2e/network/**/*.test.ts'], { testTimeout: 300_000 }),
         ],
     },

@@ -10,8 +10,20 @@ type ServerOptions = Parameters<typeof startServer>[0];
 
 /** Every browser test gets its server here. Each device's link spreads its connections over `ports`. */
 async function serve(options: ServerOptions) {
-    const server = await startServer(options);
-    return { server, ports: [server.port], stop: () => server.stop() };
+    const first = await startServer(options);
+    if (!process.env.TEST_TWO_SERVERS) return { server: first, ports: [first.port], stop: () => first.stop() };
+
+    const { DATABASE_URL } = first.env;
+    const env = { ...options?.env, DATABASE_URL, PUBLIC_URL: first.url };
+    const second = await startServer({ ...options, dataDir: first.dataDir, env });
+    // Tests read sign-in codes from the output, and either server may print one.
+    let output = first.output();
+    for (const server of [first, second]) server.onOutput((text: string) => (output += text));
+    return {
+        server: { ...first, output: () => output },
+        ports: [second.port, first.port],
+        stop: () => second.stop().then(() => first.stop()),
+    };
 }
 
 class Site {
