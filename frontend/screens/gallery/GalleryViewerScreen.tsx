@@ -2,7 +2,7 @@ import { galleryEndpoints, type GalleryPhoto } from '@carehome/contract/gallery'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -16,10 +16,8 @@ import { useItem } from '../../hooks/useItem';
 import { useGallery } from '../../hooks/useMediaLists';
 import { useResident } from '../../hooks/useResidents';
 import { column, space } from '../../styles/scales';
+import { GallerySwipe } from './GallerySwipe';
 import { useGalleryTexts } from './useGalleryTexts';
-
-// In a browser the gesture library is large, and only this screen needs it.
-const GallerySwipe = lazy(() => import('./GallerySwipe'));
 
 /** The next page is fetched this many photos before it is needed. */
 const LOOK_AHEAD = 5;
@@ -36,16 +34,6 @@ function Viewer({ photo, onPrevious, onNext }: ViewerProps) {
     const { height } = useWindowDimensions();
     const resident = useResident(photo.resident_id);
     const turn = (onPress?: () => void) => ({ filled: true, disabled: !onPress, onPress: () => onPress?.() });
-    const picture = (
-        <MediaPhoto
-            mediaKey={photo.media_key}
-            size="full"
-            url={photo.url}
-            label={label}
-            contentFit="contain"
-            style={styles.picture}
-        />
-    );
     return (
         <Screen
             title={t('viewer.title')}
@@ -53,11 +41,16 @@ function Viewer({ photo, onPrevious, onNext }: ViewerProps) {
             scroll={false}
             actions={<MediaActions key={photo.id} kind="photo" item={photo} senderId={photo.uploader_id} />}
         >
-            <Suspense fallback={picture}>
-                <GallerySwipe onPrevious={onPrevious} onNext={onNext}>
-                    {picture}
-                </GallerySwipe>
-            </Suspense>
+            <GallerySwipe onPrevious={onPrevious} onNext={onNext}>
+                <MediaPhoto
+                    mediaKey={photo.media_key}
+                    size="full"
+                    url={photo.url}
+                    label={label}
+                    contentFit="contain"
+                    style={styles.picture}
+                />
+            </GallerySwipe>
             <View style={styles.bar}>
                 <IconButton label={t('viewer.previous')} icon={ChevronLeft} {...turn(onPrevious)} />
                 <ScrollView tabIndex={0} style={{ maxHeight: height / 4 }} contentContainerStyle={styles.texts}>
