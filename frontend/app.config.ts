@@ -41,6 +41,8 @@ const config: ExpoConfig = {
             monochromeImage: './assets/mark.png',
             backgroundColor: BLUE,
         },
+        // Without it, Android may hold a call's reminder back until after the call.
+        permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
         blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
         googleServicesFile: firebaseFiles.android,
     },

@@ -20,7 +20,7 @@ export function DeletionRequestPanel({ variant }: { variant: 'danger' | 'quiet' 
     return (
         <>
             <ErrorBanner error={error} onRetry={refresh} />
-            {latest?.state === 'rejected' && latest.handled_at && (
+            {latest?.state === 'rejected' && latest.handled_at && latest.reason && (
                 <Banner
                     tone="caution"
                     title={t('own.rejectedTitle')}

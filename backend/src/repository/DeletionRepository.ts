@@ -45,8 +45,8 @@ export const previewErasure = (db: Queryable, id: string) =>
         db,
         sql`
             select
-                (select count(*) from media where uploader_id = m.id and purpose = 'photo') as photos,
-                (select count(*) from media where uploader_id = m.id and purpose = 'video') as videos,
+                (select count(*) from media where uploader_id = m.id and purpose = 'photo' and attached) as photos,
+                (select count(*) from media where uploader_id = m.id and purpose = 'video' and attached) as videos,
                 (select count(text) from comments where author_id = m.id) as comments,
                 (select count(*) from posts where author_id = m.id) as posts,
                 (select count(*) from calls where created_by = m.id and state = 'scheduled') as calls,

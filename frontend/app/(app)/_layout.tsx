@@ -1,18 +1,22 @@
 import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { useDeletionsLive } from '../../hooks/useDeletion';
 import { useDiaryLive } from '../../hooks/useDiary';
 import { usePostsLive } from '../../hooks/usePosts';
 import { CallRinger } from '../../screens/calls/CallRinger';
+import { NotificationNotice } from '../../screens/notifications/NotificationNotice';
 import { SessionGuard } from '../../screens/shell/SessionGuard';
 import { ShellStack } from '../../screens/shell/ShellStack';
 
 function SignedIn() {
     useDiaryLive();
     usePostsLive();
+    useDeletionsLive();
     return (
         <>
             <ConnectionBanner />
             <ShellStack />
             <CallRinger />
+            <NotificationNotice />
         </>
     );
 }

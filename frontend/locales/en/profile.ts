@@ -3,6 +3,12 @@ export default {
     account: 'Account',
     theme: { label: 'Theme', automatic: 'Automatic', light: 'Light', dark: 'Dark' },
     textSize: { label: 'Text size', standard: 'Standard', large: 'Large', larger: 'Larger', largest: 'Largest' },
+    details: {
+        title: 'Name and photo',
+        detail: 'How others see you',
+        photo: 'Your new photo',
+        removePhoto: 'Remove photo',
+    },
     sharedDevice: 'Let carers switch in with a PIN',
     sessions: {
         title: 'Your sessions',

@@ -5,6 +5,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeletionRecordRow } from '../../components/DeletionRecordRow';
 import { Dialog } from '../../components/Dialog';
 import { DialogButtons } from '../../components/DialogButtons';
 import { EmailField } from '../../components/EmailField';
@@ -86,6 +87,7 @@ export function AdminMemberAccount({ member }: { member: Member }) {
                 )}
                 {!removed && <Row icon={AtSign} label={t('members.changeAddress')} {...opens('address')} />}
                 {!removed && <Row icon={UserRoundX} tone="alert" label={t('members.remove')} {...opens('remove')} />}
+                {removed && <DeletionRecordRow member={member} />}
             </RowGroup>
             {open === 'address' && <AddressDialog member={member} onClose={close} />}
             {open && open !== 'address' && <StandingDialog member={member} verb={open} onClose={close} />}

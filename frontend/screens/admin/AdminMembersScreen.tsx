@@ -42,6 +42,7 @@ export function AdminMembersScreen() {
                 renderItem={({ item }) => (
                     <PersonRow
                         name={item.display_name}
+                        photoKey={item.avatar_key}
                         detail={detailOf(item)}
                         trailing={<Icon icon={ChevronRight} />}
                         onPress={() => router.push(`/admin/members/${item.id}`)}

@@ -6,6 +6,7 @@ import Tablet from 'lucide-react-native/icons/tablet';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
+import { DeletionRow } from '../../components/DeletionRow';
 import { ModerationRow } from '../../components/ModerationRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -36,6 +37,7 @@ export function AdminScreen() {
             </RowGroup>
             <RowGroup title={t('records')}>
                 <ModerationRow />
+                <DeletionRow />
                 <Row icon={ScrollText} {...page('log')} />
             </RowGroup>
         </TabScreen>

@@ -9,6 +9,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { DeletionRequestPanel } from '../../components/DeletionRequestPanel';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Field } from '../../components/Field';
 import { Row } from '../../components/Row';
@@ -79,6 +80,7 @@ export function ConsentScreen() {
             <ErrorBanner error={signOut.error} />
             <Button label={t('consent.agree')} busy={form.isSubmitting} onPress={form.submit} />
             <Button label={t('profile:signOut.label')} variant="quiet" busy={signOut.busy} onPress={signOut.run} />
+            <DeletionRequestPanel variant="quiet" />
         </AuthFrame>
     );
 }

@@ -17,6 +17,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
 jest.mock('expo-video', () => require('./video'));
+jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-secure-store', () => require('./secureStore'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));

@@ -1,0 +1,5 @@
+import { DeletionOwnScreen } from '../../../screens/deletion/DeletionOwnScreen';
+
+export default function DeletionOwnRoute() {
+    return <DeletionOwnScreen />;
+}

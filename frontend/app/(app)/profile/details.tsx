@@ -1,0 +1,5 @@
+import { ProfileDetailsScreen } from '../../../screens/profile/ProfileDetailsScreen';
+
+export default function ProfileDetailsRoute() {
+    return <ProfileDetailsScreen />;
+}
