@@ -4,15 +4,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CATEGORY_LOOK } from '../constants/categories';
+import { useAccount } from '../hooks/useAccount';
 import { useAttempt } from '../hooks/useAttempt';
 import { useConnection } from '../hooks/useConnection';
 import { useMoment } from '../hooks/useMoment';
-import { useOutbox, type PendingNote } from '../hooks/useOutbox';
+import type { PendingNote } from '../hooks/useOutbox';
 import { inBackground } from '../services/Background';
+import { outboxes } from '../services/outbox/AppOutbox';
 import type { Draft } from '../services/outbox/DraftFormat';
 import { onlyPhotoLeft } from '../services/outbox/DraftRules';
 import { believedTimeOf } from '../services/outbox/DraftTime';
@@ -49,7 +51,7 @@ function discardedBy(draft: Draft): Discarded {
 
 function PendingNoteActions({ draft }: { draft: Draft }) {
     const { t } = useTranslation(['editor', 'common']);
-    const { outbox } = useOutbox();
+    const outbox = outboxes.of(useAccount());
     // The question is about the note as it stood when asked, even if it is sent meanwhile.
     const [discarding, setDiscarding] = useState<Draft | null>(null);
     const code = draft.refusal?.code;
@@ -85,12 +87,11 @@ function PendingNoteActions({ draft }: { draft: Draft }) {
     );
 }
 
-export function PendingNoteCard({ note: pending }: { note: PendingNote }) {
+export const PendingNoteCard = memo(function PendingNoteCard({ draft, sent }: PendingNote) {
     const { t } = useTranslation(['editor', 'diary']);
     const styles = useStyles();
     const moment = useMoment();
-    const state = stateOf(pending, useConnection().online);
-    const { draft } = pending;
+    const state = stateOf({ draft, sent }, useConnection().online);
     const { note, refusal } = draft;
     const look = state === 'sent' || state === 'attention' ? STATE_LOOK[state] : WAITING_LOOK;
     return (
@@ -114,11 +115,11 @@ export function PendingNoteCard({ note: pending }: { note: PendingNote }) {
                         message={onlyPhotoLeft(draft) ? t('photoRefused', { cause: refusal.message }) : refusal.message}
                     />
                 )}
-                {!pending.sent && <PendingNoteActions draft={draft} />}
+                {!sent && <PendingNoteActions draft={draft} />}
             </Card>
         </View>
     );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
     card: { gap: space.md, borderStyle: 'dashed', borderColor: colors.outline },

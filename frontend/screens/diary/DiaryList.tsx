@@ -7,7 +7,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -42,13 +42,19 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
     const { whole, shown, savedOnly, searchTooLong } = useDiary(resident.id, filter);
     const pending = usePendingNotes(resident.id, whole.items);
     const { isNew, buried, dismissBuried } = useDiaryUnread(resident, whole, !filtering);
-    const rows = useMemo(() => withDayHeadings(shown.items, zone), [shown.items, zone]);
+    const entryRows = useMemo(() => withDayHeadings(shown.items, zone), [shown.items, zone]);
+    const rows = useMemo(
+        () => [...pending.map((note) => ({ id: note.draft.id, note })), ...entryRows],
+        [pending, entryRows],
+    );
 
     const list = useRef<FlatList<DiaryRow>>(null);
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
-    const renderRow = ({ entry, day }: DiaryRow) =>
-        entry ? (
+    function renderRow(row: DiaryRow) {
+        if ('note' in row) return <PendingNoteCard {...row.note} />;
+        const { entry, day } = row;
+        return entry ? (
             <DiaryEntryCard
                 entry={entry}
                 today={today}
@@ -61,6 +67,7 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
                 {dayHeading(day, zone, now)}
             </AppText>
         );
+    }
 
     function showBuried(occurredAt: string) {
         dismissBuried();
@@ -79,9 +86,6 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
                     action={{ label: t('late.show'), onPress: () => showBuried(buried.occurred_at) }}
                 />
             )}
-            {pending.map((note) => (
-                <PendingNoteCard key={note.draft.id} note={note} />
-            ))}
         </>
     );
 
@@ -108,7 +112,7 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
             items={rows}
             renderItem={({ item }) => renderRow(item)}
             header={header}
-            empty={pending.length > 0 && !filtering ? <View /> : empty}
+            empty={empty}
             windowSize={7}
         />
     );

@@ -102,7 +102,7 @@ export function EditorUnsentScreen() {
                     {refusedFirst
                         .filter(({ residentId }) => residentId === id)
                         .map((draft) => (
-                            <PendingNoteCard key={draft.id} note={{ draft }} />
+                            <PendingNoteCard key={draft.id} draft={draft} />
                         ))}
                     {typed
                         .filter(({ basis }) => basis.residentId === id)
