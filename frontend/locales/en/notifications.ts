@@ -25,9 +25,4 @@ export default {
     tapToOpen: 'Tap to open',
     about: 'About {{name}}',
     dismiss: 'Dismiss notification',
-    crash: {
-        title: 'Something went wrong',
-        heading: 'This screen stopped working',
-        message: 'Everything that you had saved is safe, also notes that are not sent yet.',
-    },
 } as const;

@@ -11,7 +11,7 @@ import { HOME } from '../../services/Navigation';
 import { ShellFrame } from './ShellFrame';
 
 function Crash({ error, retry, children }: ErrorBoundaryProps & { children?: ReactNode }) {
-    const { t } = useTranslation(['notifications', 'common']);
+    const { t } = useTranslation(['errors', 'common']);
     useEffect(() => reportError(error), [error]);
     return (
         <Screen title={t('crash.title')} back={false}>
