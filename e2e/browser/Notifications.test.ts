@@ -30,7 +30,10 @@ test('without the permission, synced notes show as one notice in the app, which 
     expect(await accessProblems(app.page)).toEqual([]);
     await Promise.all(['One', 'Two', 'Three'].map((text) => writeEntry(home.employee, home.otherResident, { text })));
 
-    await button(app, /3 new diary entries.*Samuel Sample/).click();
+    const notice = button(app, /3 new diary entries.*Samuel Sample/);
+    await notice.waitFor();
+    await app.screenshot('notification-notice');
+    await notice.click();
     await button(app, /Samuel Sample.*Change resident/).waitFor();
     await shown(app, 'Three').waitFor();
     expect(await app.page.getByTestId('notice').count()).toBe(0);
