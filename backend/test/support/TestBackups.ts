@@ -42,9 +42,7 @@ export async function fillHome(server) {
 
 /** Each table's rows as JSON, which is not the form that a backup uses. */
 async function rowsOf(server) {
-    const tables = await server.sql(
-        `select tablename from pg_tables where schemaname = 'public'`,
-    );
+    const tables = await server.sql(`select tablename from pg_tables where schemaname = 'public'`);
     const rows = {};
     for (const { tablename } of tables) {
         const found = await server.transaction([
