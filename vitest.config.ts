@@ -28,7 +28,7 @@ export default defineConfig({
                 withPostgres,
             ),
             project('browser', ['e2e/browser/**/*.test.ts'], { testTimeout: 180_000 }),
-            project('two-servers', ['e2e/browser/**/*.test.ts'], {
+            project('two-servers', ['e2e/{browser,servers}/**/*.test.ts'], {
                 ...withPostgres,
                 env: { TEST_TWO_SERVERS: '1' },
                 testTimeout: 180_000,
