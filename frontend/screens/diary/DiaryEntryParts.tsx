@@ -24,7 +24,9 @@ export function DiaryEntryHeading({ entry, isNew, withDay }: { entry: Entry; isN
         <View style={styles.cardHeading}>
             <View style={styles.badges}>
                 <Cluster>
-                    <Badge label={t(`categories.${entry.category}`)} {...CATEGORY_LOOK[entry.category]} />
+                    {entry.category && (
+                        <Badge label={t(`categories.${entry.category}`)} {...CATEGORY_LOOK[entry.category]} />
+                    )}
                     {isNew && (
                         <AppText variant="caption" tone="onAction" bold style={styles.newMarker}>
                             {t('entry.new')}

@@ -88,12 +88,14 @@ function OpenEntry({ entry }: { entry: Entry }) {
                             style={styles.fullPhoto}
                         />
                     )}
-                    <View style={styles.line}>
-                        <MemberAvatar id={entry.author_id} name={entry.author_name} size={36} />
-                        <AppText variant="label" style={styles.fill}>
-                            {entry.author_name}
-                        </AppText>
-                    </View>
+                    {entry.author_id && entry.author_name && (
+                        <View style={styles.line}>
+                            <MemberAvatar id={entry.author_id} name={entry.author_name} size={36} />
+                            <AppText variant="label" style={styles.fill}>
+                                {entry.author_name}
+                            </AppText>
+                        </View>
+                    )}
                     <DiaryEntryNotes entry={entry} editable={right === 'free'} />
                 </Card>
                 {isStaff(me.role) && <DiaryEntryActions entry={entry} right={right} />}

@@ -18,7 +18,7 @@ export const targetOf = (entry: Entry): Target => ({
     id: entry.id,
     version: entry.version,
     note: {
-        category: entry.category,
+        category: entry.category ?? 'other',
         text: entry.text ?? '',
         staffOnly: entry.staff_only,
         reason: null,
