@@ -30,3 +30,6 @@ export const sql = (statement, values = []) => callHost('sql', statement, values
 export const newSession = (email) => callHost('newSession', email);
 
 export const mailedCode = (email) => callHost('mailedCode', email);
+
+/** A video that the server accepts, though its frames are filler. */
+export const videoFile = async (options = {}) => Buffer.from(await callHost('videoFile', options), 'base64');

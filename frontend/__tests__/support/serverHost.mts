@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { videoFile } from '../../../backend/test/support/MediaFiles';
 import { createHome, mailedCode, signIn } from '../../../backend/test/support/TestHome';
 import { startServer } from '../../../backend/test/support/TestServer';
 
@@ -23,6 +24,7 @@ const calls = {
     must: (memberId, method, ...args) => clients.get(memberId).must[method](...args),
     newSession: async (email) => (await signIn(server, email)).tokens,
     sql: (text, values) => server.sql(text, values),
+    videoFile: async (options) => (await videoFile(options)).toString('base64'),
     mailedCode: (email) => mailedCode(server, email),
 };
 

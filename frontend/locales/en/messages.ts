@@ -8,7 +8,7 @@ export default {
     you: 'You',
     video: 'Video message',
     from: 'From {{name}}',
-    playFrom: 'Play the message from {{name}}, {{moment}}',
+    playFrom: 'Play the message from',
     details: '{{length}} · {{moment}}',
     state: { new: 'New', sent: 'Sent', seen: 'Seen', seenBy: 'Seen by {{name}}' },
     player: {

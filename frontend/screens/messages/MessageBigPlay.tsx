@@ -17,16 +17,16 @@ export function MessageBigPlay({ message, onPlay }: { message: VideoMessage; onP
     const me = useMe();
     const origin = originOf(me, message);
     return (
-        <Touchable testID="video-message" aria-label={t('playFrom', origin)} style={styles.card} onPress={onPlay}>
+        <Touchable testID="video-message" style={styles.card} onPress={onPlay}>
             <MessagePlayDisc size={120} />
             <View style={styles.texts}>
-                {isNewTo(me, message) && <Badge tone="action" label={t('state.new')} />}
                 <AppText bold style={styles.name}>
                     {origin.name}
                 </AppText>
                 <AppText variant="caption" tone="soft">
                     {origin.moment}
                 </AppText>
+                {isNewTo(me, message) && <Badge tone="action" label={t('state.new')} />}
             </View>
         </Touchable>
     );

@@ -40,11 +40,7 @@ export function MessageBubble({ message, resident, onPlay }: Props) {
     const origin = originOf(me, message);
     return (
         <View testID="video-message" style={[styles.message, own && styles.ownSide]}>
-            <Touchable
-                aria-label={t('playFrom', origin)}
-                style={[styles.bubble, styles.playable, own ? styles.own : styles.other]}
-                onPress={onPlay}
-            >
+            <Touchable style={[styles.bubble, styles.playable, own ? styles.own : styles.other]} onPress={onPlay}>
                 <MessagePlayDisc size={56} inverted={own} />
                 <View style={styles.texts}>
                     <AppText tone={own ? 'onAction' : 'text'} bold numberOfLines={2}>

@@ -5,6 +5,8 @@ import { FilePathSource, Input, MATROSKA, MP4, QTFF, UnsupportedInputFormatError
 import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 
 export interface VideoFacts {
     durationSeconds: number;
@@ -15,6 +17,20 @@ export interface VideoFacts {
 const STOPPING_SECONDS = 3;
 const HEADER_ERROR_SECONDS = 1;
 const CACHE_BYTES = 2 * 1024 * 1024;
+
+setFlagsFromString('--expose-gc');
+const collectGarbage = runInNewContext('gc') as () => void;
+
+/** A WebM with no index is read from end to end, and V8 would let some 60 MB of spent buffers pile up meanwhile. */
+function freeWhileReading(source: FilePathSource): void {
+    let unfreed = 0;
+    source.on('read', ({ start, end }) => {
+        unfreed += end - start;
+        if (unfreed < CACHE_BYTES) return;
+        unfreed = 0;
+        collectGarbage();
+    });
+}
 
 /** A cut-off MP4 reads as a shorter film, or as one without tracks. Only its last box, which overruns, gives it away. */
 async function endsInsideBox(path: string): Promise<boolean> {
@@ -64,6 +80,7 @@ async function inspect(input: Input, path: string): Promise<VideoFacts | BadFile
 /** Reads a video's structure from disk, without decoding it or holding it in memory. */
 export default async function checkVideo(path: string): Promise<VideoFacts | BadFileCode> {
     const source = new FilePathSource(path, { maxCacheSize: CACHE_BYTES });
+    freeWhileReading(source);
     const input = new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
     try {
         return await inspect(input, path);
