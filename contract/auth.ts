@@ -20,6 +20,7 @@ export const ACCESS_TOKEN_SECONDS = 15 * 60;
 
 export const authRefusals = {
     code_refused: [401, 'That code is wrong, used or too old. Check it, or ask for a new one.'],
+    code_locked: [429, 'Too many wrong tries. Ask for a new code.'],
     invite_required: [401, 'This is your first sign-in. Enter the invite code too.'],
     invite_refused: [401, 'That invite code is wrong, used or too old. Ask the home for a new invite.'],
     setup_refused: [403, 'This set-up link is used or too old. Start the server again for a new one.'],

@@ -130,7 +130,6 @@ create index on sessions (member_id, created_at, id);
 create table sign_in_codes (
     email text primary key,
     code_hash text not null,
-    tries integer not null default 0,
     expires_at timestamptz not null
 );
 

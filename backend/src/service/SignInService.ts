@@ -4,15 +4,16 @@ import {
     acceptInvite,
     advanceSession,
     codeMatches,
-    countWrongTry,
+    countHit,
     findMemberId,
+    forgetHits,
     openSession,
     saveCode,
     useUpCode,
 } from '../repository/system/SignInRepository';
 import { newSignInCode } from '../security/Codes';
 import { Refusal } from '../security/Refusal';
-import { throttle, type Rate } from '../security/Throttle';
+import { throttle, throttleKey, type Rate } from '../security/Throttle';
 import type { Core } from './Core';
 import { hashInviteCode } from './InviteService';
 
@@ -20,6 +21,8 @@ const CODE_MINUTES = 10;
 
 const CODES_PER_HOUR: Rate = { name: 'codes per hour', hits: 10, seconds: 3600 };
 const CODES_PER_DAY: Rate = { name: 'codes per day', hits: 30, seconds: 24 * 3600 };
+// Counted for unknown addresses too, so that a lock gives nobody away, and for longer than any code lasts.
+const TRIES: Rate = { name: 'tries at a code', hits: 5, seconds: 3600 };
 const REFRESHES: Rate = { name: 'refreshes', hits: 30, seconds: 60 };
 
 const hashCode = ({ signer }: Core, email: string, code: string) => signer.sign('sign-in code', email, code);
@@ -30,7 +33,11 @@ export async function requestCode(core: Core, email: string): Promise<void> {
 
     const code = newSignInCode();
     const expiresAt = new Date(Date.now() + CODE_MINUTES * 60_000);
-    if (!(await saveCode(core.database.system, email, hashCode(core, email, code), expiresAt))) return;
+    const saved = await core.database.system.transaction(async (transaction) => {
+        await forgetHits(transaction, throttleKey(core, TRIES, email));
+        return saveCode(transaction, email, hashCode(core, email, code), expiresAt);
+    });
+    if (!saved) return;
     await core.mail.send({
         to: email,
         subject: 'Your Care Home sign-in code',
@@ -40,23 +47,22 @@ export async function requestCode(core: Core, email: string): Promise<void> {
     });
 }
 
-/** Returns its refusal instead of throwing it, so that the wrong try is committed. */
+/** A refusal that is returned commits its try. One that is thrown rolls it back. */
 async function admit(core: Core, transaction: Queryable, attempt: Verification): Promise<Actor | Refusal> {
     const { email, code, invite_code: inviteCode } = attempt;
-    if (!(await codeMatches(transaction, email, hashCode(core, email, code)))) {
-        await countWrongTry(transaction, email);
-        return new Refusal('code_refused');
-    }
+    // The count stays locked until the transaction ends, so tries at one address take turns.
+    const tries = throttleKey(core, TRIES, email);
+    if ((await countHit(transaction, tries, TRIES.seconds)) > TRIES.hits) throw new Refusal('code_locked');
+    if (!(await codeMatches(transaction, email, hashCode(core, email, code)))) return new Refusal('code_refused');
 
     let memberId = await findMemberId(transaction, email);
-    if (!memberId && !inviteCode) return new Refusal('invite_required');
-    if (!memberId && inviteCode) memberId = await acceptInvite(transaction, email, hashInviteCode(core, inviteCode));
     if (!memberId) {
-        await countWrongTry(transaction, email);
-        return new Refusal('invite_refused');
+        if (!inviteCode) throw new Refusal('invite_required');
+        memberId = await acceptInvite(transaction, email, hashInviteCode(core, inviteCode));
+        if (!memberId) return new Refusal('invite_refused');
     }
-
     await useUpCode(transaction, email);
+    await forgetHits(transaction, tries);
     return openSession(transaction, memberId, attempt.device_name);
 }
 

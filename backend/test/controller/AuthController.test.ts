@@ -70,12 +70,24 @@ describe('codes', () => {
 
     test.each([
         [4, 'signed in'],
-        [5, 'code_refused'],
+        [5, 'code_locked'],
     ])('after %i wrong tries at once the right code gives "%s"', async (tries, result) => {
         const { email } = await addMember(server, admin, 'employee');
         const code = await requestCode(server, email);
         await Promise.all(Array.from({ length: tries }, () => verify({ email, code: wrong(code) })));
         expect(await verify({ email, code })).toBe(result);
+    });
+
+    test('the sixth try is a 429 for a known and an unknown address alike, until a new code is asked for', async () => {
+        const { email: known } = await addMember(server, admin, 'employee');
+        for (const email of [known, newAddress()]) {
+            const statuses = [];
+            for (let tries = 0; tries < 7; tries++) {
+                if (tries % 6 === 0) await visitor.must.post('/auth/request-code', { email });
+                statuses.push((await visitor.post('/auth/verify', { email, code: '000000' })).status);
+            }
+            expect(statuses).toEqual([401, 401, 401, 401, 401, 429, 401]);
+        }
     });
 
     test('a code lasts 10 minutes', async () => {

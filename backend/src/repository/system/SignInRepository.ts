@@ -2,7 +2,6 @@ import sql from 'sql-template-tag';
 import type { Actor, Queryable } from '../../config/Database';
 import { findOne, readOne } from '../Queries';
 
-const MAX_TRIES = 5;
 const SESSION_IS_STALE = sql`last_used_at < now() - interval '1440 hours'`;
 
 const currentMember = (email: string) => sql`
@@ -17,21 +16,15 @@ export async function saveCode(system: Queryable, email: string, codeHash: strin
     const saved = await system.query(sql`
         insert into sign_in_codes (email, code_hash, expires_at)
         select ${email}, ${codeHash}, ${expiresAt} where exists (${currentMember(email)}) or exists (${openInvites(email)})
-        on conflict (email) do update set code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0
+        on conflict (email) do update set code_hash = excluded.code_hash, expires_at = excluded.expires_at
         returning true`);
     return saved.length > 0;
 }
 
-/** Locks the address's code until the transaction ends, so that guesses in parallel are all counted. */
-export async function codeMatches(transaction: Queryable, email: string, codeHash: string): Promise<boolean> {
-    const [code] = await transaction.query<{ matches: boolean }>(sql`
-        select code_hash = ${codeHash} as matches from sign_in_codes
-        where email = ${email} and expires_at > now() and tries < ${MAX_TRIES} for update`);
-    return code?.matches ?? false;
-}
-
-export async function countWrongTry(system: Queryable, email: string): Promise<void> {
-    await system.query(sql`update sign_in_codes set tries = tries + 1 where email = ${email}`);
+export async function codeMatches(system: Queryable, email: string, codeHash: string): Promise<boolean> {
+    const matching = await system.query(sql`
+        select true from sign_in_codes where email = ${email} and code_hash = ${codeHash} and expires_at > now()`);
+    return matching.length > 0;
 }
 
 export async function useUpCode(system: Queryable, email: string): Promise<void> {
@@ -88,6 +81,10 @@ export async function countHit(system: Queryable, key: string, windowSeconds: nu
             returning hits`,
     );
     return hits;
+}
+
+export async function forgetHits(system: Queryable, key: string): Promise<void> {
+    await system.query(sql`delete from throttles where key = ${key}`);
 }
 
 export async function purgeSignInData(system: Queryable): Promise<void> {
