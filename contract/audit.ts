@@ -16,7 +16,6 @@ export const auditAction = z.enum([
     'resident_restored',
     'tablet_signed_in',
 ]);
-export type AuditAction = z.infer<typeof auditAction>;
 
 /** The log stores ids; names are looked up when it is read. No actor means the server's operator or an invite. */
 export const auditRecord = z.object({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, clientId, id, instant, listOf, pageQuery } from './fields';
+import { byId, clientId, id, instant, listOf, pageQuery, typedChoice, typedInstant } from './fields';
 import { role } from './roles';
 
 const MINUTE = 60_000;
@@ -65,7 +65,7 @@ const LENGTH = `A call lasts ${callLimits.shortestMinutes} to ${callLimits.longe
 export const newCall = z.object({
     client_id: clientId,
     /** Without it, the call starts at once. */
-    starts_at: instant.nullish(),
+    starts_at: typedInstant.nullish(),
     duration_min: z
         .int(LENGTH)
         .min(callLimits.shortestMinutes, LENGTH)
@@ -84,7 +84,7 @@ export type NewCall = z.output<typeof newCall>;
 export const callInvitee = z.object({ id, display_name: z.string(), role });
 export type CallInvitee = z.infer<typeof callInvitee>;
 
-export const callQuery = pageQuery.extend({ when: z.enum(['upcoming', 'past']).optional() });
+export const callQuery = pageQuery.extend({ when: typedChoice(z.enum(['upcoming', 'past'])).optional() });
 export type CallQuery = z.output<typeof callQuery>;
 
 export const callEndpoints = {

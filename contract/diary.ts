@@ -1,7 +1,21 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, clientId, day, id, instant, listOf, nothing, optionalText, pageQuery, text } from './fields';
+import {
+    byId,
+    clientId,
+    day,
+    id,
+    instant,
+    listOf,
+    nothing,
+    optionalText,
+    pageQuery,
+    text,
+    tidyTime,
+    typedChoice,
+    typedInstant,
+} from './fields';
 import { limits } from './limits';
 
 export const diaryRefusals = {
@@ -11,6 +25,7 @@ export const diaryRefusals = {
     photo_not_expected: [409, 'This entry is not waiting for a photo.'],
     reason_required: [400, 'Give a reason for this change.'],
     same_resident: [400, 'Choose a different resident.'],
+    export_too_large: [413, 'These days hold over 20,000 entries. Export a shorter stretch at a time.'],
 } as const satisfies Refusals;
 
 export const category = z.enum(['mood', 'meal', 'activity', 'health_note', 'other'], 'Choose a category.');
@@ -21,9 +36,10 @@ export const entry = z.object({
     /** Shown to the author alone. */
     client_id: z.string().nullable(),
     resident_id: id,
-    author_id: id,
-    author_name: z.string(),
-    category,
+    /** These three are null for family once the entry is withdrawn. */
+    author_id: id.nullable(),
+    author_name: z.string().nullable(),
+    category: category.nullable(),
     /** Null once withdrawn. */
     text: z.string().nullable(),
     /** For staff, what a withdrawn entry said. */
@@ -46,12 +62,12 @@ export const entryText = text(limits.entryText);
 export const reason = text(limits.reason);
 
 // Any string passes, since a wrong clock must never get a note refused.
-const deviceInstant = z.string().max(100).nullish();
+const deviceInstant = z.string().max(100).overwrite(tidyTime).nullish();
 
 /** Times are on the device's clock; the server shifts them by its own clock less `device_time`. */
 export const newEntry = z.object({
     client_id: clientId,
-    category,
+    category: typedChoice(category),
     text: entryText,
     staff_only: z.boolean().default(false),
     /** When it happened. */
@@ -70,7 +86,7 @@ export type NewEntry = z.output<typeof newEntry>;
 export const entryChange = z.object({
     version: z.int32().min(1),
     text: entryText.optional(),
-    category: category.optional(),
+    category: typedChoice(category).optional(),
     staff_only: z.boolean().optional(),
     photo_key: id.nullish(),
     photo_pending: z.boolean().optional(),
@@ -95,7 +111,7 @@ export type EntryVersion = z.infer<typeof entryVersion>;
 export const diaryQuery = pageQuery.extend({
     /** Every word must occur, in any case and with any accents. */
     q: optionalText(limits.searchText),
-    category: category.optional(),
+    category: typedChoice(category).optional(),
     /** Starts the list at the end of this day in the home's time zone. */
     until: day.optional(),
 });
@@ -139,7 +155,7 @@ export const diaryEndpoints = {
         summary: 'Mark the entries received up to a time as read',
         access: 'member',
         params: byId,
-        body: z.object({ read_until: instant }),
+        body: z.object({ read_until: typedInstant }),
         response: nothing,
     },
     read: { method: 'GET', path: '/diary/:id', summary: 'One entry', access: 'member', params: byId, response: entry },

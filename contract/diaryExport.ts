@@ -2,12 +2,12 @@ import * as z from 'zod';
 import { comment } from './comments';
 import { entry, entryVersion } from './diary';
 import type { Endpoints } from './endpoint';
-import { byId, day, id, instant } from './fields';
+import { byId, day, id, instant, typedChoice } from './fields';
 import { role } from './roles';
 
 /** Both days are included, in the home's time zone. */
 export const exportQuery = z
-    .object({ from: day, to: day, format: z.enum(['pdf', 'json']).default('pdf') })
+    .object({ from: day, to: day, format: typedChoice(z.enum(['pdf', 'json'])).default('pdf') })
     .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The last day comes before the first.' });
 export type ExportQuery = z.output<typeof exportQuery>;
 

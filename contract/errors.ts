@@ -10,6 +10,7 @@ export const commonRefusals = {
     consent_required: [403, 'Give your consent first.'],
     not_found: [404, 'This does not exist, or you may not see it.'],
     resident_archived: [409, 'This resident is archived, so their record is read-only.'],
+    client_id_reused: [409, 'This client_id already names an item somewhere else. Choose a new one for each item.'],
     too_large: [413, 'This is too large.'],
     too_many_tries: [429, 'Too many tries. Wait a little and try again.'],
     server_error: [500, 'Something went wrong on the server.'],

@@ -39,7 +39,7 @@ export const itemEvent = z.object({
     resident_id: id.nullable(),
     /** For a comment, its entry or post. */
     target_id: id.optional(),
-    /** Who caused it. */
+    /** Who caused it. Null for a withdrawal, and for the server's own doing. */
     actor_id: id.nullable(),
 });
 export type ItemEvent = z.infer<typeof itemEvent>;
@@ -52,12 +52,11 @@ export const accessEvent = z.object({
     type: z.enum(['access.changed', 'resident.changed']),
     resident_id: id.nullable(),
 });
-export type AccessEvent = z.infer<typeof accessEvent>;
 
-/** `ready` answers `auth`. It comes again, unasked, if the server may have missed events: refetch on each one. */
-export const connectionMessage = z.object({ type: z.enum(['ready', 'pong']) });
-
-/** The first message is `auth`. Send it again with a newer token to keep the socket past the old one's expiry. */
+/**
+ * The first message is `auth`. Send it again with a newer token to keep the socket past the old one's expiry.
+ * `ready` answers the first, and comes again, unasked, if the server may have missed events: refetch on each one.
+ */
 export const authMessage = z.object({ type: z.literal('auth'), token: z.string().max(2000) });
 
 /** Every socket message has a `type`; each area parses its own kinds. */

@@ -7,6 +7,27 @@ export const byId = z.object({ id });
 export const nothing = z.object({});
 
 export const instant = z.iso.datetime({ offset: true, error: 'Give a date and time such as 2027-01-06T09:30:00Z.' });
+
+/** Brings the usual spellings of ISO 8601 to one: with a T, seconds, capitals and a colon in the offset. */
+export const tidyTime = (typed: string): string =>
+    typed
+        .trim()
+        .toUpperCase()
+        .replace(
+            /^([\d-]{10})[T ](\d\d:\d\d)(:[\d.]+)?/,
+            (_, date, time, seconds = ':00') => `${date}T${time}${seconds}`,
+        )
+        .replace(/(T[\d:.]+[+-]\d\d):?(\d\d)?$/, (_, start, minutes = '00') => `${start}:${minutes}`);
+
+export const typedInstant = z.preprocess(
+    (typed: string) => (typeof typed === 'string' ? tidyTime(typed) : typed),
+    instant,
+);
+
+/** One of a few words, in any letter case and with stray spaces. */
+export const typedChoice = <Choice extends z.ZodEnum>(choice: Choice) =>
+    z.preprocess((typed: z.input<Choice>) => (typeof typed === 'string' ? typed.trim().toLowerCase() : typed), choice);
+
 export const day = z.iso.date('Give a date such as 2027-01-06.');
 
 // PostgreSQL cannot store NUL, and half a surrogate pair has no UTF-8 form.
@@ -28,7 +49,7 @@ export const optionalText = (max: number) =>
         .nullish();
 
 /** Chosen by the sender, once per item, so that a retry cannot double it. */
-export const clientId = text(100).optional();
+export const clientId = text(100).nullish();
 
 export const email = z
     .string('Enter an e-mail address.')

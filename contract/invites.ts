@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, clientId, email, id, instant, listOf, nothing, optionalText, pageQuery } from './fields';
+import { byId, clientId, email, id, instant, listOf, nothing, optionalText, pageQuery, typedChoice } from './fields';
 import { limits } from './limits';
 import { role } from './roles';
 
@@ -8,7 +8,7 @@ export const newInvite = z
     .object({
         client_id: clientId,
         email,
-        role,
+        role: typedChoice(role),
         resident_ids: z.array(id).max(200).default([]),
         display_name: optionalText(limits.name),
         /** The answer to an `address_was_member` refusal. */
@@ -22,12 +22,14 @@ export type NewInvite = z.output<typeof newInvite>;
 
 export const invite = z.object({
     id,
+    facility_id: id,
     email: z.string(),
     role,
     display_name: z.string().nullable(),
     resident_ids: z.array(id),
     created_at: instant,
     expires_at: instant,
+    used_at: instant.nullable(),
 });
 export type Invite = z.infer<typeof invite>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { clientId, id, instant, nothing, optionalText } from './fields';
+import { clientId, id, instant, nothing, optionalText, typedChoice } from './fields';
 import { limits } from './limits';
 
 /** Faults of the file itself: sending it again cannot help. */
@@ -27,9 +27,7 @@ export const mediaRefusals = {
     upload_incomplete: [400, 'The file was cut short or has not arrived. Send it again.'],
     upload_too_large: [413, 'The file is larger than the size given when its upload started.'],
     already_confirmed: [409, 'This file is confirmed, so it cannot be replaced.'],
-    client_id_reused: [409, 'This client_id belongs to an upload for another purpose or resident.'],
     photo_not_ready: [409, 'This photo is not one that you uploaded for this purpose and confirmed.'],
-    export_too_large: [413, 'These days hold over 20,000 entries. Export a shorter stretch at a time.'],
     range_not_satisfiable: [416, 'The file has no such range of bytes.'],
     storage_full: [507, 'The server has no room for this file. Tell the home, and try again later.'],
 } as const satisfies Refusals;
@@ -53,7 +51,7 @@ const signed = z.object({ token: z.string().max(500) });
 export const newUpload = z
     .object({
         client_id: clientId,
-        purpose,
+        purpose: typedChoice(purpose),
         resident_id: id.nullish(),
         content_type: z.string().max(200),
         size: z.int().min(1, 'This file is empty.'),
@@ -66,7 +64,6 @@ export const newUpload = z
 export type NewUpload = z.output<typeof newUpload>;
 
 export const mediaLinks = z.object({ url: z.url(), thumbnail_url: z.url().nullable(), expires_at: instant });
-export type MediaLinks = z.infer<typeof mediaLinks>;
 
 export const MAX_CHECKED_KEYS = 2000;
 const mediaKeys = z.object({ keys: z.array(id).max(MAX_CHECKED_KEYS) });

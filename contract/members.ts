@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, email, id, instant, listOf, optionalText, pageQuery } from './fields';
+import { byId, email, id, instant, listOf, optionalText, pageQuery, typedChoice } from './fields';
 import { limits } from './limits';
 import { role } from './roles';
 
@@ -19,7 +19,7 @@ export const link = z.object({
     resident_id: id,
     relation: optionalText(limits.relation),
     /** False withholds health notes from this member. */
-    health_notes: z.boolean().default(true),
+    health_notes: z.boolean(),
 });
 export type Link = z.output<typeof link>;
 
@@ -38,8 +38,15 @@ export const member = z.object({
 });
 export type Member = z.infer<typeof member>;
 
-/** `links` replaces all of the member's links. */
-export const memberChange = z.object({ role: role.optional(), links: z.array(link).max(200).optional() });
+/** A field that is left out stays as it was. A new link shares health notes unless it says otherwise. */
+const linkChange = link.partial({ health_notes: true });
+export type LinkChange = z.output<typeof linkChange>;
+
+/** `links` names every resident whom the member is to be linked to. */
+export const memberChange = z.object({
+    role: typedChoice(role).optional(),
+    links: z.array(linkChange).max(200).optional(),
+});
 export type MemberChange = z.output<typeof memberChange>;
 
 export const memberEndpoints = {

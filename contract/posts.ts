@@ -9,6 +9,7 @@ export const POST_BODY_LIMIT = 40_000;
 
 export const post = z.object({
     id,
+    facility_id: id,
     author_id: id,
     author_name: z.string(),
     title: z.string(),

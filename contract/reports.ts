@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { comment, commentTarget } from './comments';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, clientId, id, instant, listOf, nothing, optionalText, pageQuery, text } from './fields';
+import { byId, clientId, id, instant, listOf, nothing, optionalText, pageQuery, text, typedChoice } from './fields';
 import { limits } from './limits';
 
 export const reportRefusals = {
@@ -52,7 +52,7 @@ export type QueuedReport = z.infer<typeof queuedReport>;
 
 export const newReport = z.object({
     client_id: clientId,
-    target_type: reportTarget,
+    target_type: typedChoice(reportTarget),
     target_id: id,
     reason: text(limits.reason),
 });
@@ -60,7 +60,7 @@ export type NewReport = z.output<typeof newReport>;
 
 /** Repeating a decision succeeds and changes nothing, so a retry is safe. */
 export const reportDecision = z.object({
-    outcome: reportOutcome,
+    outcome: typedChoice(reportOutcome),
     /** Needed to hide or delete a diary entry, whose history keeps it. */
     reason: optionalText(limits.reason),
 });

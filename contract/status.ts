@@ -6,7 +6,6 @@ export const serverWarning = z.enum(['certificate_expiring', 'mail_not_sent', 'm
 export type ServerWarning = z.infer<typeof serverWarning>;
 
 export const serverStatus = z.object({ warnings: z.array(serverWarning), certificate_expires_at: instant });
-export type ServerStatus = z.infer<typeof serverStatus>;
 
 export const statusEndpoints = {
     health: {

@@ -45,6 +45,9 @@ begin
     end if;
     if new.status = 'removed' and old.status <> 'removed' then
         perform app.audit(new.facility_id, 'member_removed', new.id, null);
+        -- An invite that is still open would let them back in.
+        delete from invites where facility_id = new.facility_id and used_at is null
+            and email = (select email from member_addresses where member_id = new.id);
     elsif old.status = 'removed' and new.status <> 'removed' then
         perform app.audit(new.facility_id, 'member_restored', new.id, null);
     end if;

@@ -84,7 +84,7 @@ end $$;
 create trigger follow_upload after insert or update of status on media
     for each row when (new.purpose in ('photo', 'video')) execute function internal.follow_upload();
 
-create function internal.check_photo_change() returns trigger language plpgsql as $$
+create function internal.check_caption() returns trigger language plpgsql as $$
 begin
     if new.caption is distinct from old.caption and old.status = 'ready' then
         perform app.refuse('already_confirmed');
@@ -92,7 +92,7 @@ begin
     return new;
 end $$;
 create trigger check_caption before update of caption on photos
-    for each row when (current_user = 'carehome_member') execute function internal.check_photo_change();
+    for each row when (current_user = 'carehome_member') execute function internal.check_caption();
 
 create function internal.check_seen() returns trigger language plpgsql as $$
 begin
@@ -104,17 +104,17 @@ end $$;
 create trigger check_seen before update of seen_by on video_messages
     for each row when (current_user = 'carehome_member') execute function internal.check_seen();
 
-create function internal.check_hiding() returns trigger language plpgsql as $$
+create function internal.check_admin() returns trigger language plpgsql as $$
 begin
     if not app.is_admin() then
         perform app.refuse('not_allowed');
     end if;
-    return new;
+    return case tg_op when 'DELETE' then old else new end;
 end $$;
 create trigger check_hiding before update of hidden on photos
-    for each row when (current_user = 'carehome_member') execute function internal.check_hiding();
+    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
 create trigger check_hiding before update of hidden on video_messages
-    for each row when (current_user = 'carehome_member') execute function internal.check_hiding();
+    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
 
 -- Argument: the column that names the member who sent the item. Admins moderate an archived resident's record too.
 create function internal.check_item_deletion() returns trigger language plpgsql as $$

@@ -33,13 +33,6 @@ create policy on_post on comments using (target_type = 'post' and exists (select
 create policy unless_hidden on comments as restrictive using (not hidden or (select app.is_admin()));
 grant delete, update (hidden) on comments to carehome_member;
 
-create function internal.check_admin() returns trigger language plpgsql as $$
-begin
-    if not app.is_admin() then
-        perform app.refuse('not_allowed');
-    end if;
-    return case tg_op when 'DELETE' then old else new end;
-end $$;
 create trigger check_new before insert on posts
     for each row when (new.pinned and current_user = 'carehome_member') execute function internal.check_admin();
 create trigger check_change before update or delete on posts
@@ -87,7 +80,7 @@ begin
     if old.target_type = 'post' then
         perform app.emit('intranet.changed', 'intranets', old.facility_id, old.facility_id);
     else
-        perform app.emit('resident.changed', 'residents', old.facility_id, resident, resident);
+        perform app.emit('resident.changed', 'diary_entries', old.facility_id, old.target_id, resident);
     end if;
     return null;
 end $$;

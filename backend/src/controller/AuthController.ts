@@ -14,6 +14,6 @@ export function wireAuth({ route, core, jobs }: Wiring): void {
     route(authEndpoints.listSessions, ({ db, query }) => listOwnSessions(db, query));
     route(authEndpoints.endSession, ({ db, params }) => endSession(db, params.id).then(done));
 
-    jobs.add({ name: 'purge sign-in data', everySeconds: 600, run: () => purgeSignInData(core.database.system) });
-    jobs.add({ name: 'purge mail files', everySeconds: 60, run: () => core.mail.purgeExpired() });
+    jobs.add({ name: 'purge-sign-in-data', everySeconds: 600, run: () => purgeSignInData(core.database.system) });
+    jobs.add({ name: 'purge-mail-files', everySeconds: 60, run: () => core.mail.purgeExpired() });
 }

@@ -37,7 +37,7 @@ export async function wireCalls(wiring: Wiring): Promise<void> {
     await endOverdueCalls(system);
     await renewAllSeats(system);
     jobs.add({
-        name: 'end_calls',
+        name: 'end-calls',
         everySeconds: TICK_SECONDS,
         run: () => endOverdueCalls(system).then(() => freeAbandonedSeats(system)),
     });

@@ -1,5 +1,6 @@
 import { commentModerationEndpoints, reportEndpoints } from '@carehome/contract/reports';
-import { createReport, deleteComment, listOpenReports, setCommentHidden } from '../repository/ReportRepository';
+import { deleteComment, setCommentHidden } from '../repository/CommentRepository';
+import { createReport, listOpenReports } from '../repository/ReportRepository';
 import { removeQueuedFiles } from '../service/media/MediaSweeper';
 import { resolveReport } from '../service/ModerationService';
 import { done, type Wiring } from './Route';

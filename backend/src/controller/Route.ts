@@ -1,9 +1,10 @@
 import type { Answer, Endpoint, Received } from '@carehome/contract/endpoint';
 import { errorBody } from '@carehome/contract/errors';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Certificates } from '../config/Certificates';
 import type { Actor, Db } from '../config/Database';
 import { JsonText } from '../repository/Queries';
+import { identify } from '../repository/SessionRepository';
 import { Refusal } from '../security/Refusal';
 import type { Connections } from '../service/Connections';
 import type { Core } from '../service/Core';
@@ -55,10 +56,17 @@ function schemaOf({ summary, access, params, query, body, response, status }: En
     };
 }
 
+const withoutBlanks = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+const blamesInput = (error: FastifyError) => {
+    const status = error instanceof Refusal ? error.status : error.statusCode;
+    return status === 400 || status === 413;
+};
+
 export function createRoute(app: FastifyInstance, { database, tokens }: Core): Route {
     app.decorateRequest('actor', null);
-    app.setValidatorCompiler<NonNullable<Endpoint['body']>>(({ schema }) => (input) => {
-        const result = schema.safeParse(input ?? {});
+    app.setValidatorCompiler<NonNullable<Endpoint['body']>>(({ schema, httpPart }) => (input) => {
+        const result = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {}));
         if (result.success) return { value: result.data };
         const fields = result.error.issues.toReversed().map(({ path, message }) => [path[0] ?? 'body', message]);
         return { error: Refusal.ofFields(Object.fromEntries(fields)) };
@@ -72,15 +80,22 @@ export function createRoute(app: FastifyInstance, { database, tokens }: Core): R
 
     return (endpoint, handler) => {
         const { method, path, access, status } = endpoint;
+        const dbOf = ({ actor }: FastifyRequest) =>
+            actor && access !== 'public' ? database.as(actor, access) : undefined;
         app.route({
             method,
             url: API_PREFIX + path,
             schema: schemaOf(endpoint),
             onRequest: access === 'public' ? [] : [authenticate],
+            // Input is checked before any statement runs, but an ended session or a lesser role is the refusal to give.
+            async errorHandler(error, request) {
+                const db = dbOf(request);
+                if (db && blamesInput(error)) await identify(db);
+                throw error;
+            },
             async handler(request, reply) {
                 const { params, query, body, actor } = request;
-                const db = actor && access !== 'public' ? database.as(actor, access) : undefined;
-                const call = { params, query, body, request, reply, actor, db };
+                const call = { params, query, body, request, reply, actor, db: dbOf(request) };
                 const answer = await handler(call as unknown as Parameters<typeof handler>[0]);
                 if (status) reply.code(status);
                 if (!(answer instanceof JsonText)) return answer;

@@ -62,8 +62,8 @@ export const createCall = (db: Queryable, residentId: string, call: NewCall) =>
         table: 'calls',
         owner: 'created_by',
         clientId: call.client_id,
+        place: { resident_id: residentId },
         values: {
-            resident_id: residentId,
             starts_at: call.starts_at ?? null,
             duration_min: call.duration_min,
             invitee_ids: sql`${call.invitee_ids}::uuid[]`,

@@ -2,7 +2,7 @@ import type { Comment, CommentTarget, NewComment } from '@carehome/contract/comm
 import type { PageQuery } from '@carehome/contract/fields';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/Database';
-import { createOnce, isVisible, readPage } from './Queries';
+import { createOnce, isVisible, readOne, readPage } from './Queries';
 
 const TARGET_TABLES: Record<CommentTarget, string> = { diary: 'diary_entries', post: 'posts' };
 
@@ -29,6 +29,14 @@ export const createComment = (db: Queryable, target: CommentTarget, targetId: st
         table: 'comments',
         owner: 'author_id',
         clientId: comment.client_id,
-        values: { target_type: target, target_id: targetId, text: comment.text },
+        place: { target_type: target, target_id: targetId },
+        values: { text: comment.text },
         returning: commentColumns,
     });
+
+export const setCommentHidden = (db: Queryable, id: string, hidden: boolean) =>
+    readOne<Comment>(db, sql`update comments set hidden = ${hidden} where id = ${id} returning ${commentColumns}`);
+
+export async function deleteComment(db: Queryable, id: string): Promise<void> {
+    await readOne(db, sql`delete from comments where id = ${id} returning id`);
+}

@@ -6,7 +6,7 @@ import { commentColumns } from './CommentRepository';
 import { endOfDay, entryColumns } from './DiaryRepository';
 import { isVisible, readOne, readPage } from './Queries';
 
-export type ExportHeading = Pick<DiaryExport, 'facility' | 'resident' | 'exported_at' | 'exported_by'>;
+type ExportHeading = Pick<DiaryExport, 'facility' | 'resident' | 'exported_at' | 'exported_by'>;
 
 const withinDays = ({ from, to }: ExportQuery) => sql`
     occurred_at >= (select ${from}::text::timestamp at time zone time_zone from facilities)

@@ -8,22 +8,28 @@ import type {
     NewEntry,
 } from '@carehome/contract/diary';
 import { timesOfEntry } from '@carehome/contract/diaryRules';
-import type { PageQuery } from '@carehome/contract/fields';
+import { instant, type PageQuery } from '@carehome/contract/fields';
 import { foldForSearch } from '@carehome/contract/text';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../config/Database';
 import { Refusal } from '../security/Refusal';
 import { assignments, createOnce, findOne, isVisible, readOne, readPage } from './Queries';
 
+/** Of a withdrawn entry, family learn only that there was one. The row keeps its category, which its policy needs. */
+const detailsShown = sql`(withdrawn_at is null or (select app.is_staff()))`;
+const detail = (value: Sql) => sql`case when ${detailsShown} then ${value} end`;
+
 export const entryColumns = sql`
-    id, case when author_id = (select app.member_id()) then client_id end as client_id, resident_id, author_id,
-    (select display_name from members where id = diary_entries.author_id) as author_name,
-    category, text,
+    id, case when author_id = (select app.member_id()) then client_id end as client_id, resident_id,
+    ${detail(sql`author_id`)} as author_id,
+    ${detail(sql`(select display_name from members where id = diary_entries.author_id)`)} as author_name,
+    ${detail(sql`category`)} as category, text,
     case when withdrawn_at is not null then (
         select text from diary_versions where entry_id = diary_entries.id and version = diary_entries.version - 1
     ) end as withdrawn_text,
-    photo_key, photo_due_from is not null as photo_pending, staff_only, occurred_at, time_uncertain, created_at,
-    app.editable_until(created_at, first_received_at) as editable_until, edited_at, withdrawn_at, version,
+    photo_key, photo_due_from is not null as photo_pending, staff_only, occurred_at, created_at,
+    time_uncertain and ${detailsShown} as time_uncertain, ${detail(sql`edited_at`)} as edited_at,
+    app.editable_until(created_at, first_received_at) as editable_until, withdrawn_at, version,
     (select count(*) from comments where target_id = diary_entries.id) as comment_count`;
 
 /** The instant at which a day ends in the home's time zone. */
@@ -41,7 +47,7 @@ export const listEntries = (db: Queryable, residentId: string, { q, category, un
         {
             select: sql`
                 select ${entryColumns} from diary_entries where resident_id = ${residentId}
-                ${category ? sql`and category = ${category}` : empty}
+                ${category ? sql`and category = ${category} and ${detailsShown}` : empty}
                 ${until ? sql`and occurred_at < ${endOfDay(until)}` : empty}
                 ${q ? sql`and ${holdsEveryWord(q)}` : empty}`,
             order: ['occurred_at', 'id'],
@@ -54,15 +60,31 @@ export const listEntries = (db: Queryable, residentId: string, { q, category, un
 export const readEntry = (db: Queryable, id: string) =>
     readOne<Entry>(db, sql`select ${entryColumns} from diary_entries where id = ${id}`);
 
-export function createEntry(db: Queryable, residentId: string, entry: NewEntry) {
-    const { occurredAt, savedAt, uncertain } = timesOfEntry(entry, Date.now());
+const isInstant = (time: string) => instant.safeParse(time).success;
+
+/** A time without an offset is on the home's clock. `Date.parse` would guess at it, and at any form but ISO 8601. */
+async function withOffset(db: Queryable, time: string | null | undefined): Promise<string | undefined> {
+    if (!time || isInstant(time)) return time || undefined;
+    // PostgreSQL has no year 0.
+    if (!isInstant(`${time}Z`) || time.startsWith('0000')) return 'unreadable';
+    const select = sql`select ${time}::text::timestamp at time zone time_zone as moment from facilities`;
+    return (await readOne<{ moment: string }>(db, select)).moment;
+}
+
+export async function createEntry(db: Queryable, residentId: string, entry: NewEntry) {
+    const times = {
+        occurred_at: await withOffset(db, entry.occurred_at),
+        saved_at: await withOffset(db, entry.saved_at),
+        device_time: await withOffset(db, entry.device_time),
+    };
+    const { occurredAt, savedAt, uncertain } = timesOfEntry(times, Date.now());
     const orReceipt = (time: string | null) => sql`coalesce(${time}::timestamptz, now())`;
     return createOnce<Entry>(db, {
         table: 'diary_entries',
         owner: 'author_id',
         clientId: entry.client_id,
+        place: { resident_id: residentId },
         values: {
-            resident_id: residentId,
             category: entry.category,
             text: entry.text,
             search_text: foldForSearch(entry.text),
@@ -80,8 +102,9 @@ export function createEntry(db: Queryable, residentId: string, entry: NewEntry) 
 const updateEntry = (db: Queryable, id: string, values: Record<string, unknown>) =>
     readOne<Entry>(db, sql`update diary_entries set ${assignments(values)} where id = ${id} returning ${entryColumns}`);
 
-export const changeEntry = (db: Queryable, id: string, change: EntryChange) =>
-    updateEntry(db, id, {
+export function changeEntry(db: Queryable, id: string, change: EntryChange) {
+    const pending = change.photo_key ? false : change.photo_pending;
+    return updateEntry(db, id, {
         based_on_version: change.version,
         change_reason: change.reason,
         category: change.category,
@@ -89,9 +112,10 @@ export const changeEntry = (db: Queryable, id: string, change: EntryChange) =>
         search_text: change.text && foldForSearch(change.text),
         staff_only: change.staff_only,
         // A declared photo takes the place of the one before it.
-        photo_key: change.photo_pending ? null : change.photo_key,
-        photo_due_from: change.photo_pending === undefined ? undefined : photoDueFrom(change.photo_pending),
+        photo_key: pending ? null : change.photo_key,
+        photo_due_from: pending === undefined ? undefined : photoDueFrom(pending),
     });
+}
 
 export async function withdrawEntry(db: Queryable, id: string, reason: string, refileTo?: string): Promise<Entry> {
     // The time only marks the update as a withdrawal; the trigger stamps the real one.
@@ -121,7 +145,13 @@ async function requireStaff(db: Queryable, entryId: string): Promise<void> {
 /** The photo follows its entry to the right resident if the entry was refiled meanwhile. */
 export async function attachPhoto(db: Queryable, id: string, photoKey: string | null): Promise<Entry> {
     await requireStaff(db, id);
-    const entryOrCopy = sql`(id = ${id} or refiled_from = ${id}) and withdrawn_at is null`;
+    const entryOrCopy = sql`
+        withdrawn_at is null and id = any (array(
+            with recursive filed (id) as (
+                select ${id}::uuid
+                union all select copy.id from diary_entries copy join filed on copy.refiled_from = filed.id
+            )
+            table filed))`;
     await db.query(sql`
         update diary_entries set photo_key = ${photoKey}, photo_due_from = null
         where ${entryOrCopy} and photo_due_from = app.member_id()`);

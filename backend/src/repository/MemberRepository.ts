@@ -1,9 +1,9 @@
 import type { PageQuery } from '@carehome/contract/fields';
 import type { Me } from '@carehome/contract/me';
-import type { Link, Member, MemberChange } from '@carehome/contract/members';
+import type { LinkChange, Member, MemberChange } from '@carehome/contract/members';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db, Queryable } from '../config/Database';
-import { readOne, readPage } from './Queries';
+import { assignments, readOne, readPage } from './Queries';
 
 const profileColumns = sql`
     id, facility_id, role, display_name, (select email from member_addresses where member_id = members.id) as email,
@@ -44,17 +44,19 @@ export const readMember = (db: Queryable, id: string) =>
 const updateMember = (db: Queryable, id: string, change: Sql) =>
     readOne<Member>(db, sql`update members set ${change} where id = ${id} returning ${memberColumns}`);
 
-async function replaceLinks(db: Queryable, memberId: string, links: Link[]): Promise<void> {
+async function replaceLinks(db: Queryable, memberId: string, links: LinkChange[]): Promise<void> {
+    // Two lists saved at once would otherwise both stand, as neither sees the other's new links.
+    await readOne(db, sql`select id from members where id = ${memberId} for no key update`);
     const residentIds = links.map((link) => link.resident_id);
     await db.query(
         sql`delete from resident_links where member_id = ${memberId} and resident_id <> all (${residentIds}::uuid[])`,
     );
-    for (const link of links) {
+    for (const { resident_id, relation, health_notes } of links) {
+        const named = assignments({ relation, health_notes: health_notes ?? sql`resident_links.health_notes` });
         await db.query(sql`
             insert into resident_links (member_id, resident_id, relation, health_notes)
-            values (${memberId}, ${link.resident_id}, ${link.relation ?? null}, ${link.health_notes})
-            on conflict (member_id, resident_id)
-                do update set relation = excluded.relation, health_notes = excluded.health_notes`);
+            values (${memberId}, ${resident_id}, ${relation ?? null}, ${health_notes ?? true})
+            on conflict (member_id, resident_id) do update set ${named}`);
     }
 }
 

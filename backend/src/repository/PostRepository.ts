@@ -6,7 +6,7 @@ import { cleanPostBody } from '../security/PostCleaner';
 import { assignments, createOnce, readOne, readPage } from './Queries';
 
 const postColumns = sql`
-    id, author_id, (select display_name from members where id = posts.author_id) as author_name,
+    id, facility_id, author_id, (select display_name from members where id = posts.author_id) as author_name,
     title, body_html, excerpt, pinned, hidden, created_at,
     (select count(*) from comments where target_id = posts.id) as comment_count`;
 

@@ -42,15 +42,18 @@ interface Creation {
     table: string;
     /** The column that defaults to the acting member, unique together with `client_id`. */
     owner: string;
-    clientId: string | undefined;
+    clientId: string | null | undefined;
+    /** The columns that say where the item goes. They are among those returned, and a retry must repeat them. */
+    place?: Record<string, string>;
     values: Record<string, unknown>;
     /** The answer's columns, which refer to the row by the table's name. */
     returning: Sql;
 }
 
 /** Inserts a row, unless this member has already sent its `client_id`: then the answer is that first row. */
-export async function createOnce<Item>(db: Queryable, creation: Creation): Promise<Item> {
-    const { clientId = null, values, returning } = creation;
+export async function createOnce<Item extends object>(db: Queryable, creation: Creation): Promise<Item> {
+    const { clientId = null, place = {}, returning } = creation;
+    const values = { ...place, ...creation.values };
     const table = raw(creation.table);
     const owner = raw(creation.owner);
     // Looking first keeps the insert triggers from refusing a retry of something that was accepted.
@@ -69,10 +72,12 @@ export async function createOnce<Item>(db: Queryable, creation: Creation): Promi
     // A twin request that commits meanwhile is seen by neither half, only by the next statement.
     const item = (await attempt()) ?? (await attempt());
     if (!item) throw new Refusal('not_found');
+    const elsewhere = Object.entries(place).some(([column, value]) => Reflect.get(item, column) !== value);
+    if (elsewhere) throw new Refusal('client_id_reused');
     return item;
 }
 
-export interface Listing {
+interface Listing {
     /** A select with no order and no limit. */
     select: Sql;
     /** Columns of the select that are never null and together unique, backed by an index. */
@@ -82,7 +87,7 @@ export interface Listing {
     parent?: Sql;
 }
 
-const cursorValues = z.array(z.union([z.string(), z.number(), z.boolean()]));
+const cursorValues = z.array(z.union([z.string(), z.number(), z.boolean()]).transform(String));
 
 function decodeCursor(cursor: string, length: number) {
     try {

@@ -1,9 +1,7 @@
-import type { Comment } from '@carehome/contract/comments';
 import type { PageQuery } from '@carehome/contract/fields';
 import type { NewReport, QueuedReport, Report, ReportOutcome } from '@carehome/contract/reports';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/Database';
-import { commentColumns } from './CommentRepository';
 import { createOnce, findOne, readOne, readPage } from './Queries';
 
 const reportColumns = sql`
@@ -35,8 +33,15 @@ const reportedItem = sql`
         from posts where reports.target_type = 'post' and id = reports.target_id
     ) found`;
 
-export const createReport = (db: Queryable, { client_id: clientId, ...values }: NewReport) =>
-    createOnce<Report>(db, { table: 'reports', owner: 'reporter_id', clientId, values, returning: reportColumns });
+export const createReport = (db: Queryable, { client_id: clientId, reason, ...place }: NewReport) =>
+    createOnce<Report>(db, {
+        table: 'reports',
+        owner: 'reporter_id',
+        clientId,
+        place,
+        values: { reason },
+        returning: reportColumns,
+    });
 
 export const listOpenReports = (db: Queryable, page: PageQuery) =>
     readPage<QueuedReport>(
@@ -63,10 +68,3 @@ export async function closeReports(db: Queryable, report: Report, outcome: Repor
 
 export const isItemGone = async (db: Queryable, reportId: string) =>
     !(await findOne(db, sql`select id from reports where id = ${reportId} and exists (${reportedItem})`));
-
-export const setCommentHidden = (db: Queryable, id: string, hidden: boolean) =>
-    readOne<Comment>(db, sql`update comments set hidden = ${hidden} where id = ${id} returning ${commentColumns}`);
-
-export async function deleteComment(db: Queryable, id: string): Promise<void> {
-    await readOne(db, sql`delete from comments where id = ${id} returning id`);
-}

@@ -19,7 +19,9 @@ export interface Notice {
 
 function messageOf(notice: Notice): Envelope | undefined {
     if (notice.type === 'resident.changed') return { type: notice.type, resident_id: notice.resident_id };
-    return itemEvent.safeParse({ ...notice, target_id: notice.target_id ?? undefined }).data;
+    // Who withdrew an entry is for its history, which only staff read.
+    const actorId = notice.type === 'diary.withdrawn' ? null : notice.actor_id;
+    return itemEvent.safeParse({ ...notice, actor_id: actorId, target_id: notice.target_id ?? undefined }).data;
 }
 
 /**

@@ -41,7 +41,7 @@ export async function inviteMember(core: Core, db: Queryable, actor: Actor, invi
     // A retry must not cancel the code that the first try mailed.
     const { code, hash } = newInviteCode(
         core,
-        invite.client_id && `${actor.subject} ${invite.email} ${invite.client_id}`,
+        invite.client_id ? `${actor.subject} ${invite.email} ${invite.client_id}` : undefined,
     );
     return deliver(core, db, await saveInvite(db, invite, hash), code);
 }

@@ -4,7 +4,7 @@ import type { Core } from './Core';
 const TICK_MS = 2000;
 
 /** A job does whatever is due when it runs, so that one run catches up after any downtime. */
-export interface Job {
+interface Job {
     name: string;
     everySeconds: number;
     run(): Promise<void>;

@@ -1,9 +1,10 @@
 import type { Report, ReportDecision, ReportTarget } from '@carehome/contract/reports';
 import type { Db, Queryable } from '../config/Database';
+import { deleteComment, setCommentHidden } from '../repository/CommentRepository';
 import { changeEntry, readEntry, withdrawEntry } from '../repository/DiaryRepository';
 import { deletePhoto, setPhotoHidden } from '../repository/GalleryRepository';
 import { changePost, deletePost } from '../repository/PostRepository';
-import { closeReports, deleteComment, isItemGone, readReport, setCommentHidden } from '../repository/ReportRepository';
+import { closeReports, isItemGone, readReport } from '../repository/ReportRepository';
 import { deleteMessage, setMessageHidden } from '../repository/VideoMessageRepository';
 import { Refusal } from '../security/Refusal';
 

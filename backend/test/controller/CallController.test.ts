@@ -149,7 +149,7 @@ describe('states', () => {
     test('a restart ends what is overdue at once, and keeps the seats of a call in progress', async () => {
         const [overdue, running] = [await schedule(5), await schedule(5)];
         const { seat } = await joinCall(home.relative, running);
-        await server.sql(`update job_runs set due_at = now() + interval '1 hour' where name = 'end_calls'`);
+        await server.sql(`update job_runs set due_at = now() + interval '1 hour' where name = 'end-calls'`);
         await moveCall(server, overdue, '-2 hours');
         await server.restart();
         expect(await Promise.all([overdue, running].map(stateOf))).toEqual(['ended', 'live']);

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { refusal } from '../support/TestClient';
 import { addMember, ageEntry, createHome, writeEntry } from '../support/TestHome';
 import { startServer } from '../support/TestServer';
+import { upload } from '../support/TestUploads';
 
 const HOUR = 3_600_000;
 const at = (offset) => new Date(Date.now() + offset).toISOString();
-const refusal = (status, code) => ({ status, body: { code } });
 
 let server, home;
 beforeAll(async () => {
@@ -150,6 +151,52 @@ describe('correcting', () => {
         expect(await home.employee.patch(`/diary/${id}`, { version: 2, text: 'x' })).toMatchObject(
             refusal(409, 'entry_withdrawn'),
         );
+    });
+
+    test('family learn neither the category nor the author of a withdrawn entry, nor can they filter for it', async () => {
+        const { id } = await write({ category: 'health_note', occurred_at: 'unreadable' });
+        await home.employee.must.patch(`/diary/${id}`, { version: 1, text: 'A fall' });
+        const withdrawn = await home.employee.must.post(`/diary/${id}/withdraw`, { reason: 'Not hers' });
+        expect(withdrawn).toMatchObject({ category: 'health_note', author_name: 'Cara Carer', time_uncertain: true });
+
+        const blank = {
+            id,
+            category: null,
+            author_id: null,
+            author_name: null,
+            edited_at: null,
+            time_uncertain: false,
+        };
+        const diary = `/residents/${home.resident.id}/diary`;
+        const exported = await home.relative.must.get(`${diary}/export?from=2000-01-01&to=2100-01-01&format=json`);
+        expect(await home.relative.must.get(`/diary/${id}`)).toMatchObject(blank);
+        expect(exported.entries).toContainEqual(expect.objectContaining(blank));
+        const filtered = async (member) => (await member.must.get(`${diary}?category=health_note`)).items;
+        expect([await filtered(home.relative), await filtered(home.colleague)]).toMatchObject([[], [{ id }]]);
+    });
+
+    test('a declared photo finds its entry however often that was refiled', async () => {
+        const entry = await write({ photo_pending: true });
+        const refile = ({ id }, resident) =>
+            home.admin.must.post(`/diary/${id}/refile`, { resident_id: resident.id, reason: 'Wrong resident' });
+        const { id } = await refile(await refile(entry, await newResident()), await newResident());
+        const photo_key = await upload(home.employee);
+        expect(await home.employee.must.put(`/diary/${entry.id}/photo`, { photo_key })).toMatchObject({
+            id,
+            photo_key,
+        });
+    });
+
+    test('a photo that an edit brings ends the wait for the declared one', async () => {
+        const { id } = await write({ photo_pending: true });
+        const photo_key = await upload(home.employee);
+        const edited = await home.employee.must.patch(`/diary/${id}`, { version: 1, photo_key });
+        expect(edited).toMatchObject({ photo_key, photo_pending: false });
+        expect(await home.employee.put(`/diary/${id}/photo`, { photo_key: null })).toMatchObject(
+            refusal(409, 'photo_not_expected'),
+        );
+        const both = { version: 2, photo_key, photo_pending: true, text: 'With its photo' };
+        expect(await home.employee.must.patch(`/diary/${id}`, both)).toMatchObject({ photo_key, photo_pending: false });
     });
 
     test('"wrong resident" files one copy with the same author and deadline, and leaves the comments', async () => {

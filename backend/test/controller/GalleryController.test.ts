@@ -2,12 +2,10 @@ import { galleryPhoto } from '@carehome/contract/gallery';
 import { videoMessage } from '@carehome/contract/messages';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { jpegFile, videoFile } from '../support/MediaFiles';
-import { send } from '../support/TestClient';
+import { refusal, send } from '../support/TestClient';
 import { addMember, createFacility, createHome } from '../support/TestHome';
 import { startServer } from '../support/TestServer';
 import { addPhoto, addVideo, filesOf, startUpload, tryUpload, upload } from '../support/TestUploads';
-
-const refusal = (status, code) => ({ status, body: { code } });
 
 let server, home, stranger;
 beforeAll(async () => {

@@ -9,12 +9,10 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { linkExpiry, MediaSigner } from '../../src/security/MediaSigner';
 import { Signer } from '../../src/security/Signer';
 import { heicFile, jpegFile, twoHalves, videoFile } from '../support/MediaFiles';
-import { send } from '../support/TestClient';
+import { refusal, send } from '../support/TestClient';
 import { addMember, createFacility, createHome, writeEntry } from '../support/TestHome';
 import { startServer } from '../support/TestServer';
 import { addPhoto, filesOf, runJob, startUpload, tryUpload, upload } from '../support/TestUploads';
-
-const refusal = (status, code) => ({ status, body: { code } });
 
 let server, home, jpeg;
 beforeAll(async () => {

@@ -38,6 +38,29 @@ test('a change of link or role takes effect on the next request, and is logged',
     expect(log[3]).toMatchObject({ actor_name: 'Ada Admin', details: { from: 'relative', to: 'employee' } });
 });
 
+test('health notes stay withheld when a change of links does not mention them', async () => {
+    const member = await addMember(server, admin, 'relative');
+    const [kept, added] = [home.resident, home.otherResident].map(({ id }) => ({ resident_id: id }));
+    const withheld = { ...kept, relation: 'Son', health_notes: false };
+    await admin.must.patch(`/members/${member.id}`, { links: [withheld] });
+    const { links } = await admin.must.patch(`/members/${member.id}`, { links: [kept, added] });
+    expect(links).toEqual(expect.arrayContaining([withheld, { ...added, relation: null, health_notes: true }]));
+});
+
+test('of two changes of links at once, one stands, never both', async () => {
+    const member = await addMember(server, admin, 'relative');
+    const path = `/members/${member.id}`;
+    for (let round = 0; round < 15; round++) {
+        await admin.must.patch(path, { links: [] });
+        await Promise.all(
+            [home.resident, home.otherResident].map(({ id }) =>
+                admin.must.patch(path, { links: [{ resident_id: id }] }),
+            ),
+        );
+        expect((await admin.must.get(path)).links).toHaveLength(1);
+    }
+});
+
 test('a link to another facility’s resident is refused, and the old links stay', async () => {
     const foreign = await (await createFacility(server)).admin.must.post('/residents', { name: 'Far Away' });
     expect((await admin.patch(`/members/${home.relative.id}`, { links: [{ resident_id: foreign.id }] })).status).toBe(
@@ -93,6 +116,15 @@ test.each([true, false])(
         expect(await codeOf(admin.post(`/members/${id}/restore`))).toBe(same_person ? undefined : 'cannot_restore');
     },
 );
+
+test('an invite that was left open does not let a removed member back in', async () => {
+    const { id, email } = await addMember(server, admin, 'employee');
+    await admin.must.delete(`/members/${id}`);
+    await admin.must.post('/invites', { email, role: 'employee', same_person: true });
+    await admin.must.post(`/members/${id}/restore`);
+    await admin.must.delete(`/members/${id}`);
+    expect((await admin.must.get('/invites')).items.map((invite) => invite.email)).not.toContain(email);
+});
 
 test('a changed address signs in, and the old one is told', async () => {
     const member = await addMember(server, admin, 'relative');

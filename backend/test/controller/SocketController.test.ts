@@ -51,6 +51,7 @@ test('events carry ids only and reach just those who may read the item', async (
     const ofHealthNote = ['diary.created', 'diary.updated', 'diary.withdrawn'];
     expect(before('colleague')).toEqual(['diary.created', 'comment.created', ...ofHealthNote]);
     expect(before('relative')).toEqual(ofHealthNote);
+    expect(sockets.relative.ofType('diary.withdrawn')).toMatchObject([{ actor_id: null }]);
     expect([before('limited'), before('unlinked')]).toEqual([[], []]);
     expect(await sockets.relative.heard({ id: last.id })).toEqual({
         type: 'diary.created',
@@ -116,4 +117,16 @@ test('a member has a limited number of sockets', async () => {
     const member = await newRelative();
     const sockets = await Promise.all(Array.from({ length: limits.socketsPerMember + 1 }, () => member.openSocket()));
     expect(sockets.map(({ closeCode }) => closeCode).filter(Boolean)).toEqual([closeCodes.overLimit]);
+});
+
+test('family hear nothing when a comment leaves an entry that is hidden from them', async () => {
+    const { admin, employee, relative, resident } = home;
+    const hidden = await writeEntry(employee, resident, { staff_only: true });
+    const comment = await employee.must.post(`/diary/${hidden.id}/comments`, { text: 'Between us' });
+    const [family, staff] = await Promise.all([relative.openSocket(), employee.openSocket()]);
+    await admin.must.delete(`/comments/${comment.id}`);
+    await staff.heard({ type: 'resident.changed' });
+    await family.heard({ id: (await writeEntry(employee, resident)).id });
+    expect(family.ofType('resident.changed')).toEqual([]);
+    for (const socket of [family, staff]) socket.close();
 });

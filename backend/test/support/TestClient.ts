@@ -24,6 +24,9 @@ export async function send(server, method, address, { body, headers = {} } = {})
     return { status: response.statusCode, headers: response.headers, body: parsed ? JSON.parse(bytes) : bytes };
 }
 
+/** What a refused call's answer matches. */
+export const refusal = (status, code) => ({ status, body: { code } });
+
 /** An API client. Each verb answers `{status, headers, body}`; under `must` it answers the body, or throws. */
 export function createClient(server, tokens) {
     const client = { tokens, must: {}, openSocket: () => openSocket(server, client.tokens.access_token) };

@@ -1,5 +1,6 @@
 import type { Category, EntryVersion } from '@carehome/contract/diary';
 import type { DiaryExport, ExportedEntry } from '@carehome/contract/diaryExport';
+import { arrivedLate } from '@carehome/contract/diaryRules';
 import { isStaff } from '@carehome/contract/roles';
 import { PdfSheets, type TextStyle } from './PdfSheets';
 
@@ -8,7 +9,6 @@ export type ThumbnailReader = (mediaKey: string) => Buffer | null;
 
 const SOFT = '#414b5a';
 const INDENT = 18;
-const LATE_MS = 15 * 60_000;
 
 const styles = {
     title: { size: 18, bold: true },
@@ -107,11 +107,10 @@ export class DiaryPdf {
 
     private writeEntry(entry: ExportedEntry): void {
         const { sheets } = this;
-        const late = Date.parse(entry.created_at) - Date.parse(entry.occurred_at) > LATE_MS;
         sheets.write(
             joined(
                 this.clockOf(entry.occurred_at),
-                CATEGORIES[entry.category],
+                entry.category && CATEGORIES[entry.category],
                 entry.author_name,
                 entry.staff_only && 'Staff only',
                 entry.withdrawn_at && 'WITHDRAWN',
@@ -120,7 +119,7 @@ export class DiaryPdf {
         );
         const remarks = joined(
             entry.time_uncertain && 'Time uncertain: this is when the entry was received',
-            late && `Received ${this.momentOf(entry.created_at)}`,
+            arrivedLate(entry) && `Received ${this.momentOf(entry.created_at)}`,
             entry.edited_at && `Edited ${this.momentOf(entry.edited_at)}`,
             entry.withdrawn_at && `This entry was withdrawn on ${this.momentOf(entry.withdrawn_at)}`,
             entry.photo_pending && 'Its photo has not arrived',

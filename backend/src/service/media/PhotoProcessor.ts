@@ -8,7 +8,7 @@ import { codeOf } from '../../config/DataFolder';
 import { workerQueue } from '../WorkerQueue';
 import type { HeicPixels, HeicTask } from './HeicWorker';
 
-export type ProcessedPhoto = Record<Rendition, Buffer>;
+type ProcessedPhoto = Record<Rendition, Buffer>;
 
 const THUMBNAIL_EDGE = 640;
 const TIME_LIMIT_S = 60;
