@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoMatches } from '../../components/NoMatches';
 import { NoResidents } from '../../components/NoResidents';
@@ -7,6 +7,8 @@ import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
 import { SearchPill } from '../../components/SearchPill';
 import { useCurrentResident, useResidentList } from '../../hooks/useResidents';
+import { accounts } from '../../services/AccountService';
+import { inBackground } from '../../services/Background';
 import { goBack } from '../../services/Navigation';
 import { residentDetail, searchResidents } from '../../services/ResidentText';
 
@@ -15,6 +17,16 @@ export function ResidentPickerScreen() {
     const list = useResidentList();
     const { resident: current, choose } = useCurrentResident();
     const [search, setSearch] = useState('');
+    const leaving = useRef(false);
+
+    // The picker stays until the choice is stored, so that a reload cannot bring back the resident before.
+    function pick(id: string) {
+        if (leaving.current) return;
+        leaving.current = true;
+        choose(id);
+        inBackground(accounts.change(() => undefined).finally(goBack));
+    }
+
     return (
         <Screen title={t('title')} scroll={false}>
             <PagedList
@@ -28,10 +40,7 @@ export function ResidentPickerScreen() {
                         detail={residentDetail(item)}
                         unread={item.unread_count}
                         selected={item.id === current?.id}
-                        onPress={() => {
-                            choose(item.id);
-                            goBack();
-                        }}
+                        onPress={() => pick(item.id)}
                     />
                 )}
             />
