@@ -26,7 +26,11 @@ export function EmptyState({ icon, tone, title, message, action }: Props) {
                     {message}
                 </AppText>
             )}
-            {action && <Button {...action} variant="secondary" />}
+            {action && (
+                <View style={styles.action}>
+                    <Button {...action} variant="secondary" />
+                </View>
+            )}
         </View>
     );
 }
@@ -43,4 +47,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.md,
         paddingVertical: space.xxl,
     },
+    action: { maxWidth: '100%', marginTop: space.sm },
 });

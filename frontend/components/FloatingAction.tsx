@@ -18,7 +18,7 @@ export function FloatingAction({ label, icon, ...control }: Props) {
     const { crowded } = useTheme();
     return (
         <Touchable {...control} aria-label={label} style={styles.action}>
-            <Icon icon={icon} tone="onAction" size={26} />
+            {!crowded && <Icon icon={icon} tone="onAction" size={26} />}
             <AppText variant={crowded ? 'caption' : 'body'} tone="onAction" bold numberOfLines={1}>
                 {label}
             </AppText>

@@ -28,7 +28,7 @@ export function Screen({ title, subtitle, back = true, actions, ...body }: Props
             <View style={styles.header}>
                 {back && <IconButton label={t('back')} icon={ArrowLeft} onPress={back === true ? goBack : back} />}
                 <View style={[styles.titles, !back && styles.inset]}>
-                    <AppText variant="title" numberOfLines={2}>
+                    <AppText variant="title" numberOfLines={2} style={styles.title}>
                         {title}
                     </AppText>
                     {Boolean(subtitle) && (
@@ -44,9 +44,11 @@ export function Screen({ title, subtitle, back = true, actions, ...body }: Props
     );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, type, crowded }) => ({
     screen: { flex: 1, backgroundColor: colors.page },
     header: { ...column, minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
     titles: { flex: 1 },
+    // The header does not scroll, so with large text it must leave the content some room.
+    title: crowded ? { fontSize: type.label.fontSize, lineHeight: type.label.fontSize * 1.2 } : {},
     inset: { paddingLeft: space.md },
 }));

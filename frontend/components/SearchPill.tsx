@@ -18,7 +18,7 @@ interface Props {
 
 export function SearchPill({ label, ...input }: Props) {
     const { t } = useTranslation();
-    const { colors, scheme } = useTheme();
+    const { colors, scheme, crowded } = useTheme();
     const styles = useStyles();
     return (
         <View style={styles.pill}>
@@ -27,7 +27,7 @@ export function SearchPill({ label, ...input }: Props) {
                 onChange={noteActivity}
                 role="searchbox"
                 aria-label={label}
-                placeholder={label}
+                placeholder={crowded ? t('search') : label}
                 placeholderTextColor={colors.soft}
                 keyboardAppearance={scheme}
                 enterKeyHint="search"

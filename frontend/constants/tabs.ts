@@ -30,11 +30,22 @@ export const TABS: Tab[] = [
     { name: 'profile', icon: UserRound, allow: everyone },
 ];
 
-/** The width that a one-word label such as "Messages" needs, in multiples of its font size. */
+/** The room that a tab has in the side rail, in multiples of its label's font size. */
 export const TAB_EMS = 5.1;
 
-export function splitTabs<Item>(tabs: Item[], length: number, fontSize: number) {
-    const places = Math.max(2, Math.floor(length / (fontSize * TAB_EMS)));
-    const shown = tabs.length <= places ? tabs.length : places - 1;
+/** The least width of a tab in the bar: enough for its label in bold, and for the mark behind its icon. */
+export const tabWidth = (label: string, fontSize: number) => Math.max(label.length * 0.63, 4) * fontSize;
+
+/** As many tabs as fit in `length`, leaving room for More when that is not all of them. */
+export function splitTabs<Item extends { label: string }>(
+    tabs: Item[],
+    more: string,
+    length: number,
+    sizeOf: (label: string) => number,
+) {
+    const fits = (labels: string[]) => labels.reduce((sum, label) => sum + sizeOf(label), 0) <= length;
+    const labels = tabs.map(({ label }) => label);
+    let shown = tabs.length;
+    if (!fits(labels)) while (shown > 1 && !fits([...labels.slice(0, shown), more])) shown--;
     return { shown: tabs.slice(0, shown), overflow: tabs.slice(shown) };
 }

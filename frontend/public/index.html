@@ -24,6 +24,16 @@
             #root {
                 display: flex;
             }
+            /* Half inside the control, so that a clipped edge or a photo cannot hide it; 3:1 on both themes. */
+            #root :focus-visible,
+            [aria-modal] :focus-visible {
+                outline: 4px solid #3b82f6;
+                outline-offset: -2px;
+            }
+            #root :is(input, textarea, [contenteditable]):focus-visible,
+            [aria-modal] :is(input, textarea):focus-visible {
+                outline-width: 2px;
+            }
             @media (prefers-color-scheme: dark) {
                 body {
                     background: #0d111b;

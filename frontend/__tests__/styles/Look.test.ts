@@ -1,4 +1,4 @@
-import { splitTabs } from '../../constants/tabs';
+import { splitTabs, tabWidth } from '../../constants/tabs';
 import { palettes, toneColors } from '../../styles/palette';
 import { BODY_SIZE, textSizes, typeScale } from '../../styles/scales';
 
@@ -39,13 +39,17 @@ test('no text is under 15, and the largest size doubles the body', () => {
     expect(typeScale(BODY_SIZE * textSizes.largest).body.fontSize).toBe(36);
 });
 
+const FAMILY = ['Diary', 'Gallery', 'Messages', 'Calls', 'Profile'];
+const ADMIN = ['Diary', 'Gallery', 'Messages', 'Calls', 'Intranet', 'Admin', 'Profile'];
+
 test.each([
-    [7, 320, 15, 3, 4],
-    [7, 320, 20, 2, 5],
-    [5, 390, 15, 5, 0],
-    [7, 390, 15, 4, 3],
-    [7, 768, 15, 7, 0],
-])('%i tabs in %i points at size %i: %i shown and %i under More', (count, width, size, shown, overflow) => {
-    const split = splitTabs([...Array(count).keys()], width, size);
-    expect([split.shown.length, split.overflow.length]).toEqual([shown, overflow]);
+    [FAMILY, 360, 15, 5],
+    [FAMILY, 320, 15, 3],
+    [ADMIN, 320, 20, 2],
+    [ADMIN, 390, 15, 4],
+    [ADMIN, 768, 15, 7],
+])('of %j in %i points at size %i, %i are shown and the rest go under More', (labels, width, size, count) => {
+    const tabs = labels.map((label) => ({ label }));
+    const split = splitTabs(tabs, 'More', width, (label) => tabWidth(label, size));
+    expect(split).toEqual({ shown: tabs.slice(0, count), overflow: tabs.slice(count) });
 });

@@ -15,8 +15,8 @@ export default {
     staffOnly: 'Staff only',
     readers: {
         staff: 'Only staff will be able to read this.',
-        family_one: 'Staff and {{last}} will be able to read this.',
-        family_other: 'Staff, {{others}} and {{last}} will be able to read this.',
+        family_one: 'Off. Staff and {{last}} will be able to read this.',
+        family_other: 'Off. Staff, {{others}} and {{last}} will be able to read this.',
     },
     photo: { label: 'Photo with this note', remove: 'Remove photo', waiting: 'With a photo' },
     when: {

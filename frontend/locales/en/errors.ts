@@ -1,4 +1,5 @@
 export default {
+    notAvailable: 'This is not available',
     loadFailed: 'This could not be loaded',
     notAllowed: 'You are not allowed to do this.',
     timeout: 'The server took too long to answer. Try again.',

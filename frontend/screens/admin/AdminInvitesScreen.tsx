@@ -8,7 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { PagedList } from '../../components/PagedList';
@@ -36,7 +36,6 @@ function InviteCard({ invite, onResent }: { invite: Invite; onResent: (invite: S
     const resend = useWrite(inviteEndpoints.resend, refreshes);
     const revoke = useWrite(inviteEndpoints.revoke, refreshes);
     const resending = useAttempt(async () => onResent(await resend.send({ params: { id } })));
-    const [revoking, setRevoking] = useState(false);
     const detail = [
         invite.display_name,
         t(`common:roles.${invite.role}`),
@@ -69,25 +68,15 @@ function InviteCard({ invite, onResent }: { invite: Invite; onResent: (invite: S
                     disabled={!online}
                     onPress={resending.run}
                 />
-                <Button
+                <ConfirmButton
                     label={t('invites.revoke')}
                     accessibilityLabel={t('invites.revokeFor', { email })}
                     variant="quiet"
-                    compact
-                    disabled={!online}
-                    onPress={() => setRevoking(true)}
-                />
-            </Cluster>
-            {revoking && (
-                <ConfirmDialog
                     title={t('invites.revokeTitle')}
                     message={t('invites.revokeMessage', { email })}
-                    confirmLabel={t('invites.revoke')}
-                    danger
                     onConfirm={() => revoke.send({ params: { id } })}
-                    onClose={() => setRevoking(false)}
                 />
-            )}
+            </Cluster>
         </Card>
     );
 }

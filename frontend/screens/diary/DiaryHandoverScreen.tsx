@@ -16,9 +16,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useMe } from '../../hooks/useAccount';
 import { useList } from '../../hooks/useList';
 import { useServerNow } from '../../hooks/useServerNow';
+import { roomName } from '../../services/ResidentText';
 import { dayKey } from '../../services/TimeFormat';
 import { useDiaryStyles } from '../../styles/diaryStyles';
 import { DiaryEntryCard } from './DiaryEntryCard';
@@ -84,14 +86,15 @@ export function DiaryHandoverScreen() {
 }
 
 function ResidentHeading({ resident }: { resident: HandoverRow }) {
-    const { t } = useTranslation(['diary', 'common']);
+    const { t } = useTranslation('diary');
     const styles = useDiaryStyles();
+    const { crowded } = useTheme();
     const lacking = lacksEntry(resident);
-    const details = [resident.room && t('common:room', { room: resident.room }), lacking && t('handover.none')];
+    const details = [resident.room && roomName(resident.room), lacking && t('handover.none')];
 
     return (
         <View testID="handover-resident" style={[styles.line, styles.sectionHeading]}>
-            <Avatar name={resident.name} />
+            {!crowded && <Avatar name={resident.name} />}
             <View style={styles.fill}>
                 <AppText variant="heading">{resident.name}</AppText>
                 <AppText variant="caption" tone={lacking ? 'caution' : 'soft'}>

@@ -11,6 +11,7 @@ import { ReasonDialog } from '../../components/ReasonDialog';
 import { SearchPill } from '../../components/SearchPill';
 import { useAccount } from '../../hooks/useAccount';
 import { useResidents } from '../../hooks/useResidents';
+import { roomName } from '../../services/ResidentText';
 import { inBackground } from '../../services/Background';
 import { reloadEntry, storeEntry } from '../../services/DiaryCache';
 
@@ -52,7 +53,7 @@ export function DiaryRefileDialog({ entry, onClose }: { entry: Entry; onClose():
                 <PersonRow
                     key={resident.id}
                     name={resident.name}
-                    detail={resident.room ? t('common:room', { room: resident.room }) : undefined}
+                    detail={resident.room ? roomName(resident.room) : undefined}
                     onPress={() => setChosen(resident)}
                 />
             ))}

@@ -19,8 +19,10 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ToggleRow } from '../../components/ToggleRow';
 import { CATEGORY_LOOK } from '../../constants/categories';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useMe } from '../../hooks/useAccount';
 import { useMoment } from '../../hooks/useMoment';
+import { roomName } from '../../services/ResidentText';
 import { StorageFullError } from '../../services/SealedStorage';
 import { space } from '../../styles/scales';
 import { EditorNotices } from './EditorNotices';
@@ -35,6 +37,7 @@ const BORDERS = 2;
 function EditorFooter({ editor: { form, standing } }: { editor: Editor }) {
     const { t } = useTranslation(['editor', 'common']);
     const name = useMe().display_name;
+    const { crowded } = useTheme();
     const label = standing.closed ? t('saveAsNew') : standing.theirs ? t('saveMine') : t('common:save');
     return (
         <>
@@ -47,7 +50,7 @@ function EditorFooter({ editor: { form, standing } }: { editor: Editor }) {
             {form.submitCount > 0 && !form.isValid && <FieldError message={t('failure.incomplete')} />}
             <View style={styles.footer}>
                 <View style={styles.author}>
-                    <Avatar name={name} size={36} />
+                    {!crowded && <Avatar name={name} size={36} />}
                     <AppText variant="caption" bold style={styles.name}>
                         {t('writingAs', { name })}
                     </AppText>
@@ -90,7 +93,7 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
     return (
         <Screen
             title={resident?.name ?? t('unknownResident')}
-            subtitle={resident?.room ? `${t('common:room', { room: resident.room })} · ${task}` : task}
+            subtitle={resident?.room ? `${roomName(resident.room)} · ${task}` : task}
             actions={<LockButton />}
             footer={<EditorFooter editor={editor} />}
         >

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     card: { gap: 0, padding: 0, paddingBottom: space.xs },
     summary: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
     foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-    byline: { flexGrow: 1, flexBasis: '50%', paddingLeft: space.lg },
+    byline: { flexGrow: 1, flexBasis: '50%', paddingLeft: space.lg, paddingRight: space.sm },
 });

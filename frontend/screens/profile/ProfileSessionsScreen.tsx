@@ -1,18 +1,15 @@
 import { authEndpoints, type Session } from '@carehome/contract/auth';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../hooks/useAccount';
-import { useConnection } from '../../hooks/useConnection';
 import { useList } from '../../hooks/useList';
 import { useWrite } from '../../hooks/useWrite';
 import { formatMoment } from '../../services/TimeFormat';
@@ -20,9 +17,7 @@ import { formatMoment } from '../../services/TimeFormat';
 function SessionCard({ session }: { session: Session }) {
     const { t } = useTranslation('profile');
     const zone = useMe().facility.time_zone;
-    const { online } = useConnection();
     const end = useWrite(authEndpoints.endSession, { invalidates: [authEndpoints.listSessions] });
-    const [ending, setEnding] = useState(false);
     const device = session.device_name ?? t('sessions.unnamed');
     return (
         <Card>
@@ -37,23 +32,12 @@ function SessionCard({ session }: { session: Session }) {
                 })}
             </AppText>
             {!session.current && (
-                <Button
+                <ConfirmButton
                     label={t('sessions.end')}
                     accessibilityLabel={t('sessions.endOn', { device })}
-                    variant="secondary"
-                    compact
-                    disabled={!online}
-                    onPress={() => setEnding(true)}
-                />
-            )}
-            {ending && (
-                <ConfirmDialog
                     title={t('sessions.endTitle', { device })}
                     message={t('sessions.endMessage')}
-                    confirmLabel={t('sessions.end')}
-                    danger
                     onConfirm={() => end.send({ params: { id: session.id } })}
-                    onClose={() => setEnding(false)}
                 />
             )}
         </Card>

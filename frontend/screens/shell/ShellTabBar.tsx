@@ -8,7 +8,7 @@ import { ActionMenu } from '../../components/ActionMenu';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { splitTabs, TAB_EMS, type Tab } from '../../constants/tabs';
+import { splitTabs, TAB_EMS, tabWidth, type Tab } from '../../constants/tabs';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
@@ -25,11 +25,13 @@ function TabButton({
     label,
     icon,
     selected,
+    rail,
     onPress,
 }: {
     label: string;
     icon: LucideIcon;
     selected: boolean;
+    rail: boolean;
     onPress: () => void;
 }) {
     const styles = useStyles();
@@ -41,7 +43,10 @@ function TabButton({
             aria-label={label}
             aria-selected={selected}
             onPress={onPress}
-            style={[styles.tab, { flexBasis: fontSize * TAB_EMS }]}
+            style={[
+                styles.tab,
+                rail ? { height: fontSize * TAB_EMS } : { flex: 1, minWidth: tabWidth(label, fontSize) },
+            ]}
         >
             <View style={[styles.mark, selected && styles.selected]}>
                 <Icon icon={icon} tone={tone} />
@@ -80,16 +85,19 @@ export function ShellTabBar({ tabs, current, rail, onChoose }: Props) {
         selected: name === current,
         onPress: () => onChoose(name),
     }));
-    const { shown, overflow } = splitTabs(choices, length, labelSize);
+    const { shown, overflow } = splitTabs(choices, t('tabs.more'), length, (label) =>
+        rail ? labelSize * TAB_EMS : tabWidth(label, labelSize),
+    );
     const list = (
         <View role="tablist" aria-label={t('tabs.label')} style={!rail && styles.line}>
             {shown.map((choice) => (
-                <TabButton key={choice.label} {...choice} />
+                <TabButton key={choice.label} {...choice} rail={rail} />
             ))}
             {overflow.length > 0 && (
                 <TabButton
                     label={t('tabs.more')}
                     icon={Ellipsis}
+                    rail={rail}
                     selected={overflow.some(({ selected }) => selected)}
                     onPress={() => setMenuOpen(true)}
                 />
@@ -114,7 +122,7 @@ const useStyles = themedStyles(({ colors, target }) => ({
     bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
     rail: { paddingTop: space.xs, borderRightWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
     line: { flexDirection: 'row' },
-    tab: { flexGrow: 1, minHeight: target, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 6 },
+    tab: { minHeight: target, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 6 },
     mark: { paddingHorizontal: 18, paddingVertical: space.xs, borderRadius: radius.pill },
     selected: { backgroundColor: colors.actionWash },
 }));
