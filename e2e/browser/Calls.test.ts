@@ -44,7 +44,7 @@ test('acceptance check 7: Join is disabled until 10 minutes before the start, by
     await app.goto('/calls');
     await shown(app, 'You can join 10 minutes before the start.').waitFor();
     expect(await button(app, 'Join').isDisabled()).toBe(true);
-    await review(app, 'calls-waiting');
+    await app.screenshot('calls-waiting');
 
     const untilOpen = Date.parse(call.starts_at) - 10 * 60_000 - Date.now();
     await app.context.clock.fastForward(untilOpen - 60_000);
@@ -109,12 +109,12 @@ test('a relative far away schedules on their own clock, sees the home’s too, a
     await button(app, 'Next month').click();
     await page.getByRole('dialog').getByText('15', { exact: true }).click();
     await shown(app, /^15 \w+, (09|10):30 .+ at the home$/).waitFor();
-    await review(app, 'call-schedule');
+    await app.screenshot('call-schedule');
     await button(app, 'Schedule').click();
 
     await page.getByTestId('call-card').waitFor();
     expect(await page.getByTestId('call-card').innerText()).toMatch(/15 .+18:30\n+15 \w+, (09|10):30 .+ at the home/);
-    await review(app, 'calls-list');
+    await app.screenshot('calls-list');
     expect((await relative.must.get(`/residents/${resident.id}/calls`)).items).toMatchObject([
         { starts_at: expect.stringContaining('-15T09:30:00'), duration_min: 45, invitee_ids: [home.colleague.id] },
     ]);

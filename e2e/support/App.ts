@@ -6,7 +6,7 @@ import { mailedCode } from '../../backend/test/support/TestHome';
 import type { TestServer } from '../../backend/test/support/TestServer';
 import type { Link } from './Link';
 
-const SIZES = {
+export const SIZES = {
     small: { width: 320, height: 568 },
     phone: { width: 390, height: 844 },
     tablet: { width: 1024, height: 768 },

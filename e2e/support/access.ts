@@ -2,24 +2,82 @@ import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
 const MIN_TEXT_SIZE = 15;
+const MIN_FOCUS_RING = 2;
+const CONTROLS =
+    'button, a[href], input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
 
-// Both run in the page, and are text so that no build step can add helpers to them.
-const AXE_FINDINGS = `axe.run().then(({ violations }) =>
+// These run in the page, and are text so that no build step can add helpers to them.
+const HELPERS = `
+    const scope = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document;
+    const all = (selector) => [...scope.querySelectorAll(selector)].filter((element) =>
+        element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true], [inert]'));
+    const name = (element) => (element.ariaLabel ?? element.textContent).slice(0, 60) || element.outerHTML.slice(0, 120);`;
+
+const AXE_FINDINGS = `axe.run({ resultTypes: ['violations'], iframes: false }).then(({ violations }) =>
     violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => id + ': ' + html.slice(0, 200))))`;
 
-const LAYOUT_FINDINGS = `[...document.querySelectorAll('[dir=auto], input, textarea, button')].flatMap((element) => {
-    if (!element.checkVisibility() || element.closest('[aria-hidden=true]')) return [];
-    const name = element.ariaLabel ?? element.textContent;
-    const scrollsSideways = (box) =>
-        box && ((getComputedStyle(box).overflowX === 'auto' && box.scrollWidth > box.clientWidth) || scrollsSideways(box.parentElement));
-    const { left, right } = element.getBoundingClientRect();
-    const outside = (left < -1 || right > innerWidth + 1) && !scrollsSideways(element.parentElement);
-    const small = element.tagName !== 'BUTTON' && parseFloat(getComputedStyle(element).fontSize) < ${MIN_TEXT_SIZE};
-    return [outside && 'off the screen: ' + name, small && 'small text: ' + name].filter(Boolean);
-})`;
+const LAYOUT_FINDINGS = `{ ${HELPERS}
+    const scrolls = (box, axis, inner, outer) =>
+        box && ((getComputedStyle(box)[axis] === 'auto' && box[inner] > box[outer]) || scrolls(box.parentElement, axis, inner, outer));
+    all('[dir=auto], ${CONTROLS}').flatMap((element) => {
+        const { left, right, top, bottom } = element.getBoundingClientRect();
+        const parent = element.parentElement;
+        const aside = (left < -1 || right > innerWidth + 1) && !scrolls(parent, 'overflowX', 'scrollWidth', 'clientWidth');
+        const below = (top < -1 || bottom > innerHeight + 1) && !scrolls(parent, 'overflowY', 'scrollHeight', 'clientHeight');
+        const text = element.matches('[dir=auto], input:not([type=checkbox]), textarea');
+        const small = text && parseFloat(getComputedStyle(element).fontSize) < ${MIN_TEXT_SIZE};
+        const control = element.matches('[dir=auto]') && element.closest('${CONTROLS}')?.getBoundingClientRect();
+        const cut = element.scrollWidth > element.clientWidth + 1;
+        const spills = control && (cut || left < control.left - 1 || right > control.right + 1 || bottom > control.bottom + 1);
+        return [(aside || below) && 'off the screen', small && 'small text', spills && 'does not fit its control']
+            .filter(Boolean)
+            .map((problem) => problem + ': ' + name(element));
+    })
+}`;
 
-/** What axe-core finds on the open screen, and any text that is too small or runs off its side. */
-export async function accessProblems(page: Page): Promise<string[]> {
-    await page.evaluate(axe.source);
-    return [...(await page.evaluate<string[]>(AXE_FINDINGS)), ...(await page.evaluate<string[]>(LAYOUT_FINDINGS))];
+/** Answers with the number of stops that Tab should make. */
+const WATCH_FOCUS = `{ ${HELPERS}
+    document.activeElement.blur();
+    window.rings = new Map();
+    document.body.onkeyup = () => {
+        const { outlineStyle, outlineWidth } = getComputedStyle(document.activeElement);
+        rings.set(document.activeElement, outlineStyle === 'none' ? 0 : parseFloat(outlineWidth));
+    };
+    all('${CONTROLS}, [tabindex="0"], iframe, video').length
+}`;
+
+const UNREACHED = `{ ${HELPERS}
+    all('${CONTROLS}').filter((control) => !control.matches(':disabled, [aria-disabled=true]') && !rings.has(control)).map(name)
+}`;
+
+const FOCUS_FINDINGS = `{ ${HELPERS}
+    const pointsAt = (element) => getComputedStyle(element).cursor === 'pointer';
+    [
+        ...all('${CONTROLS}').filter((control) => rings.get(control) < ${MIN_FOCUS_RING}).map((control) => 'no focus ring: ' + name(control)),
+        ...all('div').filter((box) => pointsAt(box) && !box.closest('${CONTROLS}, [tabindex="-1"]:has(button)')).map((box) => 'for a pointer only: ' + name(box)),
+    ]
+}`;
+
+export async function axeProblems(page: Page): Promise<string[]> {
+    if (await page.evaluate('!window.axe')) await page.evaluate(axe.source);
+    return page.evaluate(AXE_FINDINGS);
 }
+
+/** Text that is too small, and text or controls that no scrolling brings into view. */
+export const layoutProblems = (page: Page): Promise<string[]> => page.evaluate(LAYOUT_FINDINGS);
+
+/** Walks the open screen with Tab, which must reach every control and mark it. */
+export async function keyboardProblems(page: Page): Promise<string[]> {
+    // A video's own controls and the browser's toolbar are stops too.
+    const stops = 2 * (await page.evaluate<number>(WATCH_FOCUS)) + 10;
+    let unreached = await page.evaluate<string[]>(UNREACHED);
+    for (let pressed = 0; pressed < stops && unreached.length > 0;) {
+        for (const _ of unreached) await page.keyboard.press('Tab');
+        pressed += unreached.length;
+        unreached = await page.evaluate(UNREACHED);
+    }
+    return [...unreached.map((name) => `Tab misses: ${name}`), ...(await page.evaluate<string[]>(FOCUS_FINDINGS))];
+}
+
+/** For a state that only a test of its own reaches, such as a call in progress. */
+export const accessProblems = async (page: Page) => [...(await axeProblems(page)), ...(await layoutProblems(page))];
