@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, id, instant, listOf, optionalText, pageQuery } from './fields';
+import { byId, id, instant, listOf, optionalText, pageQuery, typedChoice } from './fields';
 import { limits } from './limits';
 import { role } from './roles';
 
@@ -32,12 +32,15 @@ export type DeletionRequest = z.infer<typeof deletionRequest>;
 /** `member_id` lets an admin record the request of a removed member, who cannot sign in to make it. */
 export const newDeletionRequest = z.object({ member_id: id.optional() });
 
-export const deletionQuery = pageQuery.extend({ state: deletionState.default('pending') });
+export const deletionQuery = pageQuery.extend({ state: typedChoice(deletionState).default('pending') });
 export type DeletionQuery = z.output<typeof deletionQuery>;
 
 /** Repeating a decision succeeds and changes nothing, so a retry is safe. */
 export const deletionDecision = z
-    .object({ state: z.enum(['done', 'rejected'], 'Choose done or rejected.'), reason: optionalText(limits.reason) })
+    .object({
+        state: typedChoice(z.enum(['done', 'rejected'], 'Choose done or rejected.')),
+        reason: optionalText(limits.reason),
+    })
     .refine(({ state, reason }) => state === 'done' || reason, {
         path: ['reason'],
         error: 'Give a reason. The member will see it.',

@@ -1,12 +1,9 @@
 import { auditEndpoints } from '@carehome/contract/audit';
-import { meEndpoints } from '@carehome/contract/me';
 import { memberEndpoints } from '@carehome/contract/members';
 import { listAuditLog } from '../repository/AuditRepository';
 import {
     changeMember,
-    giveConsent,
     listMembers,
-    readMe,
     readMember,
     removeMember,
     restoreMember,
@@ -15,9 +12,6 @@ import { changeAddress } from '../service/AddressService';
 import type { Wiring } from './Route';
 
 export function wireMembers({ route, core }: Wiring): void {
-    route(meEndpoints.read, ({ db }) => readMe(db));
-    route(meEndpoints.consent, ({ db, body }) => giveConsent(db, body.display_name).then(() => readMe(db)));
-
     route(memberEndpoints.list, ({ db, query }) => listMembers(db, query));
     route(memberEndpoints.read, ({ db, params }) => readMember(db, params.id));
     route(memberEndpoints.change, ({ db, params, body }) => changeMember(db, params.id, body));

@@ -1,11 +1,10 @@
 import type { PageQuery } from '@carehome/contract/fields';
-import type { Me } from '@carehome/contract/me';
 import type { LinkChange, Member, MemberChange } from '@carehome/contract/members';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db, Queryable } from '../config/Database';
 import { assignments, readOne, readPage } from './Queries';
 
-const profileColumns = sql`
+export const profileColumns = sql`
     id, facility_id, role, display_name, (select email from member_addresses where member_id = members.id) as email,
     avatar_key, status, consent_at, erased_at`;
 
@@ -13,15 +12,6 @@ const memberColumns = sql`${profileColumns}, (
     select coalesce(json_agg(link), '[]')
     from (select resident_id, relation, health_notes from resident_links where member_id = members.id) link
 ) as links`;
-
-export const readMe = (db: Queryable) =>
-    readOne<Me>(
-        db,
-        sql`
-            select ${profileColumns}, now() as server_time,
-                (select row_to_json(facility) from (select id, name, time_zone from facilities) facility) as facility
-            from members where id = app.member_id()`,
-    );
 
 export async function giveConsent(db: Queryable, displayName?: string): Promise<void> {
     await db.query(sql`select app.consent(${displayName ?? null})`);

@@ -1,5 +1,5 @@
 import type { Core } from '../service/Core';
-import { countHit } from '../repository/system/SignInRepository';
+import { countHit } from '../repository/system/ThrottleRepository';
 import { Refusal } from './Refusal';
 
 export interface Rate {

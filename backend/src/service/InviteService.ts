@@ -3,7 +3,7 @@ import type { Invite, NewInvite, SentInvite } from '@carehome/contract/invites';
 import { randomUUID } from 'node:crypto';
 import type { Actor, Queryable } from '../config/Database';
 import { renewInvite, saveInvite } from '../repository/InviteRepository';
-import { readMe } from '../repository/MemberRepository';
+import { readMe } from '../repository/ProfileRepository';
 import { spellCode } from '../security/Codes';
 import type { Core } from './Core';
 

@@ -4,13 +4,12 @@ import {
     acceptInvite,
     advanceSession,
     codeMatches,
-    countHit,
     findMemberId,
-    forgetHits,
     openSession,
     saveCode,
     useUpCode,
 } from '../repository/system/SignInRepository';
+import { countHit, forgetHits } from '../repository/system/ThrottleRepository';
 import { newSignInCode } from '../security/Codes';
 import { Refusal } from '../security/Refusal';
 import { throttle, throttleKey, type Rate } from '../security/Throttle';

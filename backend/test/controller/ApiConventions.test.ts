@@ -28,7 +28,7 @@ describe('input as scripts write it', () => {
         const { id } = await relative.must.post('/reports', { target_type: 'Diary', target_id: entry.id, reason: 'x' });
         expect((await admin.must.patch(`/reports/${id}`, { outcome: 'Dismissed' })).outcome).toBe('dismissed');
         const request = await relative.must.post('/deletion-requests', {});
-        const rejection = { state: 'rejected', reason: 'Asked by mistake' };
+        const rejection = { state: 'Rejected', reason: 'Asked by mistake' };
         expect((await admin.must.patch(`/deletion-requests/${request.id}`, rejection)).state).toBe('rejected');
     });
 

@@ -4,10 +4,10 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { jpegFile } from '../support/MediaFiles';
 import { addCall, inMinutes } from '../support/TestCalls';
 import { addMember, createFacility, createHome, newAddress, requestCode, writeEntry } from '../support/TestHome';
-import { holdJobs } from '../support/TestNotifications';
+import { holdJobs, runJob } from '../support/TestJobs';
 import { report, writeComment, writePost } from '../support/TestPosts';
 import { actingAs, startServer } from '../support/TestServer';
-import { addPhoto, addVideo, filesOf, runJob, startUpload, upload } from '../support/TestUploads';
+import { addPhoto, addVideo, filesOf, startUpload, upload } from '../support/TestUploads';
 
 let server, home;
 beforeAll(async () => {

@@ -11,8 +11,9 @@ import { Signer } from '../../src/security/Signer';
 import { heicFile, jpegFile, twoHalves, videoFile } from '../support/MediaFiles';
 import { refusal, send } from '../support/TestClient';
 import { addMember, createFacility, createHome, writeEntry } from '../support/TestHome';
+import { runJob } from '../support/TestJobs';
 import { startServer } from '../support/TestServer';
-import { addPhoto, filesOf, runJob, startUpload, tryUpload, upload } from '../support/TestUploads';
+import { addPhoto, filesOf, startUpload, tryUpload, upload } from '../support/TestUploads';
 
 let server, home, jpeg;
 beforeAll(async () => {

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { addCall, inMinutes, moveCall } from '../support/TestCalls';
 import { addMember, createHome, writeEntry } from '../support/TestHome';
-import { holdJobs, mailsAbout, notificationsOn, notifiedOf, remind, sendMails } from '../support/TestNotifications';
+import { holdJobs } from '../support/TestJobs';
+import { mailsAbout, notificationsOn, notifiedOf, remind, sendMails } from '../support/TestNotifications';
 import { writePost } from '../support/TestPosts';
 import { startServer } from '../support/TestServer';
 import { addVideo } from '../support/TestUploads';

@@ -1,8 +1,9 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { jpegFile } from '../support/MediaFiles';
 import { addMember, createFacility, createHome, writeEntry } from '../support/TestHome';
+import { runJob } from '../support/TestJobs';
 import { startServer } from '../support/TestServer';
-import { addPhoto, addVideo, filesOf, runJob, startUpload, upload } from '../support/TestUploads';
+import { addPhoto, addVideo, filesOf, startUpload, upload } from '../support/TestUploads';
 
 let server, home, members;
 beforeAll(async () => {

@@ -1,5 +1,5 @@
 import { mailsTo } from './TestHome';
-import { runJob } from './TestUploads';
+import { runJob } from './TestJobs';
 import { waitFor } from './waiting';
 
 export const notificationsOn = (socket) => socket.ofType('notification').map((message) => message.notification);
@@ -9,8 +9,6 @@ export const notifiedOf = (socket, item) =>
 
 export const mailsAbout = (server, member, item) =>
     mailsTo(server, member.email).filter((mail) => mail.includes(item.id));
-
-export const holdJobs = (server) => server.sql(`update job_runs set due_at = now() + interval '1 hour'`);
 
 export async function remind(server, call) {
     await runJob(server, 'remind-of-calls');

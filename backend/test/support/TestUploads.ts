@@ -36,5 +36,3 @@ export const filesOf = (server, key) =>
         .filter((entry) => entry.isFile())
         .map((entry) => join(entry.parentPath, entry.name))
         .filter((path) => path.includes(key));
-
-export const runJob = (server, name) => server.sql('update job_runs set due_at = now() where name = $1', [name]);

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../config/Database';
 
-export interface MailRemoval {
+interface MailRemoval {
     email: string;
     member_id: string;
     /** The address has since become a member's or been invited, so its mail is wanted. */

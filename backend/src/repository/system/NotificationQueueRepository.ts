@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../../config/Database';
 import { findOne } from '../Queries';
 
-export type MailedType = Extract<NotificationType, 'video_message' | 'call_reminder'>;
+type MailedType = Extract<NotificationType, 'video_message' | 'call_reminder'>;
 
-export interface DueMails {
+interface DueMails {
     type: MailedType;
     item_id: string;
     /** By member id. */

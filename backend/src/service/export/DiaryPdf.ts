@@ -5,7 +5,7 @@ import { isStaff } from '@carehome/contract/roles';
 import { PdfSheets, type TextStyle } from './PdfSheets';
 
 /** Gives a photo's thumbnail as a JPEG, or null if its file is gone. */
-export type ThumbnailReader = (mediaKey: string) => Buffer | null;
+type ThumbnailReader = (mediaKey: string) => Buffer | null;
 
 const SOFT = '#414b5a';
 const INDENT = 18;
