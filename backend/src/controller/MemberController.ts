@@ -1,13 +1,7 @@
 import { auditEndpoints } from '@carehome/contract/audit';
 import { memberEndpoints } from '@carehome/contract/members';
 import { listAuditLog } from '../repository/AuditRepository';
-import {
-    changeMember,
-    listMembers,
-    readMember,
-    removeMember,
-    restoreMember,
-} from '../repository/MemberRepository';
+import { changeMember, listMembers, readMember, removeMember, restoreMember } from '../repository/MemberRepository';
 import { changeAddress } from '../service/AddressService';
 import type { Wiring } from './Route';
 

@@ -110,6 +110,7 @@ describe('refusals', () => {
     test.each([
         ['/me/sessions', [true, true]],
         ['/me/sessions', [1e300, 1]],
+        ['/posts', ['x', 'y', 'z']],
     ])('%s refuses the made-up cursor %j', async (path, values) => {
         const cursor = Buffer.from(JSON.stringify(values)).toString('base64url');
         expect(outcomeOf(await home.employee.get(`${path}?cursor=${cursor}`))).toEqual([400, 'bad_input']);

@@ -19,4 +19,3 @@ export async function countHit(system: Queryable, key: string, windowSeconds: nu
 export async function forgetHits(system: Queryable, key: string): Promise<void> {
     await system.query(sql`delete from throttles where key = ${key}`);
 }
-
