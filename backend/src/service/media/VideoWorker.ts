@@ -5,8 +5,7 @@ import { FilePathSource, Input, MATROSKA, MP4, QTFF, UnsupportedInputFormatError
 import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
+import { endOfWebm } from './WebmTimeline';
 
 export interface VideoFacts {
     durationSeconds: number;
@@ -15,22 +14,7 @@ export interface VideoFacts {
 
 /** A recorder takes a moment to stop after its timer, and finishes its last frame and its sound. */
 const STOPPING_SECONDS = 3;
-const HEADER_ERROR_SECONDS = 1;
 const CACHE_BYTES = 2 * 1024 * 1024;
-
-setFlagsFromString('--expose-gc');
-const collectGarbage = runInNewContext('gc') as () => void;
-
-/** A WebM with no index is read from end to end, and V8 would let some 60 MB of spent buffers pile up meanwhile. */
-function freeWhileReading(source: FilePathSource): void {
-    let unfreed = 0;
-    source.on('read', ({ start, end }) => {
-        unfreed += end - start;
-        if (unfreed < CACHE_BYTES) return;
-        unfreed = 0;
-        collectGarbage();
-    });
-}
 
 /** A cut-off MP4 reads as a shorter film, or as one without tracks. Only its last box, which overruns, gives it away. */
 async function endsInsideBox(path: string): Promise<boolean> {
@@ -65,11 +49,10 @@ async function inspect(input: Input, path: string): Promise<VideoFacts | BadFile
     const picture = await input.getPrimaryVideoTrack();
     if (!picture || (await picture.computePacketStats(1)).packetCount === 0) return 'video_without_picture';
 
-    const end = await input.computeDuration();
+    const end = inBoxes ? await input.computeDuration() : endOfWebm(path);
+    if (end === null) return 'video_damaged';
     const seconds = end - Math.max(0, await input.getFirstTimestamp());
     if (seconds > limits.videoSeconds + STOPPING_SECONDS) return 'video_too_long';
-    const promisedEnd = inBoxes ? null : await input.getDurationFromMetadata();
-    if (promisedEnd !== null && promisedEnd > end + HEADER_ERROR_SECONDS) return 'video_damaged';
 
     return {
         durationSeconds: Math.min(limits.videoSeconds, Math.max(1, Math.round(seconds))),
@@ -80,7 +63,6 @@ async function inspect(input: Input, path: string): Promise<VideoFacts | BadFile
 /** Reads a video's structure from disk, without decoding it or holding it in memory. */
 export default async function checkVideo(path: string): Promise<VideoFacts | BadFileCode> {
     const source = new FilePathSource(path, { maxCacheSize: CACHE_BYTES });
-    freeWhileReading(source);
     const input = new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
     try {
         return await inspect(input, path);
