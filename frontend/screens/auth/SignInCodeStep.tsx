@@ -27,7 +27,12 @@ export function SignInCodeStep({ email, inviteCode, onBack }: Props) {
     const form = useForm({
         schema: verification.pick({ code: true, invite_code: true }),
         initialValues: { code: '', invite_code: inviteCode },
-        refusalFields: { code_refused: 'code', invite_required: 'invite_code', invite_refused: 'invite_code' },
+        refusalFields: {
+            code_refused: 'code',
+            code_locked: 'code',
+            invite_required: 'invite_code',
+            invite_refused: 'invite_code',
+        },
         onSubmit({ code, invite_code }) {
             const body = { email, code, invite_code: invite_code || undefined, device_name: deviceName() };
             return openSession(() => publicApi.call(authEndpoints.verify, { body }));

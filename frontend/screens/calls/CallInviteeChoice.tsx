@@ -61,7 +61,7 @@ export function CallInviteeChoice({ resident, people, value, onChange, error }: 
                 </AppText>
             )}
             {staff.length > 0 && (
-                <AppText variant="label" tone="soft">
+                <AppText variant="label" tone="soft" style={{ marginTop: space.sm }}>
                     {t('form.staff')}
                 </AppText>
             )}

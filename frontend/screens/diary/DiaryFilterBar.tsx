@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { CATEGORY_LOOK } from '../../constants/categories';
+import { useTheme } from '../../contexts/ThemeContext';
 import type { DiaryFilter } from '../../services/DiaryFilter';
 import { formatDay } from '../../services/TimeFormat';
 
@@ -14,6 +15,7 @@ interface Props {
 
 export function DiaryFilterBar({ filter, onChange }: Props) {
     const { t } = useTranslation('diary');
+    const { residentMode } = useTheme();
     const options = [
         { value: 'all' as const, label: t('filter.all') },
         ...category.options.map((value) => ({
@@ -25,14 +27,16 @@ export function DiaryFilterBar({ filter, onChange }: Props) {
 
     return (
         <>
-            <ChoiceChips<Category | 'all'>
-                label={t('filter.category')}
-                hideLabel
-                scroll
-                options={options}
-                value={filter.category ?? 'all'}
-                onChange={(value) => onChange({ ...filter, category: value === 'all' ? undefined : value })}
-            />
+            {!residentMode && (
+                <ChoiceChips<Category | 'all'>
+                    label={t('filter.category')}
+                    hideLabel
+                    scroll
+                    options={options}
+                    value={filter.category ?? 'all'}
+                    onChange={(value) => onChange({ ...filter, category: value === 'all' ? undefined : value })}
+                />
+            )}
             {filter.until && (
                 <Banner
                     tone="action"
