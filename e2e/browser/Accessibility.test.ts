@@ -86,6 +86,30 @@ test('the table of screens lists every route', () => {
     expect(Object.keys(SCREENS).sort()).toEqual(routes.sort());
 });
 
+test('the checks find planted faults', async () => {
+    const app = await open(null);
+    await loaded(app);
+    await app.page.evaluate(`document.querySelector('main').insertAdjacentHTML('afterbegin', \`
+        <div dir="auto" style="font-size: 12px; color: #ccc">Faint</div>
+        <button style="position: fixed; left: 380px">Aside</button>
+        <button style="width: 40px"><div dir="auto" style="font-size: 18px; overflow: hidden">Squeezed</div></button>
+        <button style="outline: none">Unmarked</button>
+        <button tabindex="-1">Skipped</button>
+        <div style="cursor: pointer">Clickable</div>\`)`);
+
+    expect(await axeProblems(app.page)).toContainEqual(expect.stringMatching(/^color-contrast.*Faint/));
+    expect(await layoutProblems(app.page)).toEqual([
+        'small text: Faint',
+        'off the screen: Aside',
+        'does not fit its control: Squeezed',
+    ]);
+    expect(await keyboardProblems(app.page)).toEqual([
+        'Tab misses: Skipped',
+        'no focus ring: Unmarked',
+        'for a pointer only: Clickable',
+    ]);
+});
+
 test.each(ROLES)('every screen of the %s role is accessible, and the others lead Home', SWEEP, async (role) => {
     const app = await open(memberAs(role));
     await loaded(app);

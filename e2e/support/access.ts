@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 
 const MIN_TEXT_SIZE = 15;
 const MIN_FOCUS_RING = 2;
+const MAX_TAB_STOPS = 150;
 const CONTROLS =
     'button, a[href], input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
 
@@ -35,15 +36,13 @@ const LAYOUT_FINDINGS = `{ ${HELPERS}
     })
 }`;
 
-/** Answers with the number of stops that Tab should make. */
-const WATCH_FOCUS = `{ ${HELPERS}
+const WATCH_FOCUS = `{
     document.activeElement.blur();
     window.rings = new Map();
-    document.body.onkeyup = () => {
+    document.body.addEventListener('keyup', window.noteRing ??= () => {
         const { outlineStyle, outlineWidth } = getComputedStyle(document.activeElement);
         rings.set(document.activeElement, outlineStyle === 'none' ? 0 : parseFloat(outlineWidth));
-    };
-    all('${CONTROLS}, [tabindex="0"], iframe, video').length
+    });
 }`;
 
 const UNREACHED = `{ ${HELPERS}
@@ -68,12 +67,10 @@ export const layoutProblems = (page: Page): Promise<string[]> => page.evaluate(L
 
 /** Walks the open screen with Tab, which must reach every control and mark it. */
 export async function keyboardProblems(page: Page): Promise<string[]> {
-    // A video's own controls and the browser's toolbar are stops too.
-    const stops = 2 * (await page.evaluate<number>(WATCH_FOCUS)) + 10;
+    await page.evaluate(WATCH_FOCUS);
     let unreached = await page.evaluate<string[]>(UNREACHED);
-    for (let pressed = 0; pressed < stops && unreached.length > 0;) {
-        for (const _ of unreached) await page.keyboard.press('Tab');
-        pressed += unreached.length;
+    for (let pressed = 0; pressed < MAX_TAB_STOPS && unreached.length > 0; pressed++) {
+        await page.keyboard.press('Tab');
         unreached = await page.evaluate(UNREACHED);
     }
     return [...unreached.map((name) => `Tab misses: ${name}`), ...(await page.evaluate<string[]>(FOCUS_FINDINGS))];

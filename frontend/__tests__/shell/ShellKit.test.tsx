@@ -53,7 +53,7 @@ test('the calendar turns its months and offers only days in range', () => {
 });
 
 test('tabs that do not fit are reached through More', () => {
-    Dimensions.set({ window: { width: 200, height: 568, scale: 2, fontScale: 1 } });
+    Dimensions.set({ window: { width: 160, height: 568, scale: 2, fontScale: 1 } });
     const tabs = ['diary', 'admin', 'profile'].map((name) => ({ name, icon: House, allow: () => true }));
     const onChoose = jest.fn();
     show(<ShellTabBar tabs={tabs} current="admin" rail={false} onChoose={onChoose} />);
