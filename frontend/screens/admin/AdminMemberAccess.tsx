@@ -60,7 +60,8 @@ export function AdminMemberAccess({ member }: { member: Member }) {
 
     // A link that is unticked and ticked again comes back as it was, so withheld health notes stay withheld.
     const linkTo = (id: string): Link =>
-        [...links, ...member.links].find(({ resident_id }) => resident_id === id) ?? link.parse({ resident_id: id });
+        [...links, ...member.links].find(({ resident_id }) => resident_id === id) ??
+        link.parse({ resident_id: id, health_notes: true });
 
     const replace = (changed: Link) =>
         form.set(
