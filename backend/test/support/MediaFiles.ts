@@ -69,20 +69,18 @@ const FORMATS = {
     'live webm': () => new WebMOutputFormat({ appendOnly: true }),
 };
 
-const FRAMES = 50;
-
 /** A well-formed video whose frames are filler. The server reads a video's structure and never decodes it. */
-export async function videoFile({ seconds = 5, format = 'mp4', picture = true, frameBytes = 100 } = {}) {
+export async function videoFile({ seconds = 5, format = 'mp4', picture = true, frames = 50, frameBytes = 100 } = {}) {
     const output = new Output({ format: FORMATS[format](), target: new BufferTarget() });
     const source = picture ? new EncodedVideoPacketSource('vp9') : new EncodedAudioPacketSource('opus');
     const decoderConfig = picture
         ? { codec: 'vp09.00.10.08', codedWidth: 64, codedHeight: 48 }
         : { codec: 'opus', numberOfChannels: 1, sampleRate: 48_000 };
-    output[picture ? 'addVideoTrack' : 'addAudioTrack'](source, picture ? { frameRate: FRAMES / seconds } : {});
+    output[picture ? 'addVideoTrack' : 'addAudioTrack'](source, picture ? { frameRate: frames / seconds } : {});
     await output.start();
-    for (let frame = 0; frame < FRAMES; frame++) {
+    for (let frame = 0; frame < frames; frame++) {
         const data = new Uint8Array(frameBytes).fill(frame);
-        const packet = new EncodedPacket(data, 'key', (frame * seconds) / FRAMES, seconds / FRAMES);
+        const packet = new EncodedPacket(data, 'key', (frame * seconds) / frames, seconds / frames);
         await source.add(packet, { decoderConfig });
     }
     await output.finalize();
