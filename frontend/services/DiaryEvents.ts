@@ -4,8 +4,10 @@ import type { ItemEvent } from '@carehome/contract/events';
 import { residentEndpoints } from '@carehome/contract/residents';
 import type { Account } from './Account';
 import { inBackground } from './Background';
-import { changeHeldEntry, reloadEntry } from './DiaryCache';
+import { changeHeldEntry, findListedEntry, reloadEntry } from './DiaryCache';
 import { dropPhoto } from './PhotoCache';
+
+const OWN_NOTE_WAIT_MS = 1000;
 
 /** Does not wait for the server, since the link may fail right after the event. */
 function blankWithdrawn(account: Account, id: string, residentId: string): void {
@@ -25,11 +27,15 @@ export async function followDiaryEvent(account: Account, event: ItemEvent): Prom
         inBackground(account.invalidate(diaryCommentEndpoints.list, { id: targetId }));
         await reloadEntry(account, targetId, residentId);
     }
-    if (type.startsWith('diary.')) {
+    if (type === 'diary.created' && event.actor_id === account.id) {
+        // Unless it was written elsewhere, the answer to its own save is about to bring it.
+        await new Promise((resolve) => setTimeout(resolve, OWN_NOTE_WAIT_MS));
+        if (!findListedEntry(account, id)) await reloadEntry(account, id, residentId);
+    } else if (type.startsWith('diary.')) {
         if (type === 'diary.withdrawn') blankWithdrawn(account, id, residentId);
         inBackground(account.invalidate(diaryEndpoints.listVersions, { id }));
         await reloadEntry(account, id, residentId);
         // For the unread badges.
-        if (type === 'diary.created' && event.actor_id !== account.id) await account.invalidate(residentEndpoints.list);
+        if (type === 'diary.created') await account.invalidate(residentEndpoints.list);
     }
 }
