@@ -58,10 +58,13 @@ test('the web app picks up a new release by itself, but not while text is being 
     await serviceWorkerReady(app);
     await shown(app, 'No entries yet').waitFor();
 
-    // The app opens from its cache, and replaces itself.
+    // The app opens from its cache, and replaces itself. The link stays cut until it runs, since it cannot hear of a
+    // release that takes over before its script has started.
     await app.context.clock.install();
-    deploy(markedPort);
+    app.link.cut();
     await app.goto('/residents');
+    await shown(app, 'Choose a resident').waitFor();
+    deploy(markedPort);
     await app.page.locator('body[data-marked]').waitFor();
 
     // An open tab learns of the next release when its socket reconnects.
