@@ -36,6 +36,8 @@ export class App {
     page!: Page;
     /** Uncaught errors, CSP violations and requests to other hosts. Any of them fails the test. */
     readonly problems: string[] = [];
+    /** Printed when a test fails, since the error screen hides what it caught. */
+    readonly consoleErrors: string[] = [];
     private profile?: string;
     private offline = false;
 
@@ -118,6 +120,7 @@ export class App {
     private async watchForProblems() {
         const { host } = new URL(this.site.server.url);
         this.context.on('weberror', (event) => this.problems.push(event.error().stack ?? event.error().message));
+        this.context.on('console', (line) => line.type() === 'error' && this.consoleErrors.push(line.text()));
         this.context.on('request', (request) => {
             const url = new URL(request.url());
             if (url.protocol.startsWith('http') && url.host !== host) this.problems.push(`Request to ${url}`);

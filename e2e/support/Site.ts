@@ -62,7 +62,7 @@ class Site {
 
     async showApps(testName: string) {
         for (const [index, app] of this.apps.entries()) {
-            console.error(`${app.page.url()} shows:\n${await app.page.locator('body').innerText()}`);
+            console.error(`${app.page.url()} shows:\n${await app.page.locator('body').innerText()}`, app.consoleErrors);
             await app.screenshot(`failed-${testName.replace(/\W+/g, '-').slice(0, 60)}-${index}`);
         }
     }

@@ -2,14 +2,12 @@ import { limits } from '@carehome/contract/limits';
 import { newPost, postEndpoints } from '@carehome/contract/posts';
 import { router } from 'expo-router';
 import Pin from 'lucide-react-native/icons/pin';
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Field } from '../../components/Field';
 import { LeaveGuard } from '../../components/LeaveGuard';
-import { LoadingState } from '../../components/LoadingState';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ToggleRow } from '../../components/ToggleRow';
@@ -17,9 +15,7 @@ import { useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
 import { useWrite } from '../../hooks/useWrite';
-
-// On the web the rich text library brings ProseMirror, which the diary's first load can do without.
-const IntranetBodyField = lazy(() => import('./IntranetBodyField'));
+import { IntranetBodyLoader } from './IntranetBodyLoader';
 
 export function IntranetEditorScreen() {
     const { t } = useTranslation('intranet');
@@ -50,9 +46,7 @@ export function IntranetEditorScreen() {
         <Screen title={t('editor.title')} subtitle={t('editor.audience')} footer={footer}>
             <LeaveGuard when={form.unsaved} />
             <Field label={t('editor.titleField')} limit={limits.postTitle} {...form.field('title')} />
-            <Suspense fallback={<LoadingState />}>
-                <IntranetBodyField error={form.errorOf('body_html')} onChange={(html) => form.set('body_html', html)} />
-            </Suspense>
+            <IntranetBodyLoader error={form.errorOf('body_html')} onChange={(html) => form.set('body_html', html)} />
             {role === 'admin' && (
                 <RowGroup>
                     <ToggleRow
