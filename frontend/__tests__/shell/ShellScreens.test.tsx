@@ -84,7 +84,7 @@ test('a resident gets large text, can choose the dark theme and signs out', asyn
     expect(await screen.findByText('Your sessions')).toHaveStyle({ fontSize: 24, color: palettes.light.text });
     await press('Dark', 'radio');
     expect(screen.getByText('Your sessions')).toHaveStyle({ color: palettes.dark.text });
-    act(() => useAppearanceStore.setState({ mode: 'automatic' }));
+    await act(() => useAppearanceStore.setState({ mode: 'automatic' }));
 
     await press('Sign out');
     await screen.findByText('Sign out?');
