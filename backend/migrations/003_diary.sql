@@ -111,9 +111,10 @@ create policy own on diary_reads
     with check (member_id = (select app.member_id()) and exists (select from residents where id = resident_id));
 grant select, insert (resident_id, read_until), update (read_until) on diary_reads to carehome_member;
 
+-- Without the offset, the planner may hash every entry that the member can see instead of looking up one.
 create policy on_entry on comments using (
     target_type = 'diary' and exists (
-        select from diary_entries where id = target_id and (withdrawn_at is null or (select app.is_staff()))
+        select from diary_entries where id = target_id and (withdrawn_at is null or (select app.is_staff())) offset 0
     )
 );
 grant select, insert (target_type, target_id, client_id, text) on comments to carehome_member;

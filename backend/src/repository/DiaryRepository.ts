@@ -191,6 +191,8 @@ export const listHandover = (db: Queryable, { hours, ...page }: HandoverQuery) =
                     from (
                         select ${entryColumns} from diary_entries
                         where resident_id = residents.id and created_at > (select now() - make_interval(hours => ${hours}))
+                        -- Keeps the planner from walking the whole diary in order, to spare a sort of these few.
+                        offset 0
                     ) recent
                 ) as entries
                 from residents where archived_at is null`,
