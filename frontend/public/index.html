@@ -34,6 +34,10 @@
             [aria-modal] :is(input, textarea):focus-visible {
                 outline-width: 2px;
             }
+            /* The post editor has no padding of its own, so the ring would touch its letters. */
+            #root [contenteditable]:focus-visible {
+                outline-offset: 6px;
+            }
             @media (prefers-color-scheme: dark) {
                 body {
                     background: #0d111b;
