@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { id, instant, listOf, pageQuery } from './fields';
+import { growingChoice, id, instant, listOf, pageQuery } from './fields';
 
-export const auditAction = z.enum([
+const auditAction = growingChoice([
     'diary_exported',
     'role_changed',
     'link_added',
@@ -29,7 +29,7 @@ export const auditRecord = z.object({
     resident_id: id.nullable(),
     resident_name: z.string().nullable(),
     /** `from` and `to` for a role or an export's days, `format` for an export, `health_notes` for a link. */
-    details: z.record(z.string(), z.union([z.string(), z.boolean()])),
+    details: z.record(z.string(), z.unknown()),
 });
 export type AuditRecord = z.infer<typeof auditRecord>;
 

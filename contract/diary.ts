@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
+import { category, entryContent } from './entryContent';
 import type { Refusals } from './errors';
 import {
     byId,
@@ -28,10 +29,7 @@ export const diaryRefusals = {
     export_too_large: [413, 'These days hold over 20,000 entries. Export a shorter stretch at a time.'],
 } as const satisfies Refusals;
 
-export const category = z.enum(['mood', 'meal', 'activity', 'health_note', 'other'], 'Choose a category.');
-export type Category = z.infer<typeof category>;
-
-export const entry = z.object({
+export const entry = entryContent.extend({
     id,
     /** Shown to the author alone. */
     client_id: z.string().nullable(),
@@ -44,9 +42,7 @@ export const entry = z.object({
     text: z.string().nullable(),
     /** For staff, what a withdrawn entry said. */
     withdrawn_text: z.string().nullable(),
-    photo_key: z.string().nullable(),
     photo_pending: z.boolean(),
-    staff_only: z.boolean(),
     occurred_at: instant,
     time_uncertain: z.boolean(),
     created_at: instant,
@@ -61,14 +57,14 @@ export type Entry = z.infer<typeof entry>;
 export const entryText = text(limits.entryText);
 export const reason = text(limits.reason);
 
+const typedContent = entryContent.extend({ category: typedChoice(category), text: entryText, photo_key: id.nullish() });
+
 // Any string passes, since a wrong clock must never get a note refused.
 const deviceInstant = z.string().max(100).overwrite(tidyTime).nullish();
 
 /** Times are on the device's clock; the server shifts them by its own clock less `device_time`. */
-export const newEntry = z.object({
+export const newEntry = typedContent.extend({
     client_id: clientId,
-    category: typedChoice(category),
-    text: entryText,
     staff_only: z.boolean().default(false),
     /** When it happened. */
     occurred_at: deviceInstant,
@@ -76,35 +72,27 @@ export const newEntry = z.object({
     saved_at: deviceInstant,
     /** When this request was sent. */
     device_time: deviceInstant,
-    photo_key: id.nullish(),
     /** Declares one photo that will follow through `attachPhoto`. */
     photo_pending: z.boolean().default(false),
 });
 export type NewEntry = z.output<typeof newEntry>;
 
 /** Repeating the change that made the current version succeeds and changes nothing, so a retry is safe. */
-export const entryChange = z.object({
+export const entryChange = typedContent.partial().extend({
     version: z.int32().min(1),
-    text: entryText.optional(),
-    category: typedChoice(category).optional(),
-    staff_only: z.boolean().optional(),
-    photo_key: id.nullish(),
     photo_pending: z.boolean().optional(),
     reason: optionalText(limits.reason),
 });
 export type EntryChange = z.output<typeof entryChange>;
 
-export const entryVersion = z.object({
+export const entryVersion = entryContent.extend({
     version: z.number(),
-    change: z.enum(['written', 'edited', 'withdrawn', 'refiled']),
+    // A newer server may know other kinds of change.
+    change: z.enum(['written', 'edited', 'withdrawn', 'refiled']).catch('edited'),
     changed_by: id,
     changed_by_name: z.string(),
     changed_at: instant,
     reason: z.string().nullable(),
-    category,
-    text: z.string(),
-    photo_key: z.string().nullable(),
-    staff_only: z.boolean(),
 });
 export type EntryVersion = z.infer<typeof entryVersion>;
 

@@ -28,6 +28,10 @@ export const typedInstant = z.preprocess(
 export const typedChoice = <Choice extends z.ZodEnum>(choice: Choice) =>
     z.preprocess((typed: z.input<Choice>) => (typeof typed === 'string' ? typed.trim().toLowerCase() : typed), choice);
 
+/** In an answer, a word from a list that a newer server may have added to. */
+export const growingChoice = <Word extends string>(known: readonly Word[]) =>
+    z.literal<readonly (Word | 'unknown')[]>([...known, 'unknown']).catch('unknown');
+
 export const day = z.iso.date('Give a date such as 2027-01-06.');
 
 // PostgreSQL cannot store NUL, and half a surrogate pair has no UTF-8 form.

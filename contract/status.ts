@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { instant } from './fields';
+import { growingChoice, instant } from './fields';
 
-export const serverWarning = z.enum(['certificate_expiring', 'mail_not_sent', 'mail_failing', 'no_relay']);
+const serverWarning = growingChoice(['certificate_expiring', 'mail_not_sent', 'mail_failing', 'no_relay']);
 export type ServerWarning = z.infer<typeof serverWarning>;
 
 export const serverStatus = z.object({ warnings: z.array(serverWarning), certificate_expires_at: instant });

@@ -1,5 +1,10 @@
 import { callEndpoints } from '@carehome/contract/calls';
-import { notificationEndpoints, notificationMessage, notificationPath } from '@carehome/contract/notifications';
+import {
+    notificationEndpoints,
+    notificationMessage,
+    notificationPath,
+    notificationRules,
+} from '@carehome/contract/notifications';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -59,7 +64,8 @@ export function useNotificationsLive(): void {
 
     useSocketEvent(notificationMessage, ({ notification }) => {
         const { type, payload } = notification;
-        const rightResident = type !== 'diary_entry' || payload.resident_id === useResidentStore.getState().residentId;
+        const rightResident =
+            !notificationRules[type].gathered || payload.resident_id === useResidentStore.getState().residentId;
         const inView =
             AppState.currentState === 'active' && pathname === notificationPath(notification) && rightResident;
         if (!inView) inBackground(raiseNotification(account, notification));

@@ -1,5 +1,6 @@
 import { diaryCommentEndpoints } from '@carehome/contract/comments';
 import { diaryEndpoints } from '@carehome/contract/diary';
+import { WITHDRAWN_CONTENT } from '@carehome/contract/entryContent';
 import type { ItemEvent } from '@carehome/contract/events';
 import { residentEndpoints } from '@carehome/contract/residents';
 import type { Account } from './Account';
@@ -14,7 +15,7 @@ function blankWithdrawn(account: Account, id: string, residentId: string): void 
     changeHeldEntry(account, id, residentId, (held) => {
         if (held.photo_key) inBackground(dropPhoto(account, held.photo_key));
         const withdrawnAt = held.withdrawn_at ?? new Date(account.serverNow()).toISOString();
-        return { ...held, text: null, photo_key: null, photo_pending: false, withdrawn_at: withdrawnAt };
+        return { ...held, ...WITHDRAWN_CONTENT, photo_pending: false, withdrawn_at: withdrawnAt };
     });
 }
 

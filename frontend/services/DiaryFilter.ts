@@ -1,4 +1,5 @@
-import type { Category, Entry } from '@carehome/contract/diary';
+import type { Entry } from '@carehome/contract/diary';
+import type { Category } from '@carehome/contract/entryContent';
 import { foldForSearch } from '@carehome/contract/text';
 import { dayKey } from './TimeFormat';
 

@@ -84,7 +84,7 @@ export async function openPostgresDatabase(options: pg.PoolConfig, log: Logger):
 
     async function withClient<Result>(work: (client: pg.PoolClient) => Promise<Result>): Promise<Result> {
         const client = await pool.connect();
-        // app.emit raises a notice when it leaves an event.
+        // internal.emit raises a notice when it leaves an event.
         let emitted = false;
         const onNotice = () => (emitted = true);
         client.on('notice', onNotice);

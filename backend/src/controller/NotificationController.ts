@@ -13,9 +13,8 @@ export function wireNotifications({ route, app, core, connections, events, jobs 
         return readNotificationSettings(db);
     });
 
-    const notifications = new NotificationService(core, connections, localPushSender(connections, core.log));
+    const notifications = new NotificationService(core, localPushSender(connections, core.log));
     events.on('delivered', (notice, readers) => notifications.onDelivered(notice, readers));
-    events.on('notice', (notice) => notifications.onNotice(notice));
     app.addHook('onClose', async () => notifications.close());
 
     jobs.add({ name: 'remind-of-calls', everySeconds: 5, run: () => remindOfDueCalls(core.database.system) });

@@ -1,6 +1,7 @@
 import type { Answer, Endpoint, Received } from '@carehome/contract/endpoint';
 import { errorBody } from '@carehome/contract/errors';
-import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Sql } from 'sql-template-tag';
 import type { Certificates } from '../config/Certificates';
 import type { Actor, Db } from '../config/Database';
 import { JsonText } from '../repository/Queries';
@@ -13,11 +14,12 @@ import type { JobRunner } from '../service/JobRunner';
 
 export const API_PREFIX = '/api';
 
-/** Every statement on `db` first checks the session and the endpoint's `access`, so a handler must run one. */
+/** A handler answers by returning, so that nothing leaves before the caller has been checked. */
 type Call<E extends Endpoint> = Received<E> & {
     request: FastifyRequest;
-    reply: FastifyReply;
-} & (E['access'] extends 'public' ? unknown : { actor: Actor; db: Db });
+} & (E['access'] extends 'public'
+        ? { reply: FastifyReply }
+        : { actor: Actor; db: Db; reply: Pick<FastifyReply, 'header' | 'type'> });
 
 export type Route = <E extends Endpoint>(
     endpoint: E,
@@ -38,7 +40,7 @@ export interface Wiring {
 
 declare module 'fastify' {
     interface FastifyRequest {
-        actor: Actor | null;
+        caller: ({ actor: Actor } & ReturnType<typeof withCheck>) | null;
     }
 }
 
@@ -58,13 +60,19 @@ function schemaOf({ summary, access, params, query, body, response, status }: En
 
 const withoutBlanks = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
-const blamesInput = (error: FastifyError) => {
-    const status = error instanceof Refusal ? error.status : error.statusCode;
-    return status === 400 || status === 413;
-};
+/** Every statement on `db` first checks the session and the access level, so once one has run, `check` costs nothing. */
+function withCheck(inner: Db) {
+    let passed = false;
+    const pass = <Result>(result: Result) => ((passed = true), result);
+    const db: Db = {
+        query: <Row>(statement: Sql) => inner.query<Row>(statement).then(pass),
+        transaction: (work) => inner.transaction(work).then(pass),
+    };
+    return { db, check: async () => void (passed || (await identify(db))) };
+}
 
 export function createRoute(app: FastifyInstance, { database, tokens }: Core): Route {
-    app.decorateRequest('actor', null);
+    app.decorateRequest('caller', null);
     app.setValidatorCompiler<NonNullable<Endpoint['body']>>(({ schema, httpPart }) => (input) => {
         const result = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {}));
         if (result.success) return { value: result.data };
@@ -74,29 +82,29 @@ export function createRoute(app: FastifyInstance, { database, tokens }: Core): R
     // The app checks answers against the contract; here the schemas only describe them.
     app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
 
-    async function authenticate(request: FastifyRequest) {
-        request.actor = await tokens.readAccess(bearerToken(request) ?? '');
-    }
-
     return (endpoint, handler) => {
         const { method, path, access, status } = endpoint;
-        const dbOf = ({ actor }: FastifyRequest) =>
-            actor && access !== 'public' ? database.as(actor, access) : undefined;
         app.route({
             method,
             url: API_PREFIX + path,
             schema: schemaOf(endpoint),
-            onRequest: access === 'public' ? [] : [authenticate],
-            // Input is checked before any statement runs, but an ended session or a lesser role is the refusal to give.
+            async onRequest(request) {
+                if (access === 'public') return;
+                const actor = await tokens.readAccess(bearerToken(request) ?? '');
+                request.caller = { actor, ...withCheck(database.as(actor, access)) };
+            },
+            // Whatever else is wrong with a request, an ended session or a lesser role is the refusal to give.
             async errorHandler(error, request) {
-                const db = dbOf(request);
-                if (db && blamesInput(error)) await identify(db);
+                if (error instanceof Refusal || error.statusCode) await request.caller?.check();
                 throw error;
             },
             async handler(request, reply) {
-                const { params, query, body, actor } = request;
-                const call = { params, query, body, request, reply, actor, db: dbOf(request) };
+                const { params, query, body, caller } = request;
+                const call = { params, query, body, request, reply, actor: caller?.actor, db: caller?.db };
+                // A write is checked before it can have any effect. A read has none but its answer.
+                if (method !== 'GET') await caller?.check();
                 const answer = await handler(call as unknown as Parameters<typeof handler>[0]);
+                await caller?.check();
                 if (status) reply.code(status);
                 if (!(answer instanceof JsonText)) return answer;
                 reply.type('application/json; charset=utf-8');

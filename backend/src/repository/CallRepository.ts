@@ -49,7 +49,7 @@ export const listInvitees = (db: Queryable, residentId: string, page: PageQuery)
         {
             select: sql`
                 select id, display_name, role from members
-                where app.may_be_invited(members, ${residentId}) and id <> (select app.member_id())`,
+                where app.member_sees_resident(members, ${residentId}) and id <> (select app.member_id())`,
             order: ['display_name', 'id'],
             direction: 'asc',
             parent: isVisible('residents', residentId),

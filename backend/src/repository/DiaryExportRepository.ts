@@ -1,12 +1,16 @@
-import type { DiaryExport, ExportedEntry, ExportQuery } from '@carehome/contract/diaryExport';
+import { entryVersion } from '@carehome/contract/diary';
+import { exportedEntry, type DiaryExport, type ExportedEntry, type ExportQuery } from '@carehome/contract/diaryExport';
 import type { PageQuery } from '@carehome/contract/fields';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import type { Queryable } from '../config/Database';
 import { commentColumns } from './CommentRepository';
 import { endOfDay, entryColumns } from './DiaryRepository';
 import { isVisible, readOne, readPage } from './Queries';
 
 type ExportHeading = Pick<DiaryExport, 'facility' | 'resident' | 'exported_at' | 'exported_by'>;
+
+const exportedColumns = raw(exportedEntry.omit({ versions: true, comments: true }).keyof().options.join());
+const versionColumns = raw(entryVersion.keyof().options.join());
 
 const withinDays = ({ from, to }: ExportQuery) => sql`
     occurred_at >= (select ${from}::text::timestamp at time zone time_zone from facilities)
@@ -37,15 +41,10 @@ export const listExportedEntries = (db: Queryable, residentId: string, query: Ex
         db,
         {
             select: sql`
-                select id, author_id, author_name, category, text, photo_key, photo_pending, staff_only, occurred_at,
-                    time_uncertain, created_at, edited_at, withdrawn_at, version,
+                select ${exportedColumns},
                     (
                         select coalesce(json_agg(kept order by version), '[]')
-                        from (
-                            select version, change, changed_by, changed_by_name, changed_at, reason, category, text,
-                                photo_key, staff_only
-                            from diary_history where entry_id = entry.id
-                        ) kept
+                        from (select ${versionColumns} from app.diary_history where entry_id = entry.id) kept
                     ) as versions,
                     (
                         select coalesce(json_agg(made order by created_at, id), '[]')
@@ -62,8 +61,5 @@ export const listExportedEntries = (db: Queryable, residentId: string, query: Ex
     );
 
 export async function logExport(db: Queryable, residentId: string, query: ExportQuery): Promise<void> {
-    const details = JSON.stringify(query);
-    await db.query(
-        sql`select app.audit(app.facility_id(), 'diary_exported', null, ${residentId}, ${details}::text::jsonb)`,
-    );
+    await db.query(sql`select app.log_export(${residentId}, ${JSON.stringify(query)}::text::jsonb)`);
 }

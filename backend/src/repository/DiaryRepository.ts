@@ -8,12 +8,13 @@ import type {
     NewEntry,
 } from '@carehome/contract/diary';
 import { timesOfEntry } from '@carehome/contract/diaryRules';
+import { CONTENT_FIELDS, contentOf } from '@carehome/contract/entryContent';
 import { instant, type PageQuery } from '@carehome/contract/fields';
 import { foldForSearch } from '@carehome/contract/text';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../config/Database';
 import { Refusal } from '../security/Refusal';
-import { assignments, createOnce, findOne, isVisible, readOne, readPage } from './Queries';
+import { createOnce, isVisible, readOne, readPage } from './Queries';
 
 /** Of a withdrawn entry, family learn only that there was one. The row keeps its category, which its policy needs. */
 const detailsShown = sql`(withdrawn_at is null or (select app.is_staff()))`;
@@ -23,11 +24,11 @@ export const entryColumns = sql`
     id, case when author_id = (select app.member_id()) then client_id end as client_id, resident_id,
     ${detail(sql`author_id`)} as author_id,
     ${detail(sql`(select display_name from members where id = diary_entries.author_id)`)} as author_name,
-    ${detail(sql`category`)} as category, text,
+    ${detail(sql`category`)} as category, ${raw(CONTENT_FIELDS.filter((field) => field !== 'category').join())},
     case when withdrawn_at is not null then (
         select text from diary_versions where entry_id = diary_entries.id and version = diary_entries.version - 1
     ) end as withdrawn_text,
-    photo_key, photo_due_from is not null as photo_pending, staff_only, occurred_at, created_at,
+    photo_due_from is not null as photo_pending, occurred_at, created_at,
     time_uncertain and ${detailsShown} as time_uncertain, ${detail(sql`edited_at`)} as edited_at,
     app.editable_until(created_at, first_received_at) as editable_until, withdrawn_at, version,
     (select count(*) from comments where target_id = diary_entries.id) as comment_count`;
@@ -35,8 +36,6 @@ export const entryColumns = sql`
 /** The instant at which a day ends in the home's time zone. */
 export const endOfDay = (day: string): Sql =>
     sql`(select (${day}::text::date + 1)::timestamp at time zone time_zone from facilities)`;
-
-const photoDueFrom = (pending: boolean) => sql`case when ${pending}::boolean then app.member_id() end`;
 
 const holdsEveryWord = (search: string) => sql`
     0 < all (select strpos(search_text, word) from unnest(${foldForSearch(search).split(' ')}::text[]) word)`;
@@ -85,12 +84,9 @@ export async function createEntry(db: Queryable, residentId: string, entry: NewE
         clientId: entry.client_id,
         place: { resident_id: residentId },
         values: {
-            category: entry.category,
-            text: entry.text,
+            ...contentOf(entry),
             search_text: foldForSearch(entry.text),
-            staff_only: entry.staff_only,
-            photo_key: entry.photo_key ?? null,
-            photo_due_from: photoDueFrom(entry.photo_pending && !entry.photo_key),
+            photo_due_from: sql`case when ${entry.photo_pending && !entry.photo_key}::boolean then app.member_id() end`,
             occurred_at: orReceipt(occurredAt),
             saved_at: orReceipt(savedAt),
             time_uncertain: uncertain,
@@ -99,72 +95,37 @@ export async function createEntry(db: Queryable, residentId: string, entry: NewE
     });
 }
 
-const updateEntry = (db: Queryable, id: string, values: Record<string, unknown>) =>
-    readOne<Entry>(db, sql`update diary_entries set ${assignments(values)} where id = ${id} returning ${entryColumns}`);
+/** The entry that one of the changes in rules/diary.sql answers with. */
+const entryFrom = (db: Queryable, change: Sql) =>
+    readOne<Entry>(db, sql`select ${entryColumns} from ${change} diary_entries`);
 
 export function changeEntry(db: Queryable, id: string, change: EntryChange) {
-    const pending = change.photo_key ? false : change.photo_pending;
-    return updateEntry(db, id, {
-        based_on_version: change.version,
-        change_reason: change.reason,
-        category: change.category,
-        text: change.text,
-        search_text: change.text && foldForSearch(change.text),
-        staff_only: change.staff_only,
-        // A declared photo takes the place of the one before it.
-        photo_key: pending ? null : change.photo_key,
-        photo_due_from: pending === undefined ? undefined : photoDueFrom(pending),
-    });
+    const pending = change.photo_key ? false : (change.photo_pending ?? null);
+    // A declared photo takes the place of the one before it.
+    const changes = JSON.stringify(contentOf(pending ? { ...change, photo_key: null } : change));
+    const search = change.text ? foldForSearch(change.text) : null;
+    return entryFrom(
+        db,
+        sql`app.edit_entry(${id}, ${change.version}, ${changes}::text::jsonb, ${change.reason ?? null}, ${search}, ${pending})`,
+    );
 }
 
-export async function withdrawEntry(db: Queryable, id: string, reason: string, refileTo?: string): Promise<Entry> {
-    // The time only marks the update as a withdrawal; the trigger stamps the real one.
-    await updateEntry(db, id, { withdrawn_at: sql`'infinity'`, change_reason: reason, refile_to: refileTo });
-    // The update's own answer cannot see the version that it wrote.
+export async function withdrawEntry(db: Queryable, id: string, reason: string): Promise<Entry> {
+    await db.query(sql`select app.withdraw_entry(${id}, ${reason})`);
+    // That statement cannot see the version that it wrote.
     return readEntry(db, id);
 }
 
-export async function refileEntry(db: Queryable, id: string, residentId: string, reason: string): Promise<Entry> {
-    await withdrawEntry(db, id, reason, residentId);
-    const copy = await findOne<Entry>(
-        db,
-        sql`select ${entryColumns} from diary_entries where refiled_from = ${id} and resident_id = ${residentId}`,
-    );
-    if (!copy) throw new Refusal('entry_withdrawn');
-    return copy;
-}
+export const refileEntry = (db: Queryable, id: string, residentId: string, reason: string) =>
+    entryFrom(db, sql`app.refile_entry(${id}, ${residentId}, ${reason})`);
 
-async function requireStaff(db: Queryable, entryId: string): Promise<void> {
-    const { staff } = await readOne<{ staff: boolean }>(
-        db,
-        sql`select app.is_staff() as staff from diary_entries where id = ${entryId}`,
-    );
-    if (!staff) throw new Refusal('not_allowed');
-}
-
-/** The photo follows its entry to the right resident if the entry was refiled meanwhile. */
-export async function attachPhoto(db: Queryable, id: string, photoKey: string | null): Promise<Entry> {
-    await requireStaff(db, id);
-    const entryOrCopy = sql`
-        withdrawn_at is null and id = any (array(
-            with recursive filed (id) as (
-                select ${id}::uuid
-                union all select copy.id from diary_entries copy join filed on copy.refiled_from = filed.id
-            )
-            table filed))`;
-    await db.query(sql`
-        update diary_entries set photo_key = ${photoKey}, photo_due_from = null
-        where ${entryOrCopy} and photo_due_from = app.member_id()`);
-
-    const entry = await findOne<Entry>(db, sql`select ${entryColumns} from diary_entries where ${entryOrCopy}`);
-    if (!entry) throw new Refusal('entry_withdrawn');
-    if (entry.photo_key !== photoKey || entry.photo_pending) throw new Refusal('photo_not_expected');
-    return entry;
-}
+export const attachPhoto = (db: Queryable, id: string, photoKey: string | null) =>
+    entryFrom(db, sql`app.deliver_photo(${id}, ${photoKey})`);
 
 export async function listVersions(db: Queryable, id: string, page: PageQuery) {
-    await requireStaff(db, id);
-    const select = sql`select * from diary_history where entry_id = ${id}`;
+    const asker = sql`select app.is_staff() as staff from diary_entries where id = ${id}`;
+    if (!(await readOne<{ staff: boolean }>(db, asker)).staff) throw new Refusal('not_allowed');
+    const select = sql`select * from app.diary_history where entry_id = ${id}`;
     return readPage<EntryVersion>(db, { select, order: ['version'], direction: 'asc' }, page);
 }
 

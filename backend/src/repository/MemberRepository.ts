@@ -72,6 +72,5 @@ export const replaceAddress = (db: Db, id: string, email: string) =>
         await transaction.query(sql`
             insert into member_addresses (member_id, email) values (${id}, ${email})
             on conflict (member_id) do update set email = excluded.email`);
-        await transaction.query(sql`select app.audit(null, 'address_changed', ${id}, null)`);
         return before;
     });

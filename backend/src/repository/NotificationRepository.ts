@@ -1,4 +1,4 @@
-import type { NotificationSettings } from '@carehome/contract/notifications';
+import { notificationType, type NotificationSettings } from '@carehome/contract/notifications';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/Database';
 import { readOne } from './Queries';
@@ -8,7 +8,7 @@ export async function readNotificationSettings(db: Queryable): Promise<Notificat
         db,
         sql`
             select json_object_agg(type, member_id is null) as settings
-            from unnest(enum_range(null::notification_type)) types (type) left join notification_mutes using (type)`,
+            from unnest(${notificationType.options}::text[]) types (type) left join notification_mutes using (type)`,
     );
     return settings;
 }
@@ -16,7 +16,7 @@ export async function readNotificationSettings(db: Queryable): Promise<Notificat
 export async function changeNotificationSettings(db: Queryable, change: Partial<NotificationSettings>): Promise<void> {
     const turned = (on: boolean) => Object.entries(change).flatMap(([type, value]) => (value === on ? [type] : []));
     await db.query(sql`
-        with unmuted as (delete from notification_mutes where type::text = any (${turned(true)}::text[]))
-        insert into notification_mutes (type) select unnest(${turned(false)}::text[])::notification_type
+        with unmuted as (delete from notification_mutes where type = any (${turned(true)}::text[]))
+        insert into notification_mutes (type) select unnest(${turned(false)}::text[])
         on conflict do nothing`);
 }

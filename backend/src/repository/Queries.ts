@@ -28,13 +28,11 @@ export async function readOne<Item>(db: Queryable, statement: Sql): Promise<Item
     return item;
 }
 
+const given = (values: Record<string, unknown>) => Object.entries(values).filter(([, value]) => value !== undefined);
+
 /** The `set` list of an update, without the columns whose value is undefined. */
 export const assignments = (values: Record<string, unknown>): Sql =>
-    join(
-        Object.entries(values)
-            .filter(([, value]) => value !== undefined)
-            .map(([column, value]) => sql`${raw(column)} = ${value}`),
-    );
+    join(given(values).map(([column, value]) => sql`${raw(column)} = ${value}`));
 
 export const isVisible = (table: string, id: string): Sql => sql`exists (select from ${raw(table)} where id = ${id})`;
 
@@ -45,6 +43,7 @@ interface Creation {
     clientId: string | null | undefined;
     /** The columns that say where the item goes. They are among those returned, and a retry must repeat them. */
     place?: Record<string, string>;
+    /** A column whose value is undefined gets its default. */
     values: Record<string, unknown>;
     /** The answer's columns, which refer to the row by the table's name. */
     returning: Sql;
@@ -53,15 +52,15 @@ interface Creation {
 /** Inserts a row, unless this member has already sent its `client_id`: then the answer is that first row. */
 export async function createOnce<Item extends object>(db: Queryable, creation: Creation): Promise<Item> {
     const { clientId = null, place = {}, returning } = creation;
-    const values = { ...place, ...creation.values };
+    const values = given({ ...place, ...creation.values });
     const table = raw(creation.table);
     const owner = raw(creation.owner);
     // Looking first keeps the insert triggers from refusing a retry of something that was accepted.
     const statement = sql`
         with earlier as (select * from ${table} where ${owner} = app.member_id() and client_id = ${clientId}),
         added as (
-            insert into ${table} (client_id, ${raw(Object.keys(values).join())})
-            select ${clientId}, ${join(Object.values(values))} where not exists (select from earlier)
+            insert into ${table} (client_id, ${raw(values.map(([column]) => column).join())})
+            select ${clientId}, ${join(values.map(([, value]) => value))} where not exists (select from earlier)
             on conflict (${owner}, client_id) do nothing
             returning *
         )

@@ -1,14 +1,13 @@
 import type { Database } from '../config/Database';
 import { openDatabase } from '../config/DatabaseEngine';
 import { prepareDataFolder } from '../config/DataFolder';
-import { MIGRATIONS_DIR } from '../config/Installation';
 import { createLogger, type Logger } from '../config/Logger';
 import { loadSecret } from '../config/Secret';
 import type { Settings } from '../config/Settings';
-import { migrate } from '../repository/system/MigrationRepository';
 import { Signer } from '../security/Signer';
 import { TokenIssuer } from '../security/TokenIssuer';
 import { createMailService, type MailService } from './MailService';
+import { upgradeDatabase } from './Upgrade';
 
 /** What the server and the operator's commands both stand on. */
 export interface Core {
@@ -26,7 +25,7 @@ export async function openCore(settings: Settings): Promise<Core> {
     await prepareDataFolder(settings);
     const signer = new Signer(await loadSecret(settings));
     const database = await openDatabase(settings, log);
-    await migrate(database.system, MIGRATIONS_DIR);
+    await database.system.transaction(upgradeDatabase);
     const mail = createMailService(settings, log);
 
     return {

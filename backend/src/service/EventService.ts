@@ -1,21 +1,11 @@
 import { closeCodes, itemEvent, type Envelope } from '@carehome/contract/events';
+import { typesRaisedBy } from '@carehome/contract/notifications';
 import { EventEmitter } from 'node:events';
 import { identify } from '../repository/SessionRepository';
-import { whoCanSee } from '../repository/system/EventRepository';
+import { whoCanSee, type Notice } from '../repository/system/EventRepository';
 import { refusalOf } from '../security/DatabaseRefusals';
 import type { Connections } from './Connections';
 import type { Core } from './Core';
-
-/** What `app.emit` sends to every server when its transaction commits. */
-export interface Notice {
-    type: string;
-    relation: string;
-    facility_id: string;
-    id: string;
-    resident_id: string | null;
-    target_id: string | null;
-    actor_id: string | null;
-}
 
 function messageOf(notice: Notice): Envelope | undefined {
     if (notice.type === 'resident.changed') return { type: notice.type, resident_id: notice.resident_id };
@@ -26,7 +16,7 @@ function messageOf(notice: Notice): Envelope | undefined {
 
 /**
  * Passes the database's notices on to this server's sockets.
- * It emits `notice` for each one, and `delivered` with the connected members who may see an item and were told of it.
+ * It emits `notice` for each one, and `delivered` with the connected members who may see its item.
  */
 export class EventService extends EventEmitter<{ notice: [Notice]; delivered: [Notice, string[]] }> {
     // One queue for each facility keeps its events in order without making the others wait.
@@ -65,10 +55,10 @@ export class EventService extends EventEmitter<{ notice: [Notice]; delivered: [N
 
     private async deliver(notice: Notice): Promise<void> {
         const connected = this.connections.membersIn(notice.facility_id);
-        const message = connected.length > 0 && messageOf(notice);
-        if (!message) return;
+        const message = messageOf(notice);
+        if (connected.length === 0 || !(message || typesRaisedBy(notice.type).length > 0)) return;
         const readers = await whoCanSee(this.core.database.system, notice.relation, notice.id, connected);
-        for (const memberId of readers) this.connections.sendTo(memberId, message);
+        if (message) for (const memberId of readers) this.connections.sendTo(memberId, message);
         this.emit('delivered', notice, readers);
     }
 

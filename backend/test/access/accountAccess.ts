@@ -102,3 +102,5 @@ export const tables = {
         changes: { 'delete from audit_log': [], [`update audit_log set action = 'x'`]: [] },
     },
 };
+
+export const functions = { consent: 'names no row, and changes only the caller’s' };

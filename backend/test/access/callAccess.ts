@@ -42,3 +42,5 @@ export const tables = {
     },
     call_seats: 'owner only',
 };
+
+export const functions = { take_seat: 'walked in CallSignalling.test.ts' };

@@ -60,8 +60,8 @@ export const tables = {
         readers: READERS,
         row: async ({ employee, resident }) => ({ id: (await writeEntry(employee, resident)).id }),
         changes: {
-            [`update diary_entries set text = 'Changed', change_reason = 'Typo'`]: EDITORS,
-            [`update diary_entries set withdrawn_at = now(), change_reason = 'Mistake'`]: EDITORS,
+            [`update diary_entries set text = 'Changed'`]: [],
+            'update diary_entries set withdrawn_at = now()': [],
             'update diary_entries set created_at = now()': [],
             'update diary_entries set first_received_at = now()': [],
             'update diary_entries set author_id = app.member_id()': [],
@@ -79,7 +79,7 @@ export const tables = {
         row: anEditedEntry,
         changes: { [`update diary_versions set text = 'Rewritten'`]: [], 'delete from diary_versions': [] },
     },
-    diary_history: { readers: STAFF, row: anEditedEntry },
+    'app.diary_history': { readers: STAFF, row: anEditedEntry },
     diary_reads: {
         readers: ['relative'],
         async row({ relative, resident }) {
@@ -99,4 +99,15 @@ export const tables = {
             by: CONTRIBUTORS,
         }),
     },
+};
+
+const anEntry = async ({ employee, resident }, fields?) => (await writeEntry(employee, resident, fields)).id;
+
+/** For each function that members may call and that runs as the owner: a call, and for whom it succeeds. */
+export const functions = {
+    edit_entry: { by: EDITORS, args: async (home) => [await anEntry(home), 1, '{"text": "Changed"}', 'Typo'] },
+    withdraw_entry: { by: EDITORS, args: async (home) => [await anEntry(home), 'Mistake'] },
+    refile_entry: { by: EDITORS, args: async (home) => [await anEntry(home), home.otherResident.id, 'Mistake'] },
+    deliver_photo: { by: ['employee'], args: async (home) => [await anEntry(home, { photo_pending: true }), null] },
+    log_export: { by: READERS, args: ({ resident }) => [resident.id, '{}'] },
 };

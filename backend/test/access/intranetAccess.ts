@@ -55,7 +55,7 @@ export const tables = {
             by: [...STAFF, 'foreignAdmin'],
         }),
     },
-    intranets: { readers: STAFF, row: ({ id }) => ({ id }) },
+    'app.intranets': { readers: STAFF, row: ({ id }) => ({ id }) },
     reports: {
         readers: [...ADMIN, 'relative'],
         row: reportByRelative,

@@ -11,3 +11,5 @@ export const routes = {
 };
 
 export const tables = { tablet_codes: 'owner only' };
+
+export const functions = { create_tablet_code: { by: STAFF, args: ({ otherResident }) => [otherResident.id, 'hash'] } };

@@ -38,7 +38,7 @@ afterAll(() => server?.stop());
 
 /** A copy of the server with one more migration. */
 function nextRelease(migration) {
-    for (const part of ['package.json', 'dist/server', 'backend/migrations'])
+    for (const part of ['package.json', 'dist/server', 'backend/migrations', 'backend/rules'])
         cpSync(join(ROOT, part), scratch('next', part), { recursive: true });
     symlinkSync(join(ROOT, 'node_modules'), scratch('next/node_modules'));
     writeFileSync(scratch('next/backend/migrations/999_next.sql'), migration);

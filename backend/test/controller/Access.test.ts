@@ -7,6 +7,7 @@ import { actingAs, startServer } from '../support/TestServer';
 const areas = Object.values(import.meta.glob('../access/*Access.ts', { eager: true }));
 const routes = Object.assign({}, ...areas.map((area) => area.routes));
 const tables = Object.assign({}, ...areas.map((area) => area.tables));
+const functions = Object.assign({}, ...areas.map((area) => area.functions));
 const withRules = (list) => Object.entries(list).filter(([, rule]) => typeof rule === 'object');
 
 const endpoints = Object.values(import.meta.glob('../../../contract/*.ts', { eager: true }))
@@ -68,13 +69,13 @@ describe('routes', () => {
     });
 });
 
-describe('tables', () => {
+describe('in plain SQL', () => {
     const CALLERS = [...MEMBERS, 'unconsented', 'removed'];
     const REFUSED = ['42501', 'CH001', '23503'];
 
-    test('each has row-level security and an entry in the access list', async () => {
+    test('each table has row-level security and an entry in the access list', async () => {
         const relations = await server.sql(`
-            select relname as name, relrowsecurity or 'security_invoker=true' = any (reloptions) as guarded,
+            select oid::regclass::text as name, relrowsecurity or 'security_invoker=true' = any (reloptions) as guarded,
                 has_any_column_privilege('carehome_member', oid, 'select, insert, update')
                     or has_table_privilege('carehome_member', oid, 'delete') as granted,
                 has_table_privilege('carehome_member', oid, 'truncate') as truncatable
@@ -119,9 +120,35 @@ describe('tables', () => {
         }
     });
 
-    test('the restricted role sees nothing without a member, and cannot become one', async () => {
-        const restricted = (text) => server.transaction([['set local role carehome_member'], [text]]);
-        for (const [table] of withRules(tables)) expect(await restricted(`select 1 from ${table}`), table).toEqual([]);
-        await expect(restricted('select internal.become(null)')).rejects.toMatchObject({ code: '42501' });
+    test('each function that lends members the owner’s rights has an entry in the access list', async () => {
+        const lending = await server.sql(`
+            select proname as name, has_schema_privilege('carehome_member', pronamespace, 'usage') as callable, proconfig
+            from pg_proc where prosecdef`);
+        const callable = lending.filter(({ callable }) => callable).map(({ name }) => name);
+        expect(callable.sort()).toEqual(Object.keys(functions).sort());
+        expect(lending.filter(({ proconfig }) => String(proconfig) !== 'search_path=public, pg_temp')).toEqual([]);
+    });
+
+    test.each(withRules(functions))('app.%s', async (name, { by, args }) => {
+        const literals = (await args(home)).map((value) => (value === null ? 'null' : `'${value}'`));
+        expect(await whoCan(`select 1 from app.${name}(${literals})`)).toEqual(by.toSorted());
+    });
+
+    test('nobody can write to the log, raise an event or call become', async () => {
+        for (const call of [
+            `audit(null, 'forged', null, null)`,
+            `emit('forged', 'members', null, null)`,
+            'become(null)',
+        ])
+            expect(await whoCan(`select internal.${call}`), call).toEqual([]);
+    });
+
+    // The policies stop a query that forgets a filter. They do not stop injected SQL, which could set app.role itself.
+    test('the restricted role sees nothing until a member is set', async () => {
+        for (const [table] of withRules(tables))
+            expect(
+                await server.transaction([['set local role carehome_member'], [`select 1 from ${table}`]]),
+                table,
+            ).toEqual([]);
     });
 });

@@ -28,8 +28,8 @@ async function editAtAge(age, zone) {
         ],
         actingAs(home.employee),
         [
-            `update diary_entries set text = 'Changed' where id = $1
-             returning version, extract(timezone from now())::integer - extract(timezone from created_at)::integer as shift`,
+            `select version, extract(timezone from now())::integer - extract(timezone from created_at)::integer as shift
+             from app.edit_entry($1, 1, '{"text": "Changed"}')`,
             [id],
         ],
     ]);

@@ -24,7 +24,9 @@ export const carehome = (args, env, program = COMMAND) =>
 
 /** Making an embedded database takes two thirds of a first start, so it is done once for each set of migrations. */
 async function emptyDatabase() {
-    const migrations = readdirSync(join(ROOT, 'backend/migrations')).map((name) => `backend/migrations/${name}`);
+    const migrations = ['backend/migrations', 'backend/rules'].flatMap((folder) =>
+        readdirSync(join(ROOT, folder)).map((name) => `${folder}/${name}`),
+    );
     const hash = createHash('sha256');
     for (const file of [...migrations, 'node_modules/@electric-sql/pglite/package.json'])
         hash.update(file).update(readFileSync(join(ROOT, file)));

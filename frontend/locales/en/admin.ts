@@ -18,6 +18,10 @@ export default {
             title: 'Calls have no relay',
             message: 'Calls from outside the home may not connect. Ask whoever runs the server to set one up.',
         },
+        unknown: {
+            title: 'The server needs attention',
+            message: 'This app is too old to say why. Update it, or open the app in a browser.',
+        },
     },
     residents: {
         title: 'Residents',
@@ -112,6 +116,7 @@ export default {
         healthWithheld: 'Health notes withheld',
         fromTo: '{{from}} to {{to}}',
         actions: {
+            unknown: 'Something that only a newer app can show',
             diary_exported: 'Diary of {{resident}} exported',
             role_changed: 'Role of {{member}} changed',
             link_added: '{{member}} linked to {{resident}}',

@@ -11,7 +11,7 @@ export function AdminWarnings() {
     const { item: status } = useItem(statusEndpoints.read, {}, { persist: false });
     if (!status) return null;
     const day = formatDay(dayKey(status.certificate_expires_at, zone));
-    return status.warnings.map((warning) => (
+    return [...new Set(status.warnings)].map((warning) => (
         <Banner
             key={warning}
             tone="caution"

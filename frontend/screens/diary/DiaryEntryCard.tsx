@@ -8,11 +8,11 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { MediaPhoto } from '../../components/MediaPhoto';
 import { Touchable } from '../../components/Touchable';
 import { useMe } from '../../hooks/useAccount';
-import { useDiaryStyles } from '../../styles/diaryStyles';
-import { DiaryEntryHeading, DiaryEntryNotes, DiaryEntryText } from './DiaryEntryParts';
+import { space } from '../../styles/scales';
+import { themedStyles } from '../../styles/themedStyles';
+import { DiaryEntryHeading, DiaryEntryNotes, DiaryEntryText, DiaryThumbnail } from './DiaryEntryParts';
 
 interface Props {
     entry: Entry;
@@ -27,7 +27,7 @@ interface Props {
 
 export const DiaryEntryCard = memo(function DiaryEntryCard({ entry, editable, isNew, withDay, search }: Props) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
+    const styles = useStyles();
     const me = useMe();
     const open = () => router.push(`/entry/${entry.id}`);
     const invitation = mayContribute(me.role) && !entry.withdrawn_at ? t('entry.comment') : t('entry.open');
@@ -44,14 +44,7 @@ export const DiaryEntryCard = memo(function DiaryEntryCard({ entry, editable, is
             <Card style={[styles.card, isNew && styles.newCard]}>
                 <DiaryEntryHeading entry={entry} isNew={isNew} withDay={withDay} />
                 <DiaryEntryText entry={entry} search={search} />
-                {entry.photo_key && (
-                    <MediaPhoto
-                        mediaKey={entry.photo_key}
-                        size="thumbnail"
-                        label={t('entry.photo')}
-                        style={styles.photo}
-                    />
-                )}
+                {entry.photo_key && <DiaryThumbnail mediaKey={entry.photo_key} />}
                 <DiaryEntryNotes entry={entry} editable={editable} />
                 <View style={styles.cardFoot}>
                     <AppText variant="caption" tone="soft" style={styles.fill}>
@@ -68,3 +61,12 @@ export const DiaryEntryCard = memo(function DiaryEntryCard({ entry, editable, is
         </Pressable>
     );
 });
+
+const useStyles = themedStyles(({ colors, target }) => ({
+    card: { gap: space.sm, paddingBottom: space.xs },
+    newCard: { borderColor: colors.action },
+    pressed: { opacity: 0.7 },
+    cardFoot: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: -space.sm },
+    fill: { flex: 1 },
+    commentButton: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: target },
+}));

@@ -1,40 +1,36 @@
 import type { Entry } from '@carehome/contract/diary';
 import { arrivedLate } from '@carehome/contract/diaryRules';
 import Ban from 'lucide-react-native/icons/ban';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { Cluster } from '../../components/Cluster';
-import { CATEGORY_LOOK } from '../../constants/categories';
+import { MediaPhoto } from '../../components/MediaPhoto';
 import { useMe } from '../../hooks/useAccount';
 import { useMoment } from '../../hooks/useMoment';
 import { formatClock } from '../../services/TimeFormat';
-import { useDiaryStyles } from '../../styles/diaryStyles';
+import { radius, space } from '../../styles/scales';
+import { themedStyles } from '../../styles/themedStyles';
+import { DiaryBadges } from './DiaryBadges';
 import { markMatches } from './DiaryMatches';
 
 export function DiaryEntryHeading({ entry, isNew, withDay }: { entry: Entry; isNew?: boolean; withDay?: boolean }) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
+    const styles = useStyles();
     const zone = useMe().facility.time_zone;
     const moment = useMoment();
 
     return (
         <View style={styles.cardHeading}>
             <View style={styles.badges}>
-                <Cluster>
-                    {entry.category && (
-                        <Badge label={t(`categories.${entry.category}`)} {...CATEGORY_LOOK[entry.category]} />
-                    )}
+                <DiaryBadges of={entry}>
                     {isNew && (
                         <AppText variant="caption" tone="onAction" bold style={styles.newMarker}>
                             {t('entry.new')}
                         </AppText>
                     )}
-                    {entry.staff_only && <Badge label={t('entry.staffOnly')} icon={EyeOff} />}
                     {entry.withdrawn_text !== null && <Badge label={t('entry.withdrawn')} icon={Ban} tone="alert" />}
-                </Cluster>
+                </DiaryBadges>
             </View>
             <AppText variant="caption" tone="soft" bold style={styles.time}>
                 {withDay ? moment(entry.occurred_at) : formatClock(entry.occurred_at, zone)}
@@ -45,7 +41,7 @@ export function DiaryEntryHeading({ entry, isNew, withDay }: { entry: Entry; isN
 
 export function DiaryEntryText({ entry, search, selectable }: { entry: Entry; search?: string; selectable?: boolean }) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
+    const styles = useStyles();
 
     if (entry.text === null) {
         return (
@@ -67,6 +63,11 @@ export function DiaryEntryText({ entry, search, selectable }: { entry: Entry; se
     );
 }
 
+export function DiaryThumbnail({ mediaKey }: { mediaKey: string }) {
+    const { t } = useTranslation('diary');
+    return <MediaPhoto mediaKey={mediaKey} size="thumbnail" label={t('entry.photo')} style={useStyles().photo} />;
+}
+
 /** What a reader needs to know to trust the entry's time and text. */
 export function DiaryEntryNotes({ entry, editable }: { entry: Entry; editable: boolean }) {
     const { t } = useTranslation('diary');
@@ -86,3 +87,20 @@ export function DiaryEntryNotes({ entry, editable }: { entry: Entry; editable: b
         </AppText>
     );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+    cardHeading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
+    badges: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+    time: { paddingVertical: 3 },
+    newMarker: {
+        backgroundColor: colors.action,
+        borderRadius: radius.field,
+        paddingHorizontal: 10,
+        paddingVertical: 3,
+        overflow: 'hidden',
+    },
+    notice: { fontStyle: 'italic' },
+    struck: { textDecorationLine: 'line-through' },
+    match: { backgroundColor: colors.actionWash, color: colors.action, fontWeight: '700' },
+    photo: { width: '100%', maxWidth: 420, aspectRatio: 4 / 3, borderRadius: radius.field, marginBottom: space.xs },
+}));

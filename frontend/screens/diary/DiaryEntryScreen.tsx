@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MemberAvatar } from '../../components/MemberAvatar';
 import { Card } from '../../components/Card';
@@ -23,7 +23,7 @@ import { useMe } from '../../hooks/useAccount';
 import { useEntry } from '../../hooks/useDiary';
 import { useResident } from '../../hooks/useResidents';
 import { useServerNow } from '../../hooks/useServerNow';
-import { useDiaryStyles } from '../../styles/diaryStyles';
+import { radius, space } from '../../styles/scales';
 import { DiaryEntryActions } from './DiaryEntryActions';
 import { DiaryEntryHeading, DiaryEntryNotes, DiaryEntryText } from './DiaryEntryParts';
 
@@ -48,7 +48,6 @@ export function DiaryEntryScreen({ id }: { id: string }) {
 
 function OpenEntry({ entry }: { entry: Entry }) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
     const me = useMe();
     const resident = useResident(entry.resident_id);
     const now = useServerNow();
@@ -104,3 +103,10 @@ function OpenEntry({ entry }: { entry: Entry }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    page: { gap: space.gutter },
+    fullPhoto: { width: '100%', aspectRatio: 1, borderRadius: radius.field },
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    fill: { flex: 1 },
+});

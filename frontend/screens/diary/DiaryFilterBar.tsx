@@ -1,4 +1,4 @@
-import { category, type Category } from '@carehome/contract/diary';
+import { category, type Category } from '@carehome/contract/entryContent';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';

@@ -7,7 +7,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
@@ -22,7 +22,7 @@ import { useList } from '../../hooks/useList';
 import { useServerNow } from '../../hooks/useServerNow';
 import { roomName } from '../../services/ResidentText';
 import { dayKey } from '../../services/TimeFormat';
-import { useDiaryStyles } from '../../styles/diaryStyles';
+import { column, space } from '../../styles/scales';
 import { DiaryEntryCard } from './DiaryEntryCard';
 
 const PERIODS = [12, 24] as const;
@@ -40,7 +40,6 @@ const toRows = (residents: HandoverRow[]): Row[] =>
 
 export function DiaryHandoverScreen() {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
     const today = dayKey(useServerNow(), useMe().facility.time_zone);
     const [hours, setHours] = useState<(typeof PERIODS)[number]>(12);
     const list = useList(diaryEndpoints.handover, { query: { hours, limit: limits.maxPageSize } }, { persist: true });
@@ -87,13 +86,12 @@ export function DiaryHandoverScreen() {
 
 function ResidentHeading({ resident }: { resident: HandoverRow }) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
     const { crowded } = useTheme();
     const lacking = lacksEntry(resident);
     const details = [resident.room && roomName(resident.room), lacking && t('handover.none')];
 
     return (
-        <View testID="handover-resident" style={[styles.line, styles.sectionHeading]}>
+        <View testID="handover-resident" style={styles.resident}>
             {!crowded && <Avatar name={resident.name} />}
             <View style={styles.fill}>
                 <AppText variant="heading">{resident.name}</AppText>
@@ -110,3 +108,9 @@ function ResidentHeading({ resident }: { resident: HandoverRow }) {
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    filterBar: { ...column, paddingHorizontal: space.gutter, paddingBottom: space.sm, gap: space.sm },
+    resident: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: space.sm },
+    fill: { flex: 1 },
+});

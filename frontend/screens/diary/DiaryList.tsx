@@ -7,6 +7,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { FlatList } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -19,7 +20,7 @@ import { usePendingNotes } from '../../hooks/useOutbox';
 import { useServerNow } from '../../hooks/useServerNow';
 import { isFiltering, type DiaryFilter } from '../../services/DiaryFilter';
 import { dayHeading, dayKey, formatMoment } from '../../services/TimeFormat';
-import { useDiaryStyles } from '../../styles/diaryStyles';
+import { space } from '../../styles/scales';
 import { DiaryEntryCard } from './DiaryEntryCard';
 import { DiaryFilterBar } from './DiaryFilterBar';
 import { withDayHeadings, type DiaryRow } from './DiaryRows';
@@ -33,7 +34,6 @@ interface Props {
 
 export function DiaryList({ resident, filter, onFilter }: Props) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
     const me = useMe();
     const zone = me.facility.time_zone;
     const now = useServerNow();
@@ -117,3 +117,7 @@ export function DiaryList({ resident, filter, onFilter }: Props) {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    sectionHeading: { marginTop: space.sm },
+});

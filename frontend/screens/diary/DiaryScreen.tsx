@@ -10,7 +10,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '../../components/ActionMenu';
 import { DayPicker } from '../../components/DayPicker';
 import { Dialog } from '../../components/Dialog';
@@ -23,7 +23,7 @@ import { useAccount, useMe } from '../../hooks/useAccount';
 import { useCurrentResident } from '../../hooks/useResidents';
 import type { DiaryFilter } from '../../services/DiaryFilter';
 import { dayKey } from '../../services/TimeFormat';
-import { useDiaryStyles } from '../../styles/diaryStyles';
+import { column, space } from '../../styles/scales';
 import { DiaryList } from './DiaryList';
 
 export function DiaryScreen() {
@@ -39,7 +39,6 @@ export function DiaryScreen() {
 
 function ResidentDiary({ resident }: { resident: Resident }) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
     const account = useAccount();
     const me = useMe();
     const staff = isStaff(me.role);
@@ -113,3 +112,7 @@ function ResidentDiary({ resident }: { resident: Resident }) {
         </TabScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    filterBar: { ...column, paddingHorizontal: space.gutter, paddingBottom: space.sm, gap: space.sm },
+});

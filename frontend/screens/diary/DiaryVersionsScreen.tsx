@@ -1,4 +1,5 @@
 import { diaryEndpoints, type EntryVersion } from '@carehome/contract/diary';
+import { CONTENT_FIELDS, type ContentField } from '@carehome/contract/entryContent';
 import { limits } from '@carehome/contract/limits';
 import { diffArrays } from 'diff';
 import type { TFunction } from 'i18next';
@@ -6,17 +7,16 @@ import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Cluster } from '../../components/Cluster';
 import { EmptyState } from '../../components/EmptyState';
-import { MediaPhoto } from '../../components/MediaPhoto';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { CATEGORY_LOOK } from '../../constants/categories';
 import { useList } from '../../hooks/useList';
 import { useMoment } from '../../hooks/useMoment';
-import { useDiaryStyles } from '../../styles/diaryStyles';
+import { space } from '../../styles/scales';
+import { themedStyles } from '../../styles/themedStyles';
+import { DiaryBadges } from './DiaryBadges';
+import { DiaryThumbnail } from './DiaryEntryParts';
 
 export function DiaryVersionsScreen({ id }: { id: string }) {
     const { t } = useTranslation('diary');
@@ -36,7 +36,7 @@ export function DiaryVersionsScreen({ id }: { id: string }) {
 
 function VersionCard({ version, earlier }: { version: EntryVersion; earlier?: EntryVersion }) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
+    const styles = useStyles();
     const moment = useMoment();
     const changes = earlier && version.change === 'edited' ? describeChanges(earlier, version, t) : [];
 
@@ -53,10 +53,7 @@ function VersionCard({ version, earlier }: { version: EntryVersion; earlier?: En
             {version.reason && (
                 <AppText style={styles.quote}>{t('versions.reason', { reason: version.reason })}</AppText>
             )}
-            <Cluster>
-                <Badge label={t(`categories.${version.category}`)} {...CATEGORY_LOOK[version.category]} />
-                {version.staff_only && <Badge label={t('entry.staffOnly')} />}
-            </Cluster>
+            <DiaryBadges of={version} />
             {earlier && earlier.text !== version.text ? (
                 <TextChange before={earlier.text} after={version.text} />
             ) : (
@@ -70,31 +67,25 @@ function VersionCard({ version, earlier }: { version: EntryVersion; earlier?: En
                 </AppText>
             ))}
             {version.photo_key && version.photo_key !== earlier?.photo_key && (
-                <MediaPhoto
-                    mediaKey={version.photo_key}
-                    size="thumbnail"
-                    label={t('entry.photo')}
-                    style={styles.photo}
-                />
+                <DiaryThumbnail mediaKey={version.photo_key} />
             )}
         </Card>
     );
 }
 
 function describeChanges(before: EntryVersion, after: EntryVersion, t: TFunction<'diary'>): string[] {
-    const changes: string[] = [];
-    if (before.category !== after.category) {
-        const names = { from: t(`categories.${before.category}`), to: t(`categories.${after.category}`) };
-        changes.push(t('versions.category', names));
-    }
-    if (before.staff_only !== after.staff_only) {
-        changes.push(t(after.staff_only ? 'versions.madeStaffOnly' : 'versions.shared'));
-    }
-    if (before.photo_key !== after.photo_key) {
-        if (!after.photo_key) changes.push(t('versions.photoRemoved'));
-        else changes.push(t(before.photo_key ? 'versions.photoReplaced' : 'versions.photoAdded'));
-    }
-    return changes;
+    const newPhoto = before.photo_key ? 'versions.photoReplaced' : 'versions.photoAdded';
+    const changes: Record<ContentField, string | []> = {
+        category: t('versions.category', {
+            from: t(`categories.${before.category}`),
+            to: t(`categories.${after.category}`),
+        }),
+        staff_only: t(after.staff_only ? 'versions.madeStaffOnly' : 'versions.shared'),
+        photo_key: t(after.photo_key ? newPhoto : 'versions.photoRemoved'),
+        // Both texts are shown in full.
+        text: [],
+    };
+    return CONTENT_FIELDS.filter((field) => before[field] !== after[field]).flatMap((field) => changes[field]);
 }
 
 const words = (text: string) => text.match(/\s+|[.,;:!?]|[^\s.,;:!?]+/g) ?? [];
@@ -102,7 +93,7 @@ const words = (text: string) => text.match(/\s+|[.,;:!?]|[^\s.,;:!?]+/g) ?? [];
 /** Both texts in full, so that a screen reader, which skips strike-through, never reads a blend of the two. */
 function TextChange({ before, after }: { before: string; after: string }) {
     const { t } = useTranslation('diary');
-    const styles = useDiaryStyles();
+    const styles = useStyles();
     const pieces = diffArrays(words(before), words(after));
     const sides = [
         { label: t('versions.before'), shown: pieces.filter(({ added }) => !added) },
@@ -124,3 +115,10 @@ function TextChange({ before, after }: { before: string; after: string }) {
         </View>
     ));
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+    quote: { borderLeftWidth: 3, borderLeftColor: colors.outline, paddingLeft: space.md },
+    struck: { textDecorationLine: 'line-through' },
+    added: { backgroundColor: colors.goodWash, color: colors.good, textDecorationLine: 'underline' },
+    removed: { backgroundColor: colors.alertWash, color: colors.alert, textDecorationLine: 'line-through' },
+}));

@@ -1,4 +1,4 @@
-import { category, type Category } from '@carehome/contract/diary';
+import { category, type Category } from '@carehome/contract/entryContent';
 import { limits } from '@carehome/contract/limits';
 import type { Resident } from '@carehome/contract/residents';
 import Check from 'lucide-react-native/icons/check';

@@ -1,4 +1,4 @@
-import { category, entryText, reason } from '@carehome/contract/diary';
+import { entryText, reason } from '@carehome/contract/diary';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useState } from 'react';
 import * as z from 'zod';
@@ -6,21 +6,14 @@ import { useForm } from '../../hooks/useForm';
 import { useOutbox } from '../../hooks/useOutbox';
 import { inBackground } from '../../services/Background';
 import { goBack } from '../../services/Navigation';
-import type { NotePhoto, TypedNote } from '../../services/outbox/DraftFormat';
+import { noteFormat, type TypedNote } from '../../services/outbox/DraftFormat';
 import { samePhoto, sameWording } from '../../services/outbox/DraftRules';
 import type { PhotoFile } from '../../services/outbox/OutboxPorts';
 import type { Opening } from './EditorOpening';
 import { useEditorStanding } from './useEditorStanding';
 import { useEditorTyping } from './useEditorTyping';
 
-const noteSchema = z.object({
-    category,
-    text: entryText,
-    staffOnly: z.boolean(),
-    reason: z.string().transform(() => null),
-    happenedAt: z.number().nullable(),
-    photo: z.custom<NotePhoto>(),
-});
+const noteSchema = noteFormat.extend({ text: entryText, reason: z.string().transform(() => null) });
 const noteWithReason = noteSchema.extend({ reason });
 
 const valuesOf = (note: TypedNote) => ({ ...note, reason: note.reason ?? '' });

@@ -1,4 +1,9 @@
-import { notificationEndpoints, notificationType, type NotificationType } from '@carehome/contract/notifications';
+import {
+    notificationEndpoints,
+    notificationRules,
+    notificationType,
+    type NotificationType,
+} from '@carehome/contract/notifications';
 import { isStaff } from '@carehome/contract/roles';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +49,9 @@ export function NotificationSettingsScreen() {
         onDone: (_saved, { body }) =>
             account.updateItems(notificationEndpoints.readSettings, undefined, (held) => ({ ...held, ...body })),
     });
-    const types = notificationType.options.filter((type) => type !== 'pinned_post' || isStaff(role));
+    const types = notificationType.options.filter(
+        (type) => settings?.[type] !== undefined && (isStaff(role) || !notificationRules[type].staffOnly),
+    );
     const turn = (type: NotificationType, on: boolean) => inBackground(change.send({ body: { [type]: on } }));
 
     return (
@@ -61,7 +68,7 @@ export function NotificationSettingsScreen() {
                             icon={NOTIFICATION_ICONS[type]}
                             label={t(`types.${type}.label`)}
                             detail={t(`types.${type}.detail`)}
-                            value={settings[type]}
+                            value={settings[type] === true}
                             disabled={!online}
                             onChange={(on) => turn(type, on)}
                         />

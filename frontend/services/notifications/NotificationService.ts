@@ -1,5 +1,10 @@
 import { joinOpensAt, type Call } from '@carehome/contract/calls';
-import { notification, notificationPath, type AppNotification } from '@carehome/contract/notifications';
+import {
+    notification,
+    notificationPath,
+    notificationRules,
+    type AppNotification,
+} from '@carehome/contract/notifications';
 import { router } from 'expo-router';
 import * as z from 'zod';
 import { i18n } from '../../locales/i18n';
@@ -16,11 +21,11 @@ import { tray, type TrayItem } from './NotificationTray';
 const trayData = z.object({ version: z.literal(1), member_id: z.string(), notification });
 
 export const titleOf = ({ type, payload }: AppNotification): string =>
-    i18n.t(`notifications:raised.${type}`, { count: payload.count });
+    i18n.t(`notifications:types.${type}.raised`, { count: payload.count });
 
-/** Entries about one resident share a key, so that they never pile up. */
+/** Gathered ones about one resident share a key, so that they never pile up. */
 export const keyOf = ({ type, payload }: AppNotification): string =>
-    `${type}/${type === 'diary_entry' ? payload.resident_id : payload.id}`;
+    `${type}/${notificationRules[type].gathered ? payload.resident_id : payload.id}`;
 
 /** Names nobody, since a lock screen shows it. */
 const trayItem = (account: Account, raised: AppNotification): TrayItem => ({
@@ -60,8 +65,8 @@ export function openNotification(raised: AppNotification): void {
     const { resident_id } = raised.payload;
     dismissNotice(raised);
     if (resident_id) useResidentStore.getState().choose(resident_id);
-    // Entries about several residents open the picker, which goes back to what lies under it.
-    else if (raised.type === 'diary_entry') router.navigate(HOME);
+    // One about several residents opens the picker, which goes back to what lies under it.
+    else if (notificationRules[raised.type].gathered) router.navigate(HOME);
     router.navigate(notificationPath(raised));
 }
 

@@ -1,4 +1,4 @@
-import { category } from '@carehome/contract/diary';
+import { category, wording, type Wording } from '@carehome/contract/entryContent';
 import * as z from 'zod';
 
 const photo = z.discriminatedUnion('kind', [
@@ -10,19 +10,18 @@ const photo = z.discriminatedUnion('kind', [
 ]);
 export type NotePhoto = z.infer<typeof photo>;
 
-const note = z.object({
-    category,
-    text: z.string(),
-    staffOnly: z.boolean(),
+/** An entry's wording, and what a device keeps with it. */
+export const noteFormat = wording.omit({ staff_only: true }).extend({
+    staffOnly: wording.shape.staff_only,
     reason: z.string().nullable(),
     /** On the believed clock; null is the moment of Save. */
     happenedAt: z.number().nullable(),
     photo,
 });
-export type Note = z.infer<typeof note>;
+export type Note = z.infer<typeof noteFormat>;
 
 /** The version of an entry that a change is made to, and what that version says. */
-const target = z.object({ id: z.string(), version: z.number(), note });
+const target = z.object({ id: z.string(), version: z.number(), note: noteFormat });
 export type Target = z.infer<typeof target>;
 
 /** A saved note, until the server has all of it. */
@@ -37,11 +36,11 @@ export const draftFormat = z.object({
     saved: z.object({ wall: z.number(), ticks: z.number(), run: z.string(), believed: z.number() }),
     /** Counts the author's changes. */
     revision: z.number(),
-    note,
+    note: noteFormat,
     /** Null until the server has confirmed that the entry exists. */
     target: target.nullable(),
     /** A request with no answer yet, which may have reached the server. Stored before it leaves. */
-    attempt: z.object({ revision: z.number(), note }).nullable(),
+    attempt: z.object({ revision: z.number(), note: noteFormat }).nullable(),
     textSent: z.boolean(),
     /** The local photo that the entry is waiting for. */
     declaredPhoto: z.string().nullable(),
@@ -65,7 +64,13 @@ export const typedFormat = z.object({
     slot: z.string(),
     token: z.string(),
     basis,
-    note: note.extend({ category: category.nullable() }),
+    note: noteFormat.extend({ category: category.nullable() }),
 });
 export type Typed = z.infer<typeof typedFormat>;
 export type TypedNote = Typed['note'];
+
+const typedWording = wording.extend({ category: category.nullable() });
+
+/** A note's wording under the API's names. */
+export const wordingOf = <Of extends TypedNote>(note: Of) =>
+    typedWording.parse({ ...note, staff_only: note.staffOnly }) as Omit<Wording, 'category'> & Pick<Of, 'category'>;

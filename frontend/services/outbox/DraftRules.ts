@@ -1,6 +1,14 @@
 // How a draft moves from state to state. Nothing here touches storage or the network.
 import type { Entry } from '@carehome/contract/diary';
-import type { Draft, Note, NotePhoto, Target, TypedNote } from './DraftFormat';
+import {
+    noteFormat,
+    wordingOf,
+    type Draft,
+    type Note,
+    type NotePhoto,
+    type Target,
+    type TypedNote,
+} from './DraftFormat';
 
 const REMOVED_PHOTO = 'removed';
 export const UNCHANGED: NotePhoto = { kind: 'unchanged' };
@@ -12,19 +20,20 @@ export const samePhoto = (one: TypedNote, other: TypedNote): boolean =>
     one.photo.kind === other.photo.kind && localPhotoId(one) === localPhotoId(other);
 
 export const sameWording = (one: TypedNote, other: TypedNote): boolean =>
-    one.text === other.text && one.category === other.category && one.staffOnly === other.staffOnly;
+    JSON.stringify(wordingOf(one)) === JSON.stringify(wordingOf(other));
 
 export const targetOf = (entry: Entry): Target => ({
     id: entry.id,
     version: entry.version,
-    note: {
+    note: noteFormat.parse({
+        ...entry,
         category: entry.category ?? 'other',
         text: entry.text ?? '',
         staffOnly: entry.staff_only,
         reason: null,
         happenedAt: null,
         photo: entry.photo_key ? { kind: 'stored', key: entry.photo_key } : { kind: 'none' },
-    },
+    }),
 });
 
 export const mayHaveArrived = (draft: Draft): boolean => draft.attempt !== null || draft.target !== null;

@@ -2,7 +2,7 @@ import { diaryEndpoints, type Entry } from '@carehome/contract/diary';
 import { meEndpoints } from '@carehome/contract/me';
 import type { ErrorCode } from '@carehome/contract/refusals';
 import { ApiError, isRefusal } from '../ApiError';
-import type { Draft, Note, Target } from './DraftFormat';
+import { wordingOf, type Draft, type Note, type Target } from './DraftFormat';
 import {
     attempted,
     changed,
@@ -137,8 +137,7 @@ export class DraftSender {
             params: { id: draft.residentId },
             body: {
                 client_id: draft.clientId,
-                category: note.category,
-                text: note.text,
+                ...wordingOf(note),
                 // If a discarded note never did arrive, the family should not meet it now.
                 staff_only: note.staffOnly || draft.withdrawReason !== null,
                 photo_pending: note.photo.kind === 'local',
@@ -150,15 +149,12 @@ export class DraftSender {
 
     private async change(draft: Draft, target: Target): Promise<void> {
         const sent = draft.attempt ?? { revision: draft.revision, note: draft.note };
-        const { category, text, staffOnly, reason } = sent.note;
         const entry = await this.ports.api.call(diaryEndpoints.change, {
             params: { id: target.id },
             body: {
                 version: target.version,
-                category,
-                text,
-                staff_only: staffOnly,
-                reason,
+                ...wordingOf(sent.note),
+                reason: sent.note.reason,
                 ...photoChange(sent.note, draft.declaredPhoto),
             },
         });

@@ -41,11 +41,6 @@ export const listSequences = (db: Queryable) =>
         select name, pg_sequence_last_value(oid)::text as value from (${OWN_RELATIONS}) own
         where relpersistence = 'p' and case relkind when 'S' then pg_sequence_last_value(oid) is not null end`);
 
-export async function appliedMigrations(db: Queryable): Promise<string[]> {
-    const rows = await db.query<{ name: string }>(sql`select name from migrations order by name collate "C"`);
-    return rows.map((row) => row.name);
-}
-
 /**
  * Fixes the moment that the rest of the transaction sees. No media row can be deleted until `keepFiles` is done,
  * so each key that it is given still has its files.
@@ -82,7 +77,7 @@ export async function setSequence(db: Queryable, { name, value }: Sequence): Pro
 }
 
 /**
- * Empties the tables and lets `load` fill them in any order, with no trigger fired. Only a superuser may suspend a
+ * Empties the tables and lets `load` fill them in any order, before there are any rules. Only a superuser may suspend a
  * foreign key, so each is dropped and made again, which also checks it.
  */
 export async function refillTables(db: Transaction, tables: Table[], load: () => Promise<void>): Promise<void> {
@@ -92,11 +87,8 @@ export async function refillTables(db: Transaction, tables: Table[], load: () =>
         from pg_constraint k join (${OWN_RELATIONS}) own on own.oid = conrelid
         where contype = 'f' order by k.oid`);
     const names = tables.map((table) => table.name);
-    const triggers = (change: string) => names.map((name) => `alter table ${name} ${change} trigger user`);
 
-    await db.script(
-        [EXACT_TEXT, ...keys.map((key) => key.drop), ...triggers('disable'), `truncate ${names.join()}`].join(';'),
-    );
+    await db.script([EXACT_TEXT, ...keys.map((key) => key.drop), `truncate ${names.join()}`].join(';'));
     await load();
-    await db.script([`analyze ${names.join()}`, ...keys.map((key) => key.add), ...triggers('enable')].join(';'));
+    await db.script([`analyze ${names.join()}`, ...keys.map((key) => key.add)].join(';'));
 }

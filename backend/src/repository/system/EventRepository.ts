@@ -1,6 +1,17 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../config/Database';
 
+/** What `internal.emit` sends to every server when its transaction commits. */
+export interface Notice {
+    type: string;
+    relation: string;
+    facility_id: string;
+    id: string;
+    resident_id: string | null;
+    target_id: string | null;
+    actor_id: string | null;
+}
+
 /** Those of the candidates to whom the row policies show this row. */
 export async function whoCanSee(
     system: Queryable,

@@ -1,12 +1,19 @@
-import type { NotificationType } from '@carehome/contract/notifications';
+import { notificationRules, type NotificationType } from '@carehome/contract/notifications';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../config/Database';
-import { findOne } from '../Queries';
+import type { Notice } from './EventRepository';
 
-type MailedType = Extract<NotificationType, 'video_message' | 'call_reminder'>;
+const mailedTypes = Object.entries(notificationRules)
+    .filter(([, { mail }]) => mail)
+    .map(([type, { event, to }]) => `('${type}', '${event}', '${to}')`);
+
+/** The part of the contract's table that the database needs, to queue a mail in the transaction of its cause. */
+export const MAILED_TYPES_RULE = `
+    create function internal.mailed_types() returns table (type text, event text, audience text) immutable language sql
+    begin atomic values ${mailedTypes.join()}; end`;
 
 interface DueMails {
-    type: MailedType;
+    type: NotificationType;
     item_id: string;
     /** By member id. */
     addresses: Record<string, string>;
@@ -21,23 +28,22 @@ export async function whoWants(system: Queryable, type: NotificationType, member
     return rows.map((row) => row.id);
 }
 
-export const findPostAuthor = async (system: Queryable, id: string) =>
-    (await findOne<{ author_id: string }>(system, sql`select author_id from posts where id = ${id}`))?.author_id;
+/** Those of an audience who are told in the app, and not by mail alone. */
+export async function readAudience(system: Queryable, name: string, notice: Notice): Promise<string[]> {
+    const rows = await system.query<{ member_id: string }>(sql`
+        select member_id from internal.audience(${name}, ${notice.facility_id}, ${notice.id}, ${notice.resident_id})
+        where not mail_only`);
+    return rows.map((row) => row.member_id);
+}
 
 export async function remindOfDueCalls(system: Queryable): Promise<void> {
     await system.query(sql`select internal.remind_of_calls()`);
 }
 
-export const findCallToRemindOf = (system: Queryable, id: string) =>
-    findOne<{ member_ids: string[]; at_once: boolean }>(
-        system,
-        sql`select internal.whom_to_remind(calls) as member_ids, at_once from calls where id = ${id}`,
-    );
-
-export async function cancelMails(system: Queryable, itemId: string, memberIds: string[]): Promise<void> {
-    await system.query(
-        sql`delete from notification_mails where item_id = ${itemId} and member_id = any (${memberIds}::uuid[])`,
-    );
+export async function cancelMails(system: Queryable, type: NotificationType, itemId: string, memberIds: string[]) {
+    await system.query(sql`
+        delete from notification_mails
+        where type = ${type} and item_id = ${itemId} and member_id = any (${memberIds}::uuid[])`);
 }
 
 /** Takes the due mails out of the queue, so that no other server sends them, and answers with those still wanted. */

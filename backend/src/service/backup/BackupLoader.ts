@@ -1,17 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import type { Transaction } from '../../config/Database';
-import { MIGRATIONS_DIR } from '../../config/Installation';
 import { StartError } from '../../config/StartError';
 import { listTables, refillTables, setSequence, writeBatch } from '../../repository/system/BackupRepository';
-import { applyMigrations, knownMigrations } from '../../repository/system/MigrationRepository';
+import { applyMigrations, beginUpgrade } from '../../repository/system/SchemaRepository';
+import { knownMigrations, upgradeDatabase } from '../Upgrade';
 import { batchFile, newerRelease, type Manifest } from './BackupFormat';
 
-/** Builds the schema as it was when the backup was made, fills it, and then brings it up to this release. */
+/** Builds the tables as they were when the backup was made, fills them, and then brings them up to this release. */
 export async function loadDatabase(db: Transaction, folder: string, manifest: Manifest): Promise<void> {
-    const known = await knownMigrations(MIGRATIONS_DIR);
-    if (manifest.migrations.some((name) => !known.includes(name))) throw newerRelease();
-    await applyMigrations(db, MIGRATIONS_DIR, manifest.migrations);
+    const migrations = knownMigrations().filter(({ name }) => manifest.migrations.includes(name));
+    if (migrations.length < manifest.migrations.length) throw newerRelease();
+    await beginUpgrade(db);
+    await applyMigrations(db, migrations);
 
     const tables = await listTables(db);
     await refillTables(db, tables, async () => {
@@ -24,5 +25,5 @@ export async function loadDatabase(db: Transaction, folder: string, manifest: Ma
     });
     for (const sequence of manifest.sequences) await setSequence(db, sequence);
 
-    await applyMigrations(db, MIGRATIONS_DIR, known);
+    await upgradeDatabase(db);
 }

@@ -8,13 +8,8 @@ import { codeOf, replacePrivateFile } from '../../config/DataFolder';
 import { loadSecret, secretFile } from '../../config/Secret';
 import type { Settings } from '../../config/Settings';
 import { StartError } from '../../config/StartError';
-import {
-    appliedMigrations,
-    beginSnapshot,
-    listSequences,
-    listTables,
-    readBatches,
-} from '../../repository/system/BackupRepository';
+import { beginSnapshot, listSequences, listTables, readBatches } from '../../repository/system/BackupRepository';
+import { appliedMigrations } from '../../repository/system/SchemaRepository';
 import { MediaStore } from '../media/MediaStore';
 import { batchFile, FORMAT, MANIFEST, type Manifest } from './BackupFormat';
 
@@ -64,7 +59,7 @@ async function saveDatabase(db: Transaction, settings: Settings, folder: string)
             await writeFile(batchFile(folder, tables.length, batches++), await promisify(gzip)(batch, { level: 1 }));
         tables.push({ name: table.name, columns: table.columns, batches });
     }
-    const migrations = await appliedMigrations(db);
+    const migrations = (await appliedMigrations(db)).map(({ name }) => name);
     return { format: FORMAT, created_at, migrations, tables, sequences: await listSequences(db), lost_media };
 }
 

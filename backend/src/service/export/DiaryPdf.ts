@@ -1,6 +1,7 @@
-import type { Category, EntryVersion } from '@carehome/contract/diary';
+import type { EntryVersion } from '@carehome/contract/diary';
 import type { DiaryExport, ExportedEntry } from '@carehome/contract/diaryExport';
 import { arrivedLate } from '@carehome/contract/diaryRules';
+import type { Category, ContentField } from '@carehome/contract/entryContent';
 import { isStaff } from '@carehome/contract/roles';
 import { PdfSheets, type TextStyle } from './PdfSheets';
 
@@ -27,6 +28,17 @@ const CATEGORIES: Record<Category, string> = {
     health_note: 'Health note',
     other: 'Other',
 };
+
+type Content = Pick<ExportedEntry, ContentField>;
+
+/** How the line above an entry or a version names each field. The text and the photo are printed below that line. */
+const labelsOf = ({ category, staff_only }: Content) =>
+    ({
+        category: category && CATEGORIES[category],
+        staff_only: staff_only && 'Staff only',
+        text: null,
+        photo_key: null,
+    }) satisfies Record<ContentField, string | false | null>;
 
 const CHANGES: Record<EntryVersion['change'], string> = {
     written: 'written',
@@ -107,12 +119,13 @@ export class DiaryPdf {
 
     private writeEntry(entry: ExportedEntry): void {
         const { sheets } = this;
+        const { category, ...labels } = labelsOf(entry);
         sheets.write(
             joined(
                 this.clockOf(entry.occurred_at),
-                entry.category && CATEGORIES[entry.category],
+                category,
                 entry.author_name,
-                entry.staff_only && 'Staff only',
+                ...Object.values(labels),
                 entry.withdrawn_at && 'WITHDRAWN',
             ),
             styles.entry,
@@ -143,8 +156,7 @@ export class DiaryPdf {
                 joined(
                     `Version ${version.version}, ${CHANGES[version.change]} by ${version.changed_by_name}`,
                     this.momentOf(version.changed_at),
-                    CATEGORIES[version.category],
-                    version.staff_only && 'Staff only',
+                    ...Object.values(labelsOf(version)),
                     version.photo_key && 'With photo',
                 ),
                 styles.aside,

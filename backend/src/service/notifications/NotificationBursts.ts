@@ -1,5 +1,5 @@
-import type { NotificationPayload } from '@carehome/contract/notifications';
-import type { Notice } from '../EventService';
+import type { NotificationPayload, NotificationType } from '@carehome/contract/notifications';
+import type { Notice } from '../../repository/system/EventRepository';
 
 const QUIET_MS = 3000;
 const LONGEST_MS = 20_000;
@@ -7,15 +7,16 @@ const LONGEST_MS = 20_000;
 /** What each member is to be told. */
 export type Burst = Map<string, NotificationPayload>;
 
-/** Gathers a home's new entries until they pause, since a phone that is back in range sends all of its notes in a row. */
+/** Gathers a home's events of one type until they pause, since a phone that is back in range sends all of its notes in a row. */
 export class NotificationBursts {
     private readonly open = new Map<string, { burst: Burst; since: number; timer: NodeJS.Timeout }>();
 
-    constructor(private readonly onEnd: (burst: Burst) => void) {}
+    constructor(private readonly onEnd: (type: NotificationType, burst: Burst) => void) {}
 
-    add({ facility_id, id, resident_id }: Notice, memberIds: string[]): void {
+    add(type: NotificationType, { facility_id, id, resident_id }: Notice, memberIds: string[]): void {
         if (memberIds.length === 0) return;
-        const { burst, since, timer } = this.open.get(facility_id) ?? this.begin(facility_id);
+        const key = `${type}/${facility_id}`;
+        const { burst, since, timer } = this.open.get(key) ?? this.begin(type, key);
         if (Date.now() - since < LONGEST_MS - QUIET_MS) timer.refresh();
         for (const memberId of memberIds) {
             const earlier = burst.get(memberId) ?? { resident_id, count: 0 };
@@ -28,14 +29,14 @@ export class NotificationBursts {
         for (const { timer } of this.open.values()) clearTimeout(timer);
     }
 
-    private begin(facilityId: string) {
+    private begin(type: NotificationType, key: string) {
         const burst: Burst = new Map();
         const timer = setTimeout(() => {
-            this.open.delete(facilityId);
-            this.onEnd(burst);
+            this.open.delete(key);
+            this.onEnd(type, burst);
         }, QUIET_MS);
         const begun = { burst, since: Date.now(), timer };
-        this.open.set(facilityId, begun);
+        this.open.set(key, begun);
         return begun;
     }
 }

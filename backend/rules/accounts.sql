@@ -1,0 +1,166 @@
+create policy visible on facilities
+    using (id = (select facility_id from members where id = (select app.member_id())));
+grant select on facilities to carehome_member;
+
+-- Members
+
+-- Family see the staff, past staff, erased members, and those who share a resident with them.
+create policy visible on members using (
+    id = (select app.member_id())
+    or facility_id = (select app.facility_id()) and (
+        (select app.is_staff()) or was_staff or erased_at is not null
+        or exists (select from resident_links where member_id = members.id)
+    )
+);
+grant select, update (role, status, display_name, avatar_key) on members to carehome_member;
+
+create function app.consent(name text) returns void language sql security definer set search_path = public, pg_temp
+begin atomic
+    update members set consent_at = now(), status = 'active', display_name = coalesce(name, display_name)
+    where id = app.member_id() and status = 'invited';
+end;
+
+-- Judges statements by the restricted role; functions that run as the owner make their own checks.
+create function internal.check_member_change() returns trigger language plpgsql as $$
+begin
+    if (new.role, new.status) is distinct from (old.role, old.status) and not app.is_admin()
+        or (new.display_name, new.avatar_key) is distinct from (old.display_name, old.avatar_key)
+            and (old.id <> app.member_id() or old.status <> 'active') then
+        perform app.refuse('not_allowed');
+    elsif old.status = 'removed' and new.status <> 'removed' and (
+        old.erased_at is not null
+        or old.role <> 'resident' and not exists (select from member_addresses where member_id = old.id)
+    ) then
+        perform app.refuse('cannot_restore');
+    end if;
+    return new;
+end $$;
+create trigger check_change before update on members
+    for each row when (current_user = 'carehome_member') execute function internal.check_member_change();
+
+create function internal.remember_staff() returns trigger language plpgsql as $$
+begin
+    new.was_staff := true;
+    return new;
+end $$;
+create trigger remember_staff before insert or update of role on members
+    for each row when (new.role in ('employee', 'admin')) execute function internal.remember_staff();
+
+create function internal.member_changed() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+    if old.role = 'admin' and old.status <> 'removed' and (new.role <> 'admin' or new.status = 'removed') then
+        -- The lock stops two admins from removing each other at once.
+        perform from facilities where id = old.facility_id for no key update;
+        if not exists (select from members where facility_id = old.facility_id and role = 'admin' and status = 'active') then
+            perform app.refuse('last_admin');
+        end if;
+    end if;
+    if new.role <> old.role then
+        perform internal.audit(new.facility_id, 'role_changed', new.id, null, jsonb_build_object('from', old.role, 'to', new.role));
+    end if;
+    if new.status = 'removed' and old.status <> 'removed' then
+        perform internal.audit(new.facility_id, 'member_removed', new.id, null);
+        -- An invite that is still open would let them back in.
+        delete from invites where facility_id = new.facility_id and used_at is null
+            and email = (select email from member_addresses where member_id = new.id);
+    elsif old.status = 'removed' and new.status <> 'removed' then
+        perform internal.audit(new.facility_id, 'member_restored', new.id, null);
+    end if;
+    -- A tablet's session is made for a resident, and must not outlive that role.
+    delete from sessions
+    where member_id = new.id and (new.status = 'removed' or created_by is not null and new.role <> 'resident');
+    perform internal.emit('access.changed', 'members', new.facility_id, new.id);
+    return null;
+end $$;
+create trigger changed after update on members
+    for each row when (new.role <> old.role or new.status <> old.status) execute function internal.member_changed();
+
+-- Addresses
+
+create policy own on member_addresses for select using (member_id = (select app.member_id()));
+create policy managed on member_addresses
+    using ((select app.is_admin()) and exists (select from members where id = member_id));
+grant select, insert, update (email) on member_addresses to carehome_member;
+
+create function internal.log_address() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+    perform internal.audit(app.facility_id(), 'address_changed', new.member_id, null);
+    return null;
+end $$;
+create trigger log after insert or update of email on member_addresses
+    for each row when (current_user = 'carehome_member') execute function internal.log_address();
+
+-- Sessions
+
+create policy own_or_tablet on sessions using (
+    member_id = (select app.member_id())
+    or created_by is not null and (select app.is_admin()) and exists (select from members where id = member_id)
+);
+grant select, delete on sessions to carehome_member;
+
+create function internal.session_ended() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+    perform internal.emit('session.ended', 'sessions', null, old.id);
+    return null;
+end $$;
+create trigger ended after delete on sessions for each row execute function internal.session_ended();
+
+-- Invites
+
+alter table invites alter facility_id set default app.facility_id();
+create policy managed on invites
+    using (facility_id = (select app.facility_id()) and (select app.is_admin()) and used_at is null);
+grant select, delete, insert (email, role, display_name, resident_ids, same_person, code_hash),
+    update (role, display_name, resident_ids, same_person, code_hash, expires_at) on invites to carehome_member;
+
+-- An address belongs to one member of one facility, so this looks across all of them.
+create function internal.check_invite() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+    holder members;
+begin
+    select m.* into holder from member_addresses a join members m on m.id = a.member_id where a.email = new.email;
+    if holder.status <> 'removed' then
+        perform app.refuse('address_taken');
+    elsif holder.facility_id = new.facility_id and new.same_person is null then
+        perform app.refuse('address_was_member');
+    elsif not new.resident_ids <@ array(select id from residents where facility_id = new.facility_id) then
+        perform app.refuse('not_found');
+    elsif new.role = 'resident' and app.login_of(new.resident_ids[1]) is not null then
+        perform app.refuse('resident_has_login');
+    end if;
+    return new;
+end $$;
+-- After, so that the row policy refuses first and nobody but an admin learns whether an address is taken.
+create trigger check_invite after insert or update of code_hash on invites
+    for each row execute function internal.check_invite();
+
+-- Makes the invite's member, or brings back the removed one whom the admin said it is for.
+create function internal.accept_invite(invite_id uuid) returns uuid language plpgsql as $$
+declare
+    invite invites;
+    member uuid;
+begin
+    update invites set used_at = now() where id = invite_id returning * into invite;
+    update members m
+    set role = invite.role, status = case when consent_at is null then 'invited' else 'active' end::member_status
+    from member_addresses a
+    where a.member_id = m.id and a.email = invite.email and m.facility_id = invite.facility_id and invite.same_person
+    returning m.id into member;
+
+    if member is null then
+        delete from member_addresses where email = invite.email;
+        insert into members (facility_id, role, display_name)
+        values (invite.facility_id, invite.role, coalesce(invite.display_name, left(split_part(invite.email, '@', 1), 100)))
+        returning id into member;
+        insert into member_addresses values (member, invite.email);
+    end if;
+
+    delete from resident_links where member_id = member and resident_id <> all (invite.resident_ids);
+    insert into resident_links (facility_id, member_id, resident_id)
+    select invite.facility_id, member, unnest(invite.resident_ids) on conflict do nothing;
+    return member;
+end $$;

@@ -1,0 +1,32 @@
+-- What holds for every comment. The diary and the intranet each say who reads and writes theirs.
+alter table comments alter facility_id set default app.facility_id(), alter author_id set default app.member_id();
+create policy unless_hidden on comments as restrictive using (not hidden or (select app.is_admin()));
+grant select, delete, insert (target_type, target_id, client_id, text), update (hidden) on comments to carehome_member;
+
+create trigger check_change before update or delete on comments
+    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
+
+create function internal.announce_comment() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+    perform internal.emit(
+        'comment.created', 'comments', new.facility_id, new.id,
+        (select resident_id from diary_entries where id = new.target_id), new.target_id);
+    return null;
+end $$;
+create trigger announce after insert on comments for each row execute function internal.announce_comment();
+
+create function internal.announce_comment_removal() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+    resident constant uuid := (select resident_id from diary_entries where id = old.target_id);
+begin
+    if old.target_type = 'post' then
+        perform internal.emit('intranet.changed', 'app.intranets', old.facility_id, old.facility_id);
+    else
+        perform internal.emit('resident.changed', 'diary_entries', old.facility_id, old.target_id, resident);
+    end if;
+    return null;
+end $$;
+create trigger announce_removal after delete or update of hidden on comments
+    for each row execute function internal.announce_comment_removal();
