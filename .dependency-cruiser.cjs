@@ -3,7 +3,7 @@ const app = (folders) => `^frontend/(${folders})/`;
 
 module.exports = {
     forbidden: [
-        forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+        forbid('no-cycles', {}, { circular: true }),
         forbid('contract-stands-alone', { path: '^contract/' }, { path: '^(frontend|backend)/' }),
         forbid('app-leaves-server', { path: '^frontend/' }, { path: '^backend/' }),
         forbid('server-leaves-app', { path: '^backend/' }, { path: '^frontend/' }),
@@ -18,6 +18,15 @@ module.exports = {
             { path: '^frontend/screens/([^/]+)/' },
             { path: app('screens'), pathNot: '^frontend/screens/$1/' },
         ),
+        forbid(
+            'kit-knows-no-account-or-query',
+            { path: app('components/kit') },
+            {
+                path: [app('services/(account|cache)'), 'ApiClient', 'store/(session|resident)', '@tanstack'],
+                reachable: true,
+            },
+        ),
+        forbid('kit-knows-no-area', { path: app('components/kit') }, { path: '^frontend/components/(?!kit/)' }),
         forbid('services-hold-no-react', { path: app('services|store') }, { path: app('components|hooks|contexts') }),
         forbid(
             'repositories-sit-below',

@@ -1,17 +1,17 @@
 import type { FastifyInstance } from 'fastify';
-import { openCertificates } from './config/Certificates';
-import { createHttpsApp } from './config/HttpsServer';
+import { createHttpsApp } from './config/http/HttpsServer';
 import { WEB_APP_DIR } from './config/Installation';
 import type { Settings } from './config/Settings';
 import { StartError } from './config/StartError';
+import { openCertificates } from './config/tls/Certificates';
 import { wireApi } from './controller/Api';
 import { answerError } from './controller/ErrorHandler';
 import { serveOpenApi } from './controller/OpenApiController';
 import { createRoute } from './controller/Route';
 import { serveWebApp } from './controller/WebAppController';
-import { Connections } from './service/Connections';
 import type { Core } from './service/Core';
-import { EventService } from './service/EventService';
+import { Connections } from './service/events/Connections';
+import { EventService } from './service/events/EventService';
 import { JobRunner } from './service/JobRunner';
 
 export interface Server {

@@ -3,7 +3,7 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { jpegFile } from '../../backend/test/support/MediaFiles';
 import { createHome, writeEntry } from '../../backend/test/support/TestHome';
 import { startServer } from '../../backend/test/support/TestServer';
-import { ApiError } from '../../frontend/services/ApiError';
+import { ApiError } from '../../frontend/services/api/ApiError';
 import { targetOf } from '../../frontend/services/outbox/DraftRules';
 import { serverTimeOf } from '../../frontend/services/outbox/DraftTime';
 import { DraftChangedError, Outbox } from '../../frontend/services/outbox/Outbox';
@@ -35,7 +35,7 @@ async function openPhone(device = new MemoryDevice()) {
         {
             memberId: carer.id,
             storage: device.storage(run, carer.id),
-            lock: device.lock(run),
+            withMutex: device.mutexes(run),
             newId: randomUUID,
             reportError: (error) => phone.errors.push(error),
             clock: {

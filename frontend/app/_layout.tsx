@@ -1,4 +1,4 @@
-import '../services/ZodSetup';
+import '../services/runtime/ZodSetup';
 import '../locales/i18n';
 import { DeviceProvider } from '../contexts/DeviceProvider';
 import { ThemeProvider } from '../contexts/ThemeContext';
@@ -6,7 +6,7 @@ import { useOutboxSending } from '../hooks/useOutbox';
 import { CrashRootScreen, CrashScreen } from '../screens/shell/CrashScreen';
 import { ShellFrame } from '../screens/shell/ShellFrame';
 import { ShellStack } from '../screens/shell/ShellStack';
-import { startCrashReports } from '../services/CrashReports';
+import { startCrashReports } from '../services/runtime/CrashReports';
 import { useSession } from '../store/sessionStore';
 
 startCrashReports();

@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { startDevice } from '../services/DeviceService';
-import { noteActivity } from '../services/IdleLock';
+import { noteActivity } from '../services/runtime/Activity';
+import { startDevice } from '../services/runtime/DeviceService';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 

@@ -1,6 +1,6 @@
 import type { Me } from '@carehome/contract/me';
-import type { Account } from '../services/Account';
-import type { Api } from '../services/ApiClient';
+import type { Account } from '../services/account/Account';
+import type { Api } from '../services/api/ApiClient';
 import { useSession } from '../store/sessionStore';
 
 function required<Value>(value: Value | null): Value {

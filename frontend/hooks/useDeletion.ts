@@ -1,7 +1,7 @@
 import { deletionEndpoints, type DeletionState } from '@carehome/contract/deletion';
 import { itemEvent } from '@carehome/contract/events';
-import { inBackground } from '../services/Background';
-import { dayKey, formatDay } from '../services/TimeFormat';
+import { inBackground } from '../services/runtime/Background';
+import { dayKey, formatDay } from '../services/text/TimeFormat';
 import { useAccount, useMe } from './useAccount';
 import { useList } from './useList';
 import { useSocketEvent } from './useSocketEvent';

@@ -3,7 +3,7 @@ import { useFormik, type FormikErrors, type FormikValues } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type * as z from 'zod';
-import { isRefusal } from '../services/ApiError';
+import { isRefusal } from '../services/api/ApiError';
 
 type Name<Values> = keyof Values & string;
 type TextName<Values> = { [Key in Name<Values>]: Values[Key] extends string ? Key : never }[Name<Values>];

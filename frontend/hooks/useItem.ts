@@ -1,8 +1,8 @@
 import type { Answer, Endpoint } from '@carehome/contract/endpoint';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { Input, RequestParts } from '../services/ApiClient';
-import { isTransient } from '../services/ApiError';
+import type { Input, RequestParts } from '../services/api/ApiClient';
+import { isTransient } from '../services/api/ApiError';
 import { useAccount } from './useAccount';
 
 export interface ReadOptions {

@@ -2,8 +2,8 @@ import type { Endpoint } from '@carehome/contract/endpoint';
 import type { List } from '@carehome/contract/fields';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
-import type { Input, RequestParts } from '../services/ApiClient';
-import type { ItemOf } from '../services/QueryKeys';
+import type { Input, RequestParts } from '../services/api/ApiClient';
+import type { ItemOf } from '../services/cache/QueryKeys';
 import { useAccount } from './useAccount';
 import { errorToShow, type ReadOptions } from './useItem';
 

@@ -1,4 +1,4 @@
-import { formatMoment } from '../services/TimeFormat';
+import { formatMoment } from '../services/text/TimeFormat';
 import { useAccount, useMe } from './useAccount';
 
 /** Formats an instant on the home's clock, such as "Today, 14:05". */

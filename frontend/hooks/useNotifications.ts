@@ -8,7 +8,6 @@ import {
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { inBackground } from '../services/Background';
 import {
     askPermission,
     checkPermission,
@@ -17,6 +16,7 @@ import {
     scheduleCallReminders,
 } from '../services/notifications/NotificationService';
 import { tray } from '../services/notifications/NotificationTray';
+import { inBackground } from '../services/runtime/Background';
 import { useNotificationStore } from '../store/notificationStore';
 import { useResidentStore } from '../store/residentStore';
 import { useAccount } from './useAccount';

@@ -1,9 +1,9 @@
 import type { Entry } from '@carehome/contract/diary';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { inBackground } from '../services/Background';
 import { outboxes, startOutboxes } from '../services/outbox/AppOutbox';
 import type { Draft } from '../services/outbox/DraftFormat';
 import { onlyPhotoLeft } from '../services/outbox/DraftRules';
+import { inBackground } from '../services/runtime/Background';
 import { useAccount } from './useAccount';
 
 const SENT_SHOWN_MS = 5000;

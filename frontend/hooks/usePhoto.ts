@@ -1,9 +1,9 @@
 import type { Rendition } from '@carehome/contract/media';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { isDenied } from '../services/ApiError';
-import { inBackground } from '../services/Background';
-import { dataUri } from '../services/DataUri';
-import { cachedPhoto, loadPhoto, photoDropped } from '../services/PhotoCache';
+import { isDenied } from '../services/api/ApiError';
+import { cachedPhoto, loadPhoto, photoDropped } from '../services/cache/PhotoCache';
+import { dataUri } from '../services/media/DataUri';
+import { inBackground } from '../services/runtime/Background';
 import { useAccount } from './useAccount';
 import { useConnection } from './useConnection';
 

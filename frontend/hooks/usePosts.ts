@@ -1,7 +1,7 @@
 import { itemEvent } from '@carehome/contract/events';
 import { postCommentEndpoints, postEndpoints } from '@carehome/contract/posts';
-import { isDenied, isRefusal } from '../services/ApiError';
-import { inBackground } from '../services/Background';
+import { isDenied, isRefusal } from '../services/api/ApiError';
+import { inBackground } from '../services/runtime/Background';
 import { useAccount } from './useAccount';
 import { useItem } from './useItem';
 import { useList } from './useList';

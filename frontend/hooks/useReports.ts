@@ -1,6 +1,6 @@
 import { itemEvent } from '@carehome/contract/events';
 import { reportEndpoints } from '@carehome/contract/reports';
-import { inBackground } from '../services/Background';
+import { inBackground } from '../services/runtime/Background';
 import { useAccount } from './useAccount';
 import { useList } from './useList';
 import { useSocketEvent } from './useSocketEvent';

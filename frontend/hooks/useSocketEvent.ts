@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type * as z from 'zod';
-import { socket } from '../services/SocketService';
+import { socket } from '../services/api/SocketService';
 
 /** Calls `listener` with each socket message that fits `schema`. */
 export function useSocketEvent<Schema extends z.ZodType>(

@@ -1,6 +1,6 @@
 import { tabletEndpoints } from '@carehome/contract/tablets';
 import { useEffect } from 'react';
-import { inBackground } from '../services/Background';
+import { inBackground } from '../services/runtime/Background';
 import { useAccount } from './useAccount';
 import { useList } from './useList';
 

@@ -1,7 +1,7 @@
 import { useVideoPlayer, type VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { noteActivity } from '../services/IdleLock';
-import { showsPicture, startPlaying } from '../services/VideoPlayback';
+import { showsPicture, startPlaying } from '../services/media/VideoPlayback';
+import { noteActivity } from '../services/runtime/Activity';
 
 const LOOK_MS = 200;
 

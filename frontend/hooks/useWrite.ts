@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import * as z from 'zod';
-import type { Input, RequestParts } from '../services/ApiClient';
-import { inBackground } from '../services/Background';
+import type { Input, RequestParts } from '../services/api/ApiClient';
+import { inBackground } from '../services/runtime/Background';
 import { useAccount } from './useAccount';
 
 interface WriteOptions<E extends Endpoint> {

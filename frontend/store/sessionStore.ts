@@ -1,6 +1,6 @@
 import type { Me } from '@carehome/contract/me';
 import { create } from 'zustand';
-import type { Account } from '../services/Account';
+import type { Account } from '../services/account/Account';
 
 export interface Person {
     id: string;

@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import { FolderInUse } from '../config/EmbeddedDatabase';
+import { FolderInUse } from '../config/database/EmbeddedDatabase';
 import type { Settings } from '../config/Settings';
 import { StartError } from '../config/StartError';
 import { openCore, type Core } from '../service/Core';

@@ -5,9 +5,9 @@ import { foldForSearch } from '@carehome/contract/text';
 import * as z from 'zod';
 import { StartError } from '../config/StartError';
 import { listFacilities } from '../repository/system/FacilityRepository';
+import { addFacility, inviteAdmin } from '../service/accounts/FacilityService';
 import { takeSnapshot } from '../service/backup/BackupSnapshot';
 import type { Core } from '../service/Core';
-import { addFacility, inviteAdmin } from '../service/FacilityService';
 
 const describeInvite = ({ settings }: Core, invite: SentInvite) =>
     `Sign in at ${settings.publicUrl} as ${invite.email} within 14 days, with this invite code:\n${invite.code}`;

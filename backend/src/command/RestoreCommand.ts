@@ -1,10 +1,10 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { cp, mkdir, readFile, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { Transaction } from '../config/Database';
-import { openDatabase } from '../config/DatabaseEngine';
+import type { Transaction } from '../config/database/Database';
+import { openDatabase } from '../config/database/DatabaseEngine';
+import { embeddedFolder } from '../config/database/EmbeddedDatabase';
 import { prepareDataFolder, syncToDisk } from '../config/DataFolder';
-import { embeddedFolder } from '../config/EmbeddedDatabase';
 import { createLogger } from '../config/Logger';
 import { secretFile } from '../config/Secret';
 import type { Settings } from '../config/Settings';

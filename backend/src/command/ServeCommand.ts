@@ -1,7 +1,7 @@
 import type { Settings } from '../config/Settings';
 import { startServer } from '../Server';
+import { needsSetup } from '../service/accounts/FacilityService';
 import { openCore, type Core } from '../service/Core';
-import { needsSetup } from '../service/FacilityService';
 import { acceptOperatorTasks } from './OperatorChannel';
 
 const trustAdvice = (caFile: string) => `

@@ -1,19 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { readOrCreatePrivateFile } from './DataFolder';
+import { isStrongSecret, WEAK_SECRET } from './SecretStrength';
 import type { Settings } from './Settings';
 import { StartError } from './StartError';
-
-export const WEAK_SECRET = 'is too weak: use 32 or more random characters, such as `openssl rand -hex 32` prints';
-
-const REPETITION = /(.+?)\1+/gs;
-const PLACEHOLDER = /change.?(me|this)|example|password|secret/i;
-
-export const isStrongSecret = (secret: string) =>
-    secret.length >= 32 &&
-    new Set(secret).size >= 8 &&
-    secret.replace(REPETITION, '$1').length >= 20 &&
-    !PLACEHOLDER.test(secret);
 
 export const secretFile = (dataDir: string) => join(dataDir, 'keys', 'secret');
 

@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
 import { hostOf, isLoopback } from './Hosts';
-import { isStrongSecret, WEAK_SECRET } from './Secret';
+import { isStrongSecret, WEAK_SECRET } from './SecretStrength';
 import { StartError } from './StartError';
 
 export interface Settings {

@@ -1,8 +1,8 @@
 import { authEndpoints } from '@carehome/contract/auth';
 import { endSession, listOwnSessions } from '../repository/SessionRepository';
 import { purgeSignInData } from '../repository/system/SignInRepository';
-import { setUpFirstFacility } from '../service/FacilityService';
-import { refreshSession, requestCode, verifyCode } from '../service/SignInService';
+import { setUpFirstFacility } from '../service/accounts/FacilityService';
+import { refreshSession, requestCode, verifyCode } from '../service/accounts/SignInService';
 import { done, type Wiring } from './Route';
 
 export function wireAuth({ route, core, jobs }: Wiring): void {

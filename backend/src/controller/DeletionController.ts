@@ -5,7 +5,7 @@ import {
     previewErasure,
     requestDeletion,
 } from '../repository/DeletionRepository';
-import { handleDeletion, removeQueuedMail } from '../service/DeletionService';
+import { handleDeletion, removeQueuedMail } from '../service/accounts/DeletionService';
 import type { Wiring } from './Route';
 
 export function wireDeletion({ route, core, jobs }: Wiring): void {

@@ -1,5 +1,5 @@
 import { galleryEndpoints, type GalleryPhoto } from '@carehome/contract/gallery';
-import type { Actor } from '../config/Database';
+import type { Actor } from '../config/database/Database';
 import { deletePhoto, listPhotos, readPhoto, setPhotoHidden, type PhotoRow } from '../repository/GalleryRepository';
 import { MediaSigner } from '../security/MediaSigner';
 import { removeQueuedFiles } from '../service/media/MediaSweeper';

@@ -1,6 +1,6 @@
 import { inviteEndpoints } from '@carehome/contract/invites';
 import { listInvites, revokeInvite } from '../repository/InviteRepository';
-import { inviteMember, resendInvite } from '../service/InviteService';
+import { inviteMember, resendInvite } from '../service/accounts/InviteService';
 import { done, type Wiring } from './Route';
 
 export function wireInvites({ route, core }: Wiring): void {

@@ -5,7 +5,7 @@ import send from '@fastify/send';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { relative } from 'node:path';
 import type { Readable } from 'node:stream';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { findReadyFile, readableKeys } from '../repository/MediaRepository';
 import { refusalOf } from '../security/DatabaseRefusals';
 import { linkExpiry, MediaSigner } from '../security/MediaSigner';

@@ -2,7 +2,7 @@ import { auditEndpoints } from '@carehome/contract/audit';
 import { memberEndpoints } from '@carehome/contract/members';
 import { listAuditLog } from '../repository/AuditRepository';
 import { changeMember, listMembers, readMember, removeMember, restoreMember } from '../repository/MemberRepository';
-import { changeAddress } from '../service/AddressService';
+import { changeAddress } from '../service/accounts/AddressService';
 import type { Wiring } from './Route';
 
 export function wireMembers({ route, core }: Wiring): void {

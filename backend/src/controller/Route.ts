@@ -2,14 +2,14 @@ import type { Answer, Endpoint, Received } from '@carehome/contract/endpoint';
 import { errorBody } from '@carehome/contract/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Sql } from 'sql-template-tag';
-import type { Certificates } from '../config/Certificates';
-import type { Actor, Db } from '../config/Database';
+import type { Actor, Db } from '../config/database/Database';
+import type { Certificates } from '../config/tls/Certificates';
 import { JsonText } from '../repository/Queries';
 import { identify } from '../repository/SessionRepository';
 import { Refusal } from '../security/Refusal';
-import type { Connections } from '../service/Connections';
 import type { Core } from '../service/Core';
-import type { EventService } from '../service/EventService';
+import type { Connections } from '../service/events/Connections';
+import type { EventService } from '../service/events/EventService';
 import type { JobRunner } from '../service/JobRunner';
 
 export const API_PREFIX = '/api';

@@ -3,10 +3,10 @@ import { limits } from '@carehome/contract/limits';
 import websocket from '@fastify/websocket';
 import type { WebSocket } from 'ws';
 import * as z from 'zod';
-import { isNestedTooDeeply } from '../config/RequestLimits';
+import { isNestedTooDeeply } from '../config/http/RequestLimits';
 import { identify } from '../repository/SessionRepository';
 import { refusalOf } from '../security/DatabaseRefusals';
-import type { Connection } from '../service/Connections';
+import type { Connection } from '../service/events/Connections';
 import { API_PREFIX, bearerToken, type Wiring } from './Route';
 
 const FIRST_TOKEN_WITHIN_MS = 10_000;

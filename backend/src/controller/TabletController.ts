@@ -1,6 +1,6 @@
 import { tabletEndpoints } from '@carehome/contract/tablets';
 import { listTablets } from '../repository/TabletRepository';
-import { createTabletCode, signTabletIn } from '../service/TabletService';
+import { createTabletCode, signTabletIn } from '../service/accounts/TabletService';
 import type { Wiring } from './Route';
 
 export function wireTablets({ route, core }: Wiring): void {

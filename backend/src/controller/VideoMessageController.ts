@@ -1,5 +1,5 @@
 import { messageEndpoints, type VideoMessage } from '@carehome/contract/messages';
-import type { Actor } from '../config/Database';
+import type { Actor } from '../config/database/Database';
 import {
     deleteMessage,
     listMessages,

@@ -3,7 +3,7 @@ import send from '@fastify/send';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { stat } from 'node:fs/promises';
 import { join, posix, resolve } from 'node:path';
-import { WEB_APP_HEADERS } from '../config/SecurityHeaders';
+import { WEB_APP_HEADERS } from '../config/http/SecurityHeaders';
 
 const API_PATH = /^\/api(\/|$)/;
 const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;

@@ -1,7 +1,7 @@
 import type { AuditRecord } from '@carehome/contract/audit';
 import type { PageQuery } from '@carehome/contract/fields';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { readPage } from './Queries';
 
 export const listAuditLog = (db: Queryable, page: PageQuery) =>

@@ -2,7 +2,7 @@ import type { Call, CallInvitee, CallQuery, NewCall } from '@carehome/contract/c
 import type { CallJoin } from '@carehome/contract/callSignals';
 import type { PageQuery } from '@carehome/contract/fields';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { createOnce, isVisible, readOne, readPage } from './Queries';
 
 const callColumns = sql`

@@ -1,7 +1,7 @@
 import type { Comment, CommentTarget, NewComment } from '@carehome/contract/comments';
 import type { PageQuery } from '@carehome/contract/fields';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { createOnce, isVisible, readOne, readPage } from './Queries';
 
 const TARGET_TABLES: Record<CommentTarget, string> = { diary: 'diary_entries', post: 'posts' };

@@ -1,7 +1,7 @@
 import type { DeletionDecision, DeletionPreview, DeletionQuery, DeletionRequest } from '@carehome/contract/deletion';
 import type { PageQuery } from '@carehome/contract/fields';
 import sql, { type Sql } from 'sql-template-tag';
-import type { Db, Queryable } from '../config/Database';
+import type { Db, Queryable } from '../config/database/Database';
 import { readOne, readPage } from './Queries';
 
 const ORDER = ['requested_at', 'id'];

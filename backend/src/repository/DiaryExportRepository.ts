@@ -2,7 +2,7 @@ import { entryVersion } from '@carehome/contract/diary';
 import { exportedEntry, type DiaryExport, type ExportedEntry, type ExportQuery } from '@carehome/contract/diaryExport';
 import type { PageQuery } from '@carehome/contract/fields';
 import sql, { raw } from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { commentColumns } from './CommentRepository';
 import { endOfDay, entryColumns } from './DiaryRepository';
 import { isVisible, readOne, readPage } from './Queries';

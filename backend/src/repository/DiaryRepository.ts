@@ -12,7 +12,7 @@ import { CONTENT_FIELDS, contentOf } from '@carehome/contract/entryContent';
 import { instant, type PageQuery } from '@carehome/contract/fields';
 import { foldForSearch } from '@carehome/contract/text';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { Refusal } from '../security/Refusal';
 import { createOnce, isVisible, readOne, readPage } from './Queries';
 

@@ -1,7 +1,7 @@
 import type { PageQuery } from '@carehome/contract/fields';
 import type { GalleryPhoto } from '@carehome/contract/gallery';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { isVisible, readOne, readPage } from './Queries';
 
 export type PhotoRow = Omit<GalleryPhoto, 'url' | 'thumbnail_url'>;

@@ -1,7 +1,7 @@
 import type { PageQuery } from '@carehome/contract/fields';
 import type { Invite, NewInvite } from '@carehome/contract/invites';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { readOne, readPage } from './Queries';
 
 export const inviteColumns = sql`id, facility_id, email, role, display_name, resident_ids, created_at, expires_at, used_at`;

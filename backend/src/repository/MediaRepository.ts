@@ -1,6 +1,6 @@
 import type { NewUpload, Purpose, UploadStatus } from '@carehome/contract/media';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { Refusal } from '../security/Refusal';
 import { createOnce, findOne, readOne } from './Queries';
 

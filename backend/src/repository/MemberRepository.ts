@@ -1,7 +1,7 @@
 import type { PageQuery } from '@carehome/contract/fields';
 import type { LinkChange, Member, MemberChange } from '@carehome/contract/members';
 import sql, { type Sql } from 'sql-template-tag';
-import type { Db, Queryable } from '../config/Database';
+import type { Db, Queryable } from '../config/database/Database';
 import { assignments, readOne, readPage } from './Queries';
 
 export const profileColumns = sql`

@@ -1,6 +1,6 @@
 import { notificationType, type NotificationSettings } from '@carehome/contract/notifications';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { readOne } from './Queries';
 
 export async function readNotificationSettings(db: Queryable): Promise<NotificationSettings> {

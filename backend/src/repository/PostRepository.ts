@@ -1,7 +1,7 @@
 import type { PageQuery } from '@carehome/contract/fields';
 import type { NewPost, Post, PostChange } from '@carehome/contract/posts';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { cleanPostBody } from '../security/PostCleaner';
 import { assignments, createOnce, readOne, readPage } from './Queries';
 

@@ -1,6 +1,6 @@
 import type { Me, ProfileChange } from '@carehome/contract/me';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { profileColumns } from './MemberRepository';
 import { assignments, readOne } from './Queries';
 

@@ -1,7 +1,7 @@
 import type { List, PageQuery } from '@carehome/contract/fields';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import * as z from 'zod';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { Refusal } from '../security/Refusal';
 
 /** JSON that the database built, passed to the client without being parsed on the way. */

@@ -1,7 +1,7 @@
 import type { PageQuery } from '@carehome/contract/fields';
 import type { NewReport, QueuedReport, Report, ReportOutcome } from '@carehome/contract/reports';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { createOnce, findOne, readOne, readPage } from './Queries';
 
 const reportColumns = sql`

@@ -1,7 +1,7 @@
 import type { PageQuery } from '@carehome/contract/fields';
 import { MAX_UNREAD, type NewResident, type Resident, type ResidentChange } from '@carehome/contract/residents';
 import sql, { raw } from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { assignments, createOnce, readOne, readPage } from './Queries';
 
 // Nothing from before a member joined counts as new.

@@ -1,7 +1,7 @@
 import type { Session } from '@carehome/contract/auth';
 import type { PageQuery } from '@carehome/contract/fields';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { readOne, readPage } from './Queries';
 
 export const listOwnSessions = (db: Queryable, page: PageQuery) =>

@@ -1,6 +1,6 @@
 import type { Tablet, TabletQuery } from '@carehome/contract/tablets';
 import sql, { empty } from 'sql-template-tag';
-import type { Queryable } from '../config/Database';
+import type { Queryable } from '../config/database/Database';
 import { readOne, readPage } from './Queries';
 
 export const saveTabletCode = (db: Queryable, residentId: string, codeHash: string) =>

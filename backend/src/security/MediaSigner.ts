@@ -1,5 +1,5 @@
 import { LINK_SECONDS, type LinkUse, type Rendition, type UploadStatus } from '@carehome/contract/media';
-import type { Actor } from '../config/Database';
+import type { Actor } from '../config/database/Database';
 import { Refusal } from './Refusal';
 import type { Signer } from './Signer';
 

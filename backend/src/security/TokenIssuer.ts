@@ -1,7 +1,7 @@
 import { ACCESS_TOKEN_SECONDS, type Tokens } from '@carehome/contract/auth';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
-import type { Actor } from '../config/Database';
+import type { Actor } from '../config/database/Database';
 import { Refusal } from './Refusal';
 import type { Signer } from './Signer';
 

@@ -1,12 +1,12 @@
-import type { Database } from '../config/Database';
-import { openDatabase } from '../config/DatabaseEngine';
+import type { Database } from '../config/database/Database';
+import { openDatabase } from '../config/database/DatabaseEngine';
 import { prepareDataFolder } from '../config/DataFolder';
 import { createLogger, type Logger } from '../config/Logger';
 import { loadSecret } from '../config/Secret';
 import type { Settings } from '../config/Settings';
 import { Signer } from '../security/Signer';
 import { TokenIssuer } from '../security/TokenIssuer';
-import { createMailService, type MailService } from './MailService';
+import { createMailService, type MailService } from './mail/MailService';
 import { upgradeDatabase } from './Upgrade';
 
 /** What the server and the operator's commands both stand on. */

@@ -1,5 +1,5 @@
 import type { Report, ReportDecision, ReportTarget } from '@carehome/contract/reports';
-import type { Db, Queryable } from '../config/Database';
+import type { Db, Queryable } from '../config/database/Database';
 import { deleteComment, setCommentHidden } from '../repository/CommentRepository';
 import { changeEntry, readEntry, withdrawEntry } from '../repository/DiaryRepository';
 import { deletePhoto, setPhotoHidden } from '../repository/GalleryRepository';

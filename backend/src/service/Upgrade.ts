@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Transaction } from '../config/Database';
+import type { Transaction } from '../config/database/Database';
 import { MIGRATIONS_DIR, RULES_DIR } from '../config/Installation';
 import { StartError } from '../config/StartError';
 import { MAILED_TYPES_RULE } from '../repository/system/NotificationQueueRepository';

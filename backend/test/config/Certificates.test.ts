@@ -4,10 +4,10 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { connect, createServer } from 'node:tls';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { issueLeaf } from '../../src/config/CertificateIssuer';
-import { openCertificates } from '../../src/config/Certificates';
 import { loadSettings } from '../../src/config/Settings';
 import { StartError } from '../../src/config/StartError';
+import { issueLeaf } from '../../src/config/tls/CertificateIssuer';
+import { openCertificates } from '../../src/config/tls/Certificates';
 import { createAuthority, inDays, recordLog, scratchFolder, writePair } from '../support/TestCertificates';
 
 const authority = await createAuthority(['care.test']);

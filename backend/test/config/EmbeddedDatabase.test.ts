@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sql from 'sql-template-tag';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { openEmbeddedDatabase } from '../../src/config/EmbeddedDatabase';
+import { openEmbeddedDatabase } from '../../src/config/database/EmbeddedDatabase';
 import { createLogger } from '../../src/config/Logger';
 
 const synced = [];

@@ -7,10 +7,10 @@ import { setTimeout } from 'node:timers/promises';
 import { connect } from 'node:tls';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { openCertificates } from '../../src/config/Certificates';
-import { createHttpsApp } from '../../src/config/HttpsServer';
-import { isNestedTooDeeply, SLOW_CLIENT_MS } from '../../src/config/RequestLimits';
+import { createHttpsApp } from '../../src/config/http/HttpsServer';
+import { isNestedTooDeeply, SLOW_CLIENT_MS } from '../../src/config/http/RequestLimits';
 import { loadSettings } from '../../src/config/Settings';
+import { openCertificates } from '../../src/config/tls/Certificates';
 import { createAuthority, recordLog, scratchFolder, writePair } from '../support/TestCertificates';
 
 const authority = await createAuthority(['localhost', 'care.test']);

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { afterEach, expect, test, vi } from 'vitest';
-import { postgresOptions } from '../../src/config/PostgresConnection';
+import { postgresOptions } from '../../src/config/database/PostgresConnection';
 import { loadSettings } from '../../src/config/Settings';
 import { createAuthority, scratchFile } from '../support/TestCertificates';
 

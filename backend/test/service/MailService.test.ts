@@ -5,8 +5,8 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { loadSettings } from '../../src/config/Settings';
-import { smtpOptions } from '../../src/service/MailRelay';
-import { createMailService } from '../../src/service/MailService';
+import { smtpOptions } from '../../src/service/mail/MailRelay';
+import { createMailService } from '../../src/service/mail/MailService';
 import {
     BAD_CERTIFICATES,
     createAuthority,

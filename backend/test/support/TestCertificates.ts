@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { issueAuthority, issueLeaf, type KeyPair } from '../../src/config/CertificateIssuer';
 import { createLogger } from '../../src/config/Logger';
+import { issueAuthority, issueLeaf, type KeyPair } from '../../src/config/tls/CertificateIssuer';
 
 export const inDays = (days: number) => new Date(Date.now() + days * 86_400_000);
 

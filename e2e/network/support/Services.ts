@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { chownSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { vi } from 'vitest';
-import type { KeyPair } from '../../../backend/src/config/CertificateIssuer';
+import type { KeyPair } from '../../../backend/src/config/tls/CertificateIssuer';
 import { postgresProgram } from '../../../backend/test/support/Postgres';
 import type { Host } from './Namespaces';
 

@@ -49,7 +49,7 @@ export class MemoryDevice {
         };
     }
 
-    lock(run: Run): OutboxPorts['lock'] {
+    mutexes(run: Run): OutboxPorts['withMutex'] {
         return async (name, work) => {
             if (!run.alive) return never;
             const queue = this.queues.get(name) ?? [];

@@ -2,7 +2,7 @@ import { diaryEndpoints, type Entry } from '@carehome/contract/diary';
 import { correctDeviceTime } from '@carehome/contract/diaryRules';
 import type { Endpoint } from '@carehome/contract/endpoint';
 import { refusals, type ErrorCode } from '@carehome/contract/refusals';
-import { ApiError } from '../../../frontend/services/ApiError';
+import { ApiError } from '../../../frontend/services/api/ApiError';
 
 export const refusal = (code: ErrorCode) =>
     new ApiError('refused', { status: refusals[code][0], code, message: refusals[code][1] });

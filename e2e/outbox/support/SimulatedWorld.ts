@@ -1,5 +1,5 @@
 import { setImmediate as settle } from 'node:timers/promises';
-import { ApiError } from '../../../frontend/services/ApiError';
+import { ApiError } from '../../../frontend/services/api/ApiError';
 import type { OutboxPorts } from '../../../frontend/services/outbox/OutboxPorts';
 import { OutboxService } from '../../../frontend/services/outbox/OutboxService';
 import { MemoryDevice, never, type Run } from './MemoryDevice';
@@ -144,7 +144,7 @@ export class SimulatedWorld {
         return {
             memberId: carer.id,
             storage: this.device.storage(tab, carer.id),
-            lock: this.device.lock(tab),
+            withMutex: this.device.mutexes(tab),
             newId: () => `id-${this.ids++}.`,
             reportError: (error) => error !== FULL && this.errors.push(error),
             clock: {

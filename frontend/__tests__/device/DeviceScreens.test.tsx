@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import https from 'node:https';
-import { connection } from '../../services/ConnectionService';
+import { connection } from '../../services/api/ConnectionService';
 import { openApp } from '../support/app';
 import { createHome } from '../support/server';
 import { configure, setOnline } from '../support/standIns/netInfo';

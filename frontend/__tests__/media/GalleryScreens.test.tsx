@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { pickPhoto } from '../../services/PhotoPicker';
+import { pickPhoto } from '../../services/media/PhotoPicker';
 import { openApp } from '../support/app';
 import { createHome } from '../support/server';
 import { setOnline } from '../support/standIns/netInfo';
@@ -12,8 +12,8 @@ import { photoFile } from './photoFile';
 import { press } from './press';
 
 // The picker and the downscaler have their own tests.
-jest.mock('../../services/PhotoPicker', () => ({
-    ...jest.requireActual('../../services/PhotoPicker'),
+jest.mock('../../services/media/PhotoPicker', () => ({
+    ...jest.requireActual('../../services/media/PhotoPicker'),
     pickPhoto: jest.fn(),
 }));
 

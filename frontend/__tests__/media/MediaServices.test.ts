@@ -1,9 +1,9 @@
 import { mediaEndpoints } from '@carehome/contract/media';
 import { photoFormatOf } from '@carehome/contract/photoFormat';
 import { File, Paths } from 'expo-file-system';
-import { accounts } from '../../services/AccountService';
-import { uploadMedia } from '../../services/MediaUpload';
-import { cachedPhoto, dropPhoto, loadPhoto, recheckPhotos } from '../../services/PhotoCache';
+import { accounts } from '../../services/account/AccountService';
+import { cachedPhoto, dropPhoto, loadPhoto, recheckPhotos } from '../../services/cache/PhotoCache';
+import { uploadMedia } from '../../services/media/MediaUpload';
 import { createHome, newSession } from '../support/server';
 import { cutWire, divertTo, eventually, restoreWire, watchRequests } from '../support/wire';
 import { photoFile } from './photoFile';

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { accounts } from '../../services/AccountService';
-import { createApi } from '../../services/ApiClient';
-import { uploadMedia } from '../../services/MediaUpload';
+import { accounts } from '../../services/account/AccountService';
+import { createApi } from '../../services/api/ApiClient';
+import { uploadMedia } from '../../services/media/MediaUpload';
 import { openApp } from '../support/app';
 import { createHome, videoFile } from '../support/server';
 import { cutWire, restoreWire } from '../support/wire';

@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
-import { PhotoButtons } from '../../components/PhotoButtons';
+import { PhotoButtons } from '../../components/media/PhotoButtons';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import '../../locales/i18n';
 

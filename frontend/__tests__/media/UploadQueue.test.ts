@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
-import { accounts } from '../../services/AccountService';
-import { shelves } from '../../services/DeviceShelves';
-import { StorageFullError } from '../../services/SealedStorage';
+import { accounts } from '../../services/account/AccountService';
+import { shelves } from '../../services/storage/DeviceShelves';
+import { StorageFullError } from '../../services/storage/SealedStorage';
 import { UploadQueue, uploadsOf } from '../../services/uploads/UploadQueue';
 import { createHome, newSession, sql, videoFile } from '../support/server';
 import { cutWire, eventually, restoreWire } from '../support/wire';

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { reportError } from '../../services/CrashReports';
+import { reportError } from '../../services/runtime/CrashReports';
 import { openApp, signIn } from '../support/app';
 import { createHome } from '../support/server';
 
 const mockBroken = { frame: false };
-jest.mock('../../services/CrashReports');
+jest.mock('../../services/runtime/CrashReports');
 jest.mock('../../screens/profile/ProfileSessionsScreen', () => ({
     ProfileSessionsScreen() {
         throw new Error('A broken screen');
     },
 }));
-jest.mock('../../components/ConnectionBanner', () => ({
+jest.mock('../../screens/shell/ConnectionBanner', () => ({
     ConnectionBanner() {
         if (mockBroken.frame) throw new Error('A broken layout');
         return null;

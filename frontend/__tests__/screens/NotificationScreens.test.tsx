@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { accounts } from '../../services/AccountService';
-import { socket } from '../../services/SocketService';
+import { accounts } from '../../services/account/AccountService';
+import { socket } from '../../services/api/SocketService';
 import { useResidentStore } from '../../store/residentStore';
 import { openApp } from '../support/app';
 import { createHome } from '../support/server';

@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { pickPhoto } from '../../services/PhotoPicker';
+import { pickPhoto } from '../../services/media/PhotoPicker';
 import { photoFile } from '../media/photoFile';
 import { openApp } from '../support/app';
 import { createHome } from '../support/server';
 
-jest.mock('../../services/PhotoPicker', () => ({
-    ...jest.requireActual('../../services/PhotoPicker'),
+jest.mock('../../services/media/PhotoPicker', () => ({
+    ...jest.requireActual('../../services/media/PhotoPicker'),
     pickPhoto: jest.fn(),
 }));
 

@@ -3,8 +3,8 @@ import { diaryExportEndpoints } from '@carehome/contract/diaryExport';
 import { meEndpoints } from '@carehome/contract/me';
 import { statusEndpoints } from '@carehome/contract/status';
 import https from 'node:https';
-import { createApi, publicApi } from '../../services/ApiClient';
-import { ownServerUrl, serverOrigin } from '../../services/ServerAddress';
+import { createApi, publicApi } from '../../services/api/ApiClient';
+import { ownServerUrl, serverOrigin } from '../../services/api/ServerAddress';
 import { createHome } from '../support/server';
 import { cutWire, divertTo, restoreWire } from '../support/wire';
 

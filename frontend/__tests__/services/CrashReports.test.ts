@@ -22,7 +22,7 @@ function start({ linked = true, development = false } = {}) {
         deleteUnsentReports: async () => (crashlytics.unsent = []),
         setCrashlyticsCollectionEnabled: async (_, on) => (crashlytics.isCrashlyticsCollectionEnabled = on),
     }));
-    const { reportError, startCrashReports } = require('../../services/CrashReports');
+    const { reportError, startCrashReports } = require('../../services/runtime/CrashReports');
     const { useSession } = require('../../store/sessionStore');
     jest.replaceProperty(globalThis, '__DEV__', development);
     startCrashReports();

@@ -1,7 +1,7 @@
 import { diaryEndpoints } from '@carehome/contract/diary';
 import { markMatches } from '../../screens/diary/DiaryMatches';
-import { Account } from '../../services/Account';
-import { storeEntry } from '../../services/DiaryCache';
+import { Account } from '../../services/account/Account';
+import { storeEntry } from '../../services/cache/DiaryCache';
 
 const entryAt = (id, hour, fields = {}) => ({
     id,

@@ -1,9 +1,9 @@
-import { accounts } from '../../services/AccountService';
-import { shelves } from '../../services/DeviceShelves';
-import { unlock } from '../../services/PinService';
-import { useSession } from '../../store/sessionStore';
 import { createCipheriv, createHmac } from 'node:crypto';
 import * as z from 'zod';
+import { accounts } from '../../services/account/AccountService';
+import { unlock } from '../../services/account/PinService';
+import { shelves } from '../../services/storage/DeviceShelves';
+import { useSession } from '../../store/sessionStore';
 import { items as keychain } from '../support/standIns/secureStore';
 
 const ID = '7b0c1f0e-52a3-4d59-9c1b-0a4f6f0f7a11';

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
-import { CACHE_BYTES, dropCachesExcept } from '../../services/CacheBudget';
-import { shelves } from '../../services/DeviceShelves';
-import { SealedCache, SealedStorage, StorageFullError, UnreadableError } from '../../services/SealedStorage';
+import { CACHE_BYTES, dropCachesExcept } from '../../services/storage/CacheBudget';
+import { shelves } from '../../services/storage/DeviceShelves';
+import { SealedCache, SealedStorage, StorageFullError, UnreadableError } from '../../services/storage/SealedStorage';
 
 const note = z.object({ text: z.string() });
 const anna = new SealedStorage('member/anna');

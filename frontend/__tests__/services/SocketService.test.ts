@@ -1,5 +1,5 @@
 import { closeCodes } from '@carehome/contract/events';
-import { SocketService } from '../../services/SocketService';
+import { SocketService } from '../../services/api/SocketService';
 
 let lines, socket, credentials, heard, token;
 

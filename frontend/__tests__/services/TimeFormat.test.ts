@@ -8,7 +8,7 @@ import {
     parseClock,
     wallClock,
     wallTimeToInstant,
-} from '../../services/TimeFormat';
+} from '../../services/text/TimeFormat';
 
 const LONDON = 'Europe/London';
 

@@ -2,10 +2,10 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import House from 'lucide-react-native/icons/house';
 import { Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import DayCalendar from '../../components/DayCalendar';
-import { ReasonDialog } from '../../components/ReasonDialog';
+import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
+import DayCalendar from '../../components/kit/fields/DayCalendar';
 import { ShellTabBar } from '../../screens/shell/ShellTabBar';
-import { ApiError } from '../../services/ApiError';
+import { ApiError } from '../../services/api/ApiError';
 
 const show = (element) =>
     render(<SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>{element}</SafeAreaInsetsContext>);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { accounts } from '../../services/AccountService';
+import { accounts } from '../../services/account/AccountService';
 import { useAppearanceStore } from '../../store/appearanceStore';
 import { palettes } from '../../styles/palette';
 import { openApp } from '../support/app';

@@ -4,7 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import https from 'node:https';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { accounts } from '../../services/AccountService';
+import { accounts } from '../../services/account/AccountService';
 import { useSession } from '../../store/sessionStore';
 import { newSession } from './server';
 import { setOnline } from './standIns/netInfo';

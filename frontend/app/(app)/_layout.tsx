@@ -1,9 +1,9 @@
-import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { useDeletionsLive } from '../../hooks/useDeletion';
 import { useDiaryLive } from '../../hooks/useDiary';
 import { usePostsLive } from '../../hooks/usePosts';
 import { CallRinger } from '../../screens/calls/CallRinger';
 import { NotificationNotice } from '../../screens/notifications/NotificationNotice';
+import { ConnectionBanner } from '../../screens/shell/ConnectionBanner';
 import { SessionGuard } from '../../screens/shell/SessionGuard';
 import { ShellStack } from '../../screens/shell/ShellStack';
 

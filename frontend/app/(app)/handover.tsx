@@ -1,6 +1,6 @@
 import { isStaff } from '@carehome/contract/roles';
-import { RoleGuard } from '../../components/RoleGuard';
 import { DiaryHandoverScreen } from '../../screens/diary/DiaryHandoverScreen';
+import { RoleGuard } from '../../screens/shell/RoleGuard';
 
 export default function HandoverRoute() {
     return (

@@ -1,1 +1,1 @@
-export { EditorUnsentScreen as default } from '../../screens/editor/EditorUnsentScreen';
+export { UnsentScreen as default } from '../../screens/diary/unsent/UnsentScreen';

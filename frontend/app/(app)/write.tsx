@@ -1,6 +1,6 @@
 import { isStaff } from '@carehome/contract/roles';
-import { RoleGuard } from '../../components/RoleGuard';
-import { EditorScreen } from '../../screens/editor/EditorScreen';
+import { EditorScreen } from '../../screens/diary/editor/EditorScreen';
+import { RoleGuard } from '../../screens/shell/RoleGuard';
 
 export default function WriteRoute() {
     return (

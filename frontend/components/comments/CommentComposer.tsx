@@ -10,11 +10,11 @@ import { useConnection } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
-import { AppText } from '../AppText';
-import { ErrorBanner } from '../ErrorBanner';
-import { FieldError } from '../FieldError';
-import { IconButton } from '../IconButton';
-import { LeaveGuard } from '../LeaveGuard';
+import { AppText } from '../kit/AppText';
+import { LeaveGuard } from '../kit/dialogs/LeaveGuard';
+import { FieldError } from '../kit/fields/FieldError';
+import { IconButton } from '../kit/IconButton';
+import { ErrorBanner } from '../kit/page/ErrorBanner';
 import type { CommentsProps } from './CommentThread';
 
 const COUNT_FROM = limits.commentText - 100;

@@ -2,7 +2,7 @@ import type { Comment, CommentEndpoints } from '@carehome/contract/comments';
 import { commentModerationEndpoints } from '@carehome/contract/reports';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
-import { ModerationMenu } from '../ModerationMenu';
+import { ModerationMenu } from '../moderation/ModerationMenu';
 
 export function CommentMenu({ comment, endpoints }: { comment: Comment; endpoints: CommentEndpoints }) {
     const { t } = useTranslation('moderation');

@@ -7,11 +7,11 @@ import { useComments } from '../../hooks/useComments';
 import { useMoment } from '../../hooks/useMoment';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
-import { LoadingState } from '../LoadingState';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { Button } from '../kit/Button';
+import { ErrorBanner } from '../kit/page/ErrorBanner';
+import { LoadingState } from '../kit/page/LoadingState';
 import { CommentMenu } from './CommentMenu';
 
 export interface CommentsProps {

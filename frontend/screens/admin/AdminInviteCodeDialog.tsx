@@ -1,11 +1,11 @@
 import type { SentInvite } from '@carehome/contract/invites';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { CodeToCopy } from '../../components/CodeToCopy';
-import { Dialog } from '../../components/Dialog';
+import { AppText } from '../../components/kit/AppText';
+import { Button } from '../../components/kit/Button';
+import { CodeToCopy } from '../../components/kit/CodeToCopy';
+import { Dialog } from '../../components/kit/dialogs/Dialog';
 import { useMe } from '../../hooks/useAccount';
-import { dayKey, formatDay } from '../../services/TimeFormat';
+import { dayKey, formatDay } from '../../services/text/TimeFormat';
 
 export function AdminInviteCodeDialog({ invite, onClose }: { invite: SentInvite; onClose: () => void }) {
     const { t } = useTranslation(['admin', 'common']);

@@ -3,14 +3,14 @@ import { day } from '@carehome/contract/fields';
 import { role } from '@carehome/contract/roles';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/kit/AppText';
+import { Card } from '../../components/kit/Card';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { PagedList } from '../../components/kit/page/PagedList';
+import { Screen } from '../../components/kit/page/Screen';
 import { useMe } from '../../hooks/useAccount';
 import { useList } from '../../hooks/useList';
-import { formatDay, formatMoment } from '../../services/TimeFormat';
+import { formatDay, formatMoment } from '../../services/text/TimeFormat';
 import { space } from '../../styles/scales';
 
 function LogCard({ record }: { record: AuditRecord }) {

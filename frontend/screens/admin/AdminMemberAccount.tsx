@@ -4,17 +4,17 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DeletionRecordRow } from '../../components/DeletionRecordRow';
-import { Dialog } from '../../components/Dialog';
-import { DialogButtons } from '../../components/DialogButtons';
-import { EmailField } from '../../components/EmailField';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { TabletsOfCarer } from '../../components/TabletsOfCarer';
+import { ConfirmDialog } from '../../components/kit/dialogs/ConfirmDialog';
+import { Dialog } from '../../components/kit/dialogs/Dialog';
+import { DialogButtons } from '../../components/kit/dialogs/DialogButtons';
+import { EmailField } from '../../components/kit/fields/EmailField';
+import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
+import { Row } from '../../components/kit/Row';
+import { RowGroup } from '../../components/kit/RowGroup';
 import { useConnection } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
+import { AdminCarerTablets } from './AdminCarerTablets';
+import { AdminDeletionRecordRow } from './AdminDeletionRecordRow';
 import { useAdminMemberWrite } from './useAdminMemberWrite';
 
 interface DialogProps {
@@ -67,7 +67,7 @@ function StandingDialog({ member, verb, onClose }: DialogProps & { verb: 'remove
             onConfirm={() => write.send({ params: { id: member.id } })}
             onClose={onClose}
         >
-            {verb === 'remove' && <TabletsOfCarer memberId={member.id} />}
+            {verb === 'remove' && <AdminCarerTablets memberId={member.id} />}
         </ConfirmDialog>
     );
 }
@@ -87,7 +87,7 @@ export function AdminMemberAccount({ member }: { member: Member }) {
                 )}
                 {!removed && <Row icon={AtSign} label={t('members.changeAddress')} {...opens('address')} />}
                 {!removed && <Row icon={UserRoundX} tone="alert" label={t('members.remove')} {...opens('remove')} />}
-                {removed && <DeletionRecordRow member={member} />}
+                {removed && <AdminDeletionRecordRow member={member} />}
             </RowGroup>
             {open === 'address' && <AddressDialog member={member} onClose={close} />}
             {open && open !== 'address' && <StandingDialog member={member} verb={open} onClose={close} />}

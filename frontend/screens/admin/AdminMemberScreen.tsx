@@ -1,9 +1,9 @@
 import { memberEndpoints } from '@carehome/contract/members';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { MemberCard } from '../../components/MemberCard';
-import { Screen } from '../../components/Screen';
+import { ErrorState } from '../../components/kit/page/ErrorState';
+import { LoadingState } from '../../components/kit/page/LoadingState';
+import { Screen } from '../../components/kit/page/Screen';
+import { MemberCard } from '../../components/people/MemberCard';
 import { useItem } from '../../hooks/useItem';
 import { AdminMemberAccess } from './AdminMemberAccess';
 import { AdminMemberAccount } from './AdminMemberAccount';

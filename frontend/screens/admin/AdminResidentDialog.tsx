@@ -1,9 +1,9 @@
 import { newResident, residentEndpoints, type Resident } from '@carehome/contract/residents';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/Dialog';
-import { DialogButtons } from '../../components/DialogButtons';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Field } from '../../components/Field';
+import { Dialog } from '../../components/kit/dialogs/Dialog';
+import { DialogButtons } from '../../components/kit/dialogs/DialogButtons';
+import { Field } from '../../components/kit/fields/Field';
+import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
 import { useForm } from '../../hooks/useForm';
 import { useWrite } from '../../hooks/useWrite';
 

@@ -6,11 +6,11 @@ import Tablet from 'lucide-react-native/icons/tablet';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
-import { DeletionRow } from '../../components/DeletionRow';
-import { ModerationRow } from '../../components/ModerationRow';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { TabScreen } from '../../components/TabScreen';
+import { Row } from '../../components/kit/Row';
+import { RowGroup } from '../../components/kit/RowGroup';
+import { TabScreen } from '../../components/shell/TabScreen';
+import { AdminDeletionRow } from './AdminDeletionRow';
+import { AdminModerationRow } from './AdminModerationRow';
 import { AdminWarnings } from './AdminWarnings';
 
 export function AdminScreen() {
@@ -36,8 +36,8 @@ export function AdminScreen() {
                 />
             </RowGroup>
             <RowGroup title={t('records')}>
-                <ModerationRow />
-                <DeletionRow />
+                <AdminModerationRow />
+                <AdminDeletionRow />
                 <Row icon={ScrollText} {...page('log')} />
             </RowGroup>
         </TabScreen>

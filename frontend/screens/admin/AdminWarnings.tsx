@@ -1,9 +1,9 @@
 import { statusEndpoints } from '@carehome/contract/status';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/kit/Banner';
 import { useMe } from '../../hooks/useAccount';
 import { useItem } from '../../hooks/useItem';
-import { dayKey, formatDay } from '../../services/TimeFormat';
+import { dayKey, formatDay } from '../../services/text/TimeFormat';
 
 export function AdminWarnings() {
     const { t } = useTranslation('admin');

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../components/AppText';
-import { IconTile } from '../../components/IconTile';
-import { ScreenBody } from '../../components/ScreenBody';
+import { AppText } from '../../components/kit/AppText';
+import { IconTile } from '../../components/kit/IconTile';
+import { ScreenBody } from '../../components/kit/page/ScreenBody';
 import { space } from '../../styles/scales';
 
 interface Props {

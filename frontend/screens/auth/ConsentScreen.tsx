@@ -8,16 +8,16 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { DeletionRequestPanel } from '../../components/DeletionRequestPanel';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Field } from '../../components/Field';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
+import { DeletionRequestPanel } from '../../components/deletion/DeletionRequestPanel';
+import { Button } from '../../components/kit/Button';
+import { Field } from '../../components/kit/fields/Field';
+import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
+import { Row } from '../../components/kit/Row';
+import { RowGroup } from '../../components/kit/RowGroup';
 import { useApi, useMe } from '../../hooks/useAccount';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useForm } from '../../hooks/useForm';
-import { accounts } from '../../services/AccountService';
+import { accounts } from '../../services/account/AccountService';
 import { AuthFrame } from './AuthFrame';
 
 const SECTIONS = [

@@ -2,12 +2,12 @@ import { authEndpoints, codeRequest } from '@carehome/contract/auth';
 import { router } from 'expo-router';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { EmailField } from '../../components/EmailField';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { EmailField } from '../../components/kit/fields/EmailField';
+import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
 import { useForm } from '../../hooks/useForm';
-import { publicApi } from '../../services/ApiClient';
+import { publicApi } from '../../services/api/ApiClient';
 import { useSession } from '../../store/sessionStore';
 import { AuthFrame } from './AuthFrame';
 

@@ -2,12 +2,12 @@ import { tabletEndpoints, tabletSignIn } from '@carehome/contract/tablets';
 import { router } from 'expo-router';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Field } from '../../components/Field';
+import { Button } from '../../components/kit/Button';
+import { Field } from '../../components/kit/fields/Field';
+import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
 import { useForm } from '../../hooks/useForm';
-import { publicApi } from '../../services/ApiClient';
-import { deviceName } from '../../services/DeviceName';
+import { deviceName } from '../../services/account/DeviceName';
+import { publicApi } from '../../services/api/ApiClient';
 import { AuthFrame } from './AuthFrame';
 import { useAuthSession } from './useAuthSession';
 

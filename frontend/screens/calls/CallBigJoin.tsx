@@ -1,7 +1,7 @@
 import Video from 'lucide-react-native/icons/video';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/kit/AppText';
+import { Icon } from '../../components/kit/Icon';
+import { Touchable } from '../../components/kit/Touchable';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 

@@ -7,12 +7,12 @@ import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/kit/AppText';
+import { Icon } from '../../components/kit/Icon';
+import { Touchable } from '../../components/kit/Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { CallDevices, OwnMedia } from '../../services/calls/CallDevices';
-import { goBack } from '../../services/Navigation';
+import { goBack } from '../../services/runtime/Navigation';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 

@@ -4,12 +4,12 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/kit/AppText';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { Dialog } from '../../components/kit/dialogs/Dialog';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { Screen } from '../../components/kit/page/Screen';
 import type { OwnMedia } from '../../services/calls/CallDevices';
 
 type Problems = OwnMedia['problems'];

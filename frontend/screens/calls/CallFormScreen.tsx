@@ -1,9 +1,9 @@
 import { callEndpoints } from '@carehome/contract/calls';
 import { limits } from '@carehome/contract/limits';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
+import { ErrorState } from '../../components/kit/page/ErrorState';
+import { LoadingState } from '../../components/kit/page/LoadingState';
+import { Screen } from '../../components/kit/page/Screen';
 import { useList } from '../../hooks/useList';
 import { useResident } from '../../hooks/useResidents';
 import { useWholeList } from '../../hooks/useWholeList';

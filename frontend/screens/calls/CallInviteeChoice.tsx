@@ -5,12 +5,12 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { Cluster } from '../../components/Cluster';
-import { FieldError } from '../../components/FieldError';
-import { SearchPill } from '../../components/SearchPill';
-import { searchPeople } from '../../services/PeopleSearch';
+import { AppText } from '../../components/kit/AppText';
+import { Cluster } from '../../components/kit/Cluster';
+import { Chip } from '../../components/kit/fields/Chip';
+import { FieldError } from '../../components/kit/fields/FieldError';
+import { SearchPill } from '../../components/kit/fields/SearchPill';
+import { searchPeople } from '../../services/text/PeopleSearch';
 import { space } from '../../styles/scales';
 
 const STAFF_OFFERED = 6;

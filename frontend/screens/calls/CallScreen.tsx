@@ -1,8 +1,8 @@
 import { callEndpoints } from '@carehome/contract/calls';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
+import { ErrorState } from '../../components/kit/page/ErrorState';
+import { LoadingState } from '../../components/kit/page/LoadingState';
+import { Screen } from '../../components/kit/page/Screen';
 import { useItem } from '../../hooks/useItem';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useCallStore } from '../../store/callStore';

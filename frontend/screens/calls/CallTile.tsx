@@ -1,9 +1,9 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
+import { AppText } from '../../components/kit/AppText';
+import { Icon } from '../../components/kit/Icon';
+import { Avatar } from '../../components/people/Avatar';
 import type { Participant } from '../../services/calls/CallSession';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';

@@ -1,5 +1,5 @@
 import { i18n } from '../../locales/i18n';
-import { dayKey, deviceZone, formatClock, formatDay, wallClock, type Instant } from '../../services/TimeFormat';
+import { dayKey, deviceZone, formatClock, formatDay, wallClock, type Instant } from '../../services/text/TimeFormat';
 
 const reading = (instant: Instant, zone: string) => dayKey(instant, zone) + wallClock(instant, zone);
 

@@ -2,10 +2,10 @@ import Image from 'lucide-react-native/icons/image';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { DeletionRequestPanel } from '../../components/DeletionRequestPanel';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
+import { DeletionRequestPanel } from '../../components/deletion/DeletionRequestPanel';
+import { Screen } from '../../components/kit/page/Screen';
+import { Row } from '../../components/kit/Row';
+import { RowGroup } from '../../components/kit/RowGroup';
 
 export function DeletionOwnScreen() {
     const { t } = useTranslation('deletion');

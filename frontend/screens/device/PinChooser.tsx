@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-import { choosePin, isGuessable } from '../../services/PinService';
+import { Screen } from '../../components/kit/page/Screen';
+import { choosePin, isGuessable } from '../../services/account/PinService';
 import { PinPad } from './PinPad';
 
 interface Props {

@@ -2,11 +2,11 @@ import Delete from 'lucide-react-native/icons/delete';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { describeError } from '../../services/ErrorText';
-import { PIN_LENGTH } from '../../services/PinService';
+import { AppText } from '../../components/kit/AppText';
+import { Icon } from '../../components/kit/Icon';
+import { Touchable } from '../../components/kit/Touchable';
+import { PIN_LENGTH } from '../../services/account/PinService';
+import { describeError } from '../../services/api/ErrorText';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 

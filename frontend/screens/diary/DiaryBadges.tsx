@@ -3,8 +3,8 @@ import type { Wording } from '@carehome/contract/entryContent';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
-import { Cluster } from '../../components/Cluster';
+import { Badge } from '../../components/kit/Badge';
+import { Cluster } from '../../components/kit/Cluster';
 import { CATEGORY_LOOK } from '../../constants/categories';
 
 /** What an entry, a version or a queued note says besides its text and its photo. */

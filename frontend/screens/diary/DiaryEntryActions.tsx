@@ -8,13 +8,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Cluster } from '../../components/Cluster';
-import { ReasonDialog } from '../../components/ReasonDialog';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { Cluster } from '../../components/kit/Cluster';
+import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
 import { useAccount } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
-import { storeEntry } from '../../services/DiaryCache';
+import { storeEntry } from '../../services/cache/DiaryCache';
 import { DiaryRefileDialog } from './DiaryRefileDialog';
 
 export function DiaryEntryActions({ entry, right }: { entry: Entry; right: EditRight }) {

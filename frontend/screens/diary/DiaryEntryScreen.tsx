@@ -7,23 +7,23 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { MemberAvatar } from '../../components/MemberAvatar';
-import { Card } from '../../components/Card';
 import { CommentComposer } from '../../components/comments/CommentComposer';
 import { CommentThread } from '../../components/comments/CommentThread';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { MediaPhoto } from '../../components/MediaPhoto';
-import { ReportButton } from '../../components/ReportButton';
-import { Screen } from '../../components/Screen';
-import { useScrollContent } from '../../components/ScreenBody';
+import { AppText } from '../../components/kit/AppText';
+import { Card } from '../../components/kit/Card';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { ErrorState } from '../../components/kit/page/ErrorState';
+import { LoadingState } from '../../components/kit/page/LoadingState';
+import { Screen } from '../../components/kit/page/Screen';
+import { useScrollContent } from '../../components/kit/page/ScreenBody';
+import { MediaPhoto } from '../../components/media/MediaPhoto';
+import { ReportButton } from '../../components/moderation/ReportButton';
 import { useMe } from '../../hooks/useAccount';
 import { useEntry } from '../../hooks/useDiary';
 import { useResident } from '../../hooks/useResidents';
 import { useServerNow } from '../../hooks/useServerNow';
 import { radius, space } from '../../styles/scales';
+import { DiaryAuthorAvatar } from './DiaryAuthorAvatar';
 import { DiaryEntryActions } from './DiaryEntryActions';
 import { DiaryEntryHeading, DiaryEntryNotes, DiaryEntryText } from './DiaryEntryParts';
 
@@ -89,7 +89,7 @@ function OpenEntry({ entry }: { entry: Entry }) {
                     )}
                     {entry.author_id && entry.author_name && (
                         <View style={styles.line}>
-                            <MemberAvatar id={entry.author_id} name={entry.author_name} size={36} />
+                            <DiaryAuthorAvatar id={entry.author_id} name={entry.author_name} size={36} />
                             <AppText variant="label" style={styles.fill}>
                                 {entry.author_name}
                             </AppText>

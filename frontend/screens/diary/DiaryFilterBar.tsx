@@ -1,12 +1,12 @@
 import { category, type Category } from '@carehome/contract/entryContent';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { ChoiceChips } from '../../components/ChoiceChips';
+import { Banner } from '../../components/kit/Banner';
+import { ChoiceChips } from '../../components/kit/fields/ChoiceChips';
 import { CATEGORY_LOOK } from '../../constants/categories';
 import { useTheme } from '../../contexts/ThemeContext';
-import type { DiaryFilter } from '../../services/DiaryFilter';
-import { formatDay } from '../../services/TimeFormat';
+import type { DiaryFilter } from '../../services/cache/DiaryFilter';
+import { formatDay } from '../../services/text/TimeFormat';
 
 interface Props {
     filter: DiaryFilter;

@@ -9,21 +9,21 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { FlatList } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { PendingNoteCard } from '../../components/PendingNoteCard';
+import { AppText } from '../../components/kit/AppText';
+import { Banner } from '../../components/kit/Banner';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { PagedList } from '../../components/kit/page/PagedList';
 import { useMe } from '../../hooks/useAccount';
 import { useDiary } from '../../hooks/useDiary';
 import { usePendingNotes } from '../../hooks/useOutbox';
 import { useServerNow } from '../../hooks/useServerNow';
-import { isFiltering, type DiaryFilter } from '../../services/DiaryFilter';
-import { dayHeading, dayKey, formatMoment } from '../../services/TimeFormat';
+import { isFiltering, type DiaryFilter } from '../../services/cache/DiaryFilter';
+import { dayHeading, dayKey, formatMoment } from '../../services/text/TimeFormat';
 import { space } from '../../styles/scales';
 import { DiaryEntryCard } from './DiaryEntryCard';
 import { DiaryFilterBar } from './DiaryFilterBar';
 import { withDayHeadings, type DiaryRow } from './DiaryRows';
+import { PendingNoteCard } from './unsent/PendingNoteCard';
 import { useDiaryUnread } from './useDiaryUnread';
 
 interface Props {

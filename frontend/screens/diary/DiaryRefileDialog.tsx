@@ -4,16 +4,16 @@ import { foldForSearch } from '@carehome/contract/text';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Dialog } from '../../components/Dialog';
-import { PersonRow } from '../../components/PersonRow';
-import { ReasonDialog } from '../../components/ReasonDialog';
-import { SearchPill } from '../../components/SearchPill';
+import { AppText } from '../../components/kit/AppText';
+import { Dialog } from '../../components/kit/dialogs/Dialog';
+import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
+import { SearchPill } from '../../components/kit/fields/SearchPill';
+import { PersonRow } from '../../components/people/PersonRow';
 import { useAccount } from '../../hooks/useAccount';
 import { useResidents } from '../../hooks/useResidents';
-import { roomName } from '../../services/ResidentText';
-import { inBackground } from '../../services/Background';
-import { reloadEntry, storeEntry } from '../../services/DiaryCache';
+import { reloadEntry, storeEntry } from '../../services/cache/DiaryCache';
+import { inBackground } from '../../services/runtime/Background';
+import { roomName } from '../../services/text/ResidentText';
 
 export function DiaryRefileDialog({ entry, onClose }: { entry: Entry; onClose(): void }) {
     const { t } = useTranslation(['diary', 'common']);

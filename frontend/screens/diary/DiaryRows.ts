@@ -1,6 +1,6 @@
 import type { Entry } from '@carehome/contract/diary';
 import type { PendingNote } from '../../hooks/useOutbox';
-import { dayKey } from '../../services/TimeFormat';
+import { dayKey } from '../../services/text/TimeFormat';
 
 type DatedRow = { id: string; day: string; entry?: Entry };
 export type DiaryRow = DatedRow | { id: string; note: PendingNote };

@@ -7,7 +7,7 @@ import { useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import type { ListResult } from '../../hooks/useList';
 import { useWrite } from '../../hooks/useWrite';
-import { inBackground } from '../../services/Background';
+import { inBackground } from '../../services/runtime/Background';
 
 const FIRST_SCREENFUL = 3;
 const DEEPEST_SEARCH = 300;

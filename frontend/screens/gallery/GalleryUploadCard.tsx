@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { PickedPhotoPreview } from '../../components/PickedPhotoPreview';
-import { UploadStatus } from '../../components/UploadStatus';
+import { AppText } from '../../components/kit/AppText';
+import { Card } from '../../components/kit/Card';
+import { PickedPhotoPreview } from '../../components/media/PickedPhotoPreview';
+import { UploadStatus } from '../../components/media/UploadStatus';
 import { useUploadQueue } from '../../hooks/useUploads';
 import type { StoredUpload } from '../../services/uploads/UploadFormat';
 import { radius, space } from '../../styles/scales';

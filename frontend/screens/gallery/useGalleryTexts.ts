@@ -1,7 +1,7 @@
 import type { GalleryPhoto } from '@carehome/contract/gallery';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useAccount';
-import { formatMoment } from '../../services/TimeFormat';
+import { formatMoment } from '../../services/text/TimeFormat';
 
 export function useGalleryTexts(photo: GalleryPhoto) {
     const { t } = useTranslation('gallery');

@@ -2,7 +2,7 @@ import type { Post } from '@carehome/contract/posts';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/kit/Button';
 
 export function IntranetCommentsButton({ post, compact }: { post: Post; compact?: boolean }) {
     const { t } = useTranslation('intranet');

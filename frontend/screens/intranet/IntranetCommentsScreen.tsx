@@ -3,8 +3,8 @@ import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { CommentComposer } from '../../components/comments/CommentComposer';
 import { CommentThread } from '../../components/comments/CommentThread';
-import { Screen } from '../../components/Screen';
-import { useScrollContent } from '../../components/ScreenBody';
+import { Screen } from '../../components/kit/page/Screen';
+import { useScrollContent } from '../../components/kit/page/ScreenBody';
 import { IntranetWithPost } from './IntranetWithPost';
 
 export function IntranetCommentsScreen({ id }: { id: string }) {

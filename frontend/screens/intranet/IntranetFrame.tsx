@@ -2,7 +2,7 @@ import { isPostLink } from '@carehome/contract/postLinks';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { useTheme } from '../../contexts/ThemeContext';
-import { inBackground } from '../../services/Background';
+import { inBackground } from '../../services/runtime/Background';
 import type { FrameProps } from './IntranetPage';
 
 const OWN_ADDRESS = 'about:blank';

@@ -1,10 +1,10 @@
 import { toPostLink } from '@carehome/contract/postLinks';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { DialogButtons } from '../../components/DialogButtons';
-import { Field } from '../../components/Field';
+import { Button } from '../../components/kit/Button';
+import { Dialog } from '../../components/kit/dialogs/Dialog';
+import { DialogButtons } from '../../components/kit/dialogs/DialogButtons';
+import { Field } from '../../components/kit/fields/Field';
 import { useForm } from '../../hooks/useForm';
 
 /** A stretch of the editor's text, and what it links to so far. */

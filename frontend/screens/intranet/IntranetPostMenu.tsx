@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import { useTranslation } from 'react-i18next';
-import { ModerationMenu } from '../../components/ModerationMenu';
+import { ModerationMenu } from '../../components/moderation/ModerationMenu';
 import { useAccount } from '../../hooks/useAccount';
 import { useWrite } from '../../hooks/useWrite';
 

@@ -1,7 +1,7 @@
 import type { Post } from '@carehome/contract/posts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/kit/page/Screen';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useMoment } from '../../hooks/useMoment';
 import { column, space } from '../../styles/scales';

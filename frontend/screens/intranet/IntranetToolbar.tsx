@@ -8,9 +8,9 @@ import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EnrichedTextInputInstance, OnChangeStateEvent } from 'react-native-enriched-html';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../../components/kit/Icon';
+import { IconButton } from '../../components/kit/IconButton';
+import { Touchable } from '../../components/kit/Touchable';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { ErrorState } from '../../components/kit/page/ErrorState';
+import { LoadingState } from '../../components/kit/page/LoadingState';
+import { Screen } from '../../components/kit/page/Screen';
 import { usePost } from '../../hooks/usePosts';
 
 /** Stands in for a post's screen while the post loads, and once it is gone. */

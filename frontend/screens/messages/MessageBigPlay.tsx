@@ -1,9 +1,9 @@
 import type { VideoMessage } from '@carehome/contract/messages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/kit/AppText';
+import { Badge } from '../../components/kit/Badge';
+import { Touchable } from '../../components/kit/Touchable';
 import { useMe } from '../../hooks/useAccount';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';

@@ -2,9 +2,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Banner } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { EmptyState } from '../../components/kit/page/EmptyState';
 import type { CameraProblem } from './MessageCameraTypes';
 
 export function MessageCameraHelp({ problem, onRetry }: { problem: CameraProblem; onRetry: () => void }) {

@@ -1,8 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LeaveGuard } from '../../components/LeaveGuard';
-import { Screen } from '../../components/Screen';
+import { LeaveGuard } from '../../components/kit/dialogs/LeaveGuard';
+import { Screen } from '../../components/kit/page/Screen';
 import { useResident } from '../../hooks/useResidents';
 import { useUploadQueue } from '../../hooks/useUploads';
 import type { Recording } from '../../services/uploads/UploadFormat';

@@ -1,13 +1,13 @@
 import { messageEndpoints, type VideoMessage } from '@carehome/contract/messages';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
-import { MediaActions } from '../../components/MediaActions';
-import { MediaMissing } from '../../components/MediaMissing';
-import { MessagePlayer } from '../../components/MessagePlayer';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/kit/page/Screen';
+import { MediaActions } from '../../components/media/MediaActions';
+import { MediaMissing } from '../../components/media/MediaMissing';
+import { MessagePlayer } from '../../components/media/MessagePlayer';
 import { useAccount, useMe } from '../../hooks/useAccount';
 import { useItem } from '../../hooks/useItem';
-import { inBackground } from '../../services/Background';
+import { inBackground } from '../../services/runtime/Background';
 import { isNewTo, originOf } from './MessageTexts';
 
 export function MessageScreen({ id }: { id: string }) {

@@ -1,7 +1,7 @@
 import type { Me } from '@carehome/contract/me';
 import type { VideoMessage } from '@carehome/contract/messages';
 import { i18n } from '../../locales/i18n';
-import { formatMoment } from '../../services/TimeFormat';
+import { formatMoment } from '../../services/text/TimeFormat';
 
 /** "2:05" */
 export const formatLength = (seconds: number): string =>

@@ -1,8 +1,8 @@
 import { limits } from '@carehome/contract/limits';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { noteActivity } from '../../services/IdleLock';
-import { discardFile } from '../../services/LocalFile';
+import { discardFile } from '../../services/media/LocalFile';
+import { noteActivity } from '../../services/runtime/Activity';
 import type { Recording } from '../../services/uploads/UploadFormat';
 import type { CameraHandle, CameraProblem } from './MessageCameraTypes';
 

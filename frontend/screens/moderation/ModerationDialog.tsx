@@ -1,7 +1,7 @@
 import { reportEndpoints, type Report, type ReportOutcome } from '@carehome/contract/reports';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { ReasonDialog } from '../../components/ReasonDialog';
+import { ConfirmDialog } from '../../components/kit/dialogs/ConfirmDialog';
+import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
 import { useAccount } from '../../hooks/useAccount';
 import { useWrite } from '../../hooks/useWrite';
 

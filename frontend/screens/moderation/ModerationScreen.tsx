@@ -1,9 +1,9 @@
 import type { QueuedReport } from '@carehome/contract/reports';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { PagedList } from '../../components/kit/page/PagedList';
+import { Screen } from '../../components/kit/page/Screen';
 import { useReportQueue } from '../../hooks/useReports';
 import { ModerationCard } from './ModerationCard';
 

@@ -2,8 +2,8 @@ import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { MessagePlayer } from '../../components/MessagePlayer';
+import { Button } from '../../components/kit/Button';
+import { MessagePlayer } from '../../components/media/MessagePlayer';
 import { radius } from '../../styles/scales';
 
 /** Waits for a tap, since the player starts at once. */

@@ -7,20 +7,20 @@ import {
 import { isStaff } from '@carehome/contract/roles';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { LoadingState } from '../../components/LoadingState';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { ToggleRow } from '../../components/ToggleRow';
+import { AppText } from '../../components/kit/AppText';
+import { Banner } from '../../components/kit/Banner';
+import { ToggleRow } from '../../components/kit/fields/ToggleRow';
+import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
+import { LoadingState } from '../../components/kit/page/LoadingState';
+import { Screen } from '../../components/kit/page/Screen';
+import { RowGroup } from '../../components/kit/RowGroup';
 import { useAccount, useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { useNotificationSettings } from '../../hooks/useNotifications';
 import { useWrite } from '../../hooks/useWrite';
-import { inBackground } from '../../services/Background';
 import { askPermission } from '../../services/notifications/NotificationService';
 import { tray } from '../../services/notifications/NotificationTray';
+import { inBackground } from '../../services/runtime/Background';
 import { useNotificationStore } from '../../store/notificationStore';
 import { NOTIFICATION_ICONS } from './NotificationIcons';
 

@@ -1,18 +1,18 @@
 import { authEndpoints, type Session } from '@carehome/contract/auth';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
-import { Cluster } from '../../components/Cluster';
-import { ConfirmButton } from '../../components/ConfirmButton';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/kit/AppText';
+import { Badge } from '../../components/kit/Badge';
+import { Card } from '../../components/kit/Card';
+import { Cluster } from '../../components/kit/Cluster';
+import { ConfirmButton } from '../../components/kit/dialogs/ConfirmButton';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { PagedList } from '../../components/kit/page/PagedList';
+import { Screen } from '../../components/kit/page/Screen';
 import { useMe } from '../../hooks/useAccount';
 import { useList } from '../../hooks/useList';
 import { useWrite } from '../../hooks/useWrite';
-import { formatMoment } from '../../services/TimeFormat';
+import { formatMoment } from '../../services/text/TimeFormat';
 
 function SessionCard({ session }: { session: Session }) {
     const { t } = useTranslation('profile');

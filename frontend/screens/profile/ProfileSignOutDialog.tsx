@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Banner } from '../../components/kit/Banner';
+import { ConfirmDialog } from '../../components/kit/dialogs/ConfirmDialog';
 import { useUnsentCount } from '../../hooks/useOutbox';
-import { accounts } from '../../services/AccountService';
+import { accounts } from '../../services/account/AccountService';
 
 export function ProfileSignOutDialog({ onClose }: { onClose: () => void }) {
     const { t } = useTranslation('profile');

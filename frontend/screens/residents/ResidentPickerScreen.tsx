@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoMatches } from '../../components/NoMatches';
-import { NoResidents } from '../../components/NoResidents';
-import { PagedList } from '../../components/PagedList';
-import { PersonRow } from '../../components/PersonRow';
-import { Screen } from '../../components/Screen';
-import { SearchPill } from '../../components/SearchPill';
+import { SearchPill } from '../../components/kit/fields/SearchPill';
+import { NoMatches } from '../../components/kit/page/NoMatches';
+import { PagedList } from '../../components/kit/page/PagedList';
+import { Screen } from '../../components/kit/page/Screen';
+import { PersonRow } from '../../components/people/PersonRow';
+import { NoResidents } from '../../components/shell/NoResidents';
 import { useCurrentResident, useResidentList } from '../../hooks/useResidents';
-import { accounts } from '../../services/AccountService';
-import { inBackground } from '../../services/Background';
-import { goBack } from '../../services/Navigation';
-import { residentDetail, searchResidents } from '../../services/ResidentText';
+import { accounts } from '../../services/account/AccountService';
+import { inBackground } from '../../services/runtime/Background';
+import { goBack } from '../../services/runtime/Navigation';
+import { residentDetail, searchResidents } from '../../services/text/ResidentText';
 
 export function ResidentPickerScreen() {
     const { t } = useTranslation('residents');

@@ -2,12 +2,12 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/kit/Button';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { Screen } from '../../components/kit/page/Screen';
 import { ThemeProvider } from '../../contexts/ThemeContext';
-import { reportError } from '../../services/CrashReports';
-import { HOME } from '../../services/Navigation';
+import { reportError } from '../../services/runtime/CrashReports';
+import { HOME } from '../../services/runtime/Navigation';
 import { ShellFrame } from './ShellFrame';
 
 function Crash({ error, retry, children }: ErrorBoundaryProps & { children?: ReactNode }) {

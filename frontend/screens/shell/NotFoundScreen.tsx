@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { Screen } from '../../components/kit/page/Screen';
 
 export function NotFoundScreen() {
     const { t } = useTranslation();

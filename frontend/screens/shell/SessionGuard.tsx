@@ -1,7 +1,7 @@
 import { Redirect, useGlobalSearchParams, useSegments, type Href } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { LoadingState } from '../../components/LoadingState';
-import { HOME } from '../../services/Navigation';
+import { LoadingState } from '../../components/kit/page/LoadingState';
+import { HOME } from '../../services/runtime/Navigation';
 import { useSession } from '../../store/sessionStore';
 
 const PLACES = { signed_out: '/sign-in', locked: '/unlock', consenting: '/consent', signed_in: HOME } as const;

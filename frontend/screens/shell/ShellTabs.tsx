@@ -2,11 +2,11 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { RoleGuard } from '../../components/RoleGuard';
 import { TABS } from '../../constants/tabs';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useMe } from '../../hooks/useAccount';
 import { WIDE_FROM } from '../../styles/scales';
+import { RoleGuard } from './RoleGuard';
 import { ShellTabBar } from './ShellTabBar';
 
 /** On the web a tab that is left only goes behind the others, where the keyboard would still walk through it. */

@@ -2,16 +2,16 @@ import { residentEndpoints, type Resident } from '@carehome/contract/residents';
 import { tabletEndpoints, type TabletCode } from '@carehome/contract/tablets';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { CodeToCopy } from '../../components/CodeToCopy';
-import { Dialog } from '../../components/Dialog';
-import { DialogButtons } from '../../components/DialogButtons';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { AppText } from '../../components/kit/AppText';
+import { Button } from '../../components/kit/Button';
+import { CodeToCopy } from '../../components/kit/CodeToCopy';
+import { Dialog } from '../../components/kit/dialogs/Dialog';
+import { DialogButtons } from '../../components/kit/dialogs/DialogButtons';
+import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
 import { useMe } from '../../hooks/useAccount';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWrite } from '../../hooks/useWrite';
-import { formatClock } from '../../services/TimeFormat';
+import { formatClock } from '../../services/text/TimeFormat';
 
 export function TabletCodeDialog({ resident: { id, name }, onClose }: { resident: Resident; onClose: () => void }) {
     const { t } = useTranslation(['tablets', 'common']);

@@ -1,15 +1,15 @@
 import type { Resident } from '@carehome/contract/residents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { NoMatches } from '../../components/NoMatches';
-import { NoResidents } from '../../components/NoResidents';
-import { PagedList } from '../../components/PagedList';
-import { PersonRow } from '../../components/PersonRow';
-import { Screen } from '../../components/Screen';
-import { SearchPill } from '../../components/SearchPill';
+import { AppText } from '../../components/kit/AppText';
+import { SearchPill } from '../../components/kit/fields/SearchPill';
+import { NoMatches } from '../../components/kit/page/NoMatches';
+import { PagedList } from '../../components/kit/page/PagedList';
+import { Screen } from '../../components/kit/page/Screen';
+import { PersonRow } from '../../components/people/PersonRow';
+import { NoResidents } from '../../components/shell/NoResidents';
 import { useResidentList } from '../../hooks/useResidents';
-import { residentDetail, searchResidents } from '../../services/ResidentText';
+import { residentDetail, searchResidents } from '../../services/text/ResidentText';
 import { TabletCodeDialog } from './TabletCodeDialog';
 
 export function TabletCodeScreen() {

@@ -1,9 +1,9 @@
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { TabletCard } from '../../components/TabletCard';
+import { EmptyState } from '../../components/kit/page/EmptyState';
+import { PagedList } from '../../components/kit/page/PagedList';
+import { Screen } from '../../components/kit/page/Screen';
+import { TabletCard } from '../../components/tablets/TabletCard';
 import { useTablets } from '../../hooks/useTablets';
 
 export function TabletListScreen() {

@@ -1,6 +1,6 @@
 import type { CallSignal, IceServer } from '@carehome/contract/callSignals';
 import { Mutex } from 'async-mutex';
-import { inBackground } from '../Background';
+import { inBackground } from '../runtime/Background';
 import type { TrackKind, Tracks } from './CallDevices';
 import { createConnection } from './CallPlatform';
 

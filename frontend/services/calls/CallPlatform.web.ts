@@ -1,4 +1,4 @@
-import { inBackground } from '../Background';
+import { inBackground } from '../runtime/Background';
 import type * as phone from './CallPlatform';
 
 export const createConnection: typeof phone.createConnection = (configuration) => new RTCPeerConnection(configuration);

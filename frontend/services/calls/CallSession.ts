@@ -1,9 +1,9 @@
 import { callNews, relayedSignal, type CallNews, type CallSeat, type IceServer } from '@carehome/contract/callSignals';
 import type { Envelope } from '@carehome/contract/events';
 import { createStore } from 'zustand';
-import { inBackground } from '../Background';
-import { noteActivity } from '../IdleLock';
-import { socket } from '../SocketService';
+import { socket } from '../api/SocketService';
+import { noteActivity } from '../runtime/Activity';
+import { inBackground } from '../runtime/Background';
 import type { Mesh } from './CallConnection';
 import { CallDevices, NO_MEDIA, type OwnMedia, type Tracks } from './CallDevices';
 import { CallLink, type LinkStatus } from './CallLink';

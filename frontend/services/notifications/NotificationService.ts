@@ -10,11 +10,11 @@ import * as z from 'zod';
 import { i18n } from '../../locales/i18n';
 import { useNotificationStore } from '../../store/notificationStore';
 import { useResidentStore } from '../../store/residentStore';
-import type { Account } from '../Account';
-import { accounts } from '../AccountService';
-import { inBackground } from '../Background';
-import { withLock } from '../DeviceLock';
-import { HOME } from '../Navigation';
+import type { Account } from '../account/Account';
+import { accounts } from '../account/AccountService';
+import { inBackground } from '../runtime/Background';
+import { HOME } from '../runtime/Navigation';
+import { withMutex } from '../storage/Mutex';
 import { tray, type TrayItem } from './NotificationTray';
 
 /** A reminder that an earlier release scheduled may be tapped in this one. */
@@ -79,7 +79,7 @@ export const followTaps = (account: Account): (() => void) =>
 
 /** These reach a closed app. They replace those scheduled before. */
 export function scheduleCallReminders(account: Account, calls: Call[]): Promise<void> {
-    return withLock('call-reminders', () => {
+    return withMutex('call-reminders', () => {
         const reminders = calls.map((call) => ({
             ...trayItem(account, {
                 type: 'call_reminder',
@@ -92,5 +92,5 @@ export function scheduleCallReminders(account: Account, calls: Call[]): Promise<
 }
 
 accounts.onWipe((_account, reason) => {
-    if (reason === 'signed_out' && !accounts.active()) inBackground(withLock('call-reminders', tray.clear));
+    if (reason === 'signed_out' && !accounts.active()) inBackground(withMutex('call-reminders', tray.clear));
 });

@@ -1,4 +1,4 @@
-import { Signal } from '../Signal';
+import { Signal } from '../runtime/Signal';
 import type { NotificationTray } from './NotificationTray';
 
 const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'denied' } as const;

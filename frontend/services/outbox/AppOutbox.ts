@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { useConnectionStore } from '../../store/connectionStore';
-import type { Account } from '../Account';
-import { accounts } from '../AccountService';
-import { inBackground } from '../Background';
-import { withLock } from '../DeviceLock';
-import { storeEntry } from '../DiaryCache';
-import { uploadMedia } from '../MediaUpload';
-import { socket } from '../SocketService';
+import type { Account } from '../account/Account';
+import { accounts } from '../account/AccountService';
+import { socket } from '../api/SocketService';
+import { storeEntry } from '../cache/DiaryCache';
+import { uploadMedia } from '../media/MediaUpload';
+import { inBackground } from '../runtime/Background';
+import { withMutex } from '../storage/Mutex';
 import { OutboxService } from './OutboxService';
 
 const run = randomUUID();
@@ -17,7 +17,7 @@ export const outboxes = new OutboxService<Account>((account) => ({
     storage: account.storage,
     api: account.api,
     upload: (photoId, file) => uploadMedia(account.api, { client_id: photoId, purpose: 'diary' }, file),
-    lock: withLock,
+    withMutex,
     newId: randomUUID,
     reportError: (error) => inBackground(Promise.reject(error)),
     clock: {

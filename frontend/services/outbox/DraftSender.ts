@@ -1,7 +1,7 @@
 import { diaryEndpoints, type Entry } from '@carehome/contract/diary';
 import { meEndpoints } from '@carehome/contract/me';
 import type { ErrorCode } from '@carehome/contract/refusals';
-import { ApiError, isRefusal } from '../ApiError';
+import { ApiError, isRefusal } from '../api/ApiError';
 import { wordingOf, type Draft, type Note, type Target } from './DraftFormat';
 import {
     attempted,
@@ -69,7 +69,7 @@ export class DraftSender {
     }
 
     private alone(job: string, work: () => Promise<boolean>): Promise<boolean> {
-        return this.survive(() => this.ports.lock(`outbox-${job}-${this.ports.memberId}`, work));
+        return this.survive(() => this.ports.withMutex(`outbox-${job}-${this.ports.memberId}`, work));
     }
 
     private async survive(work: () => Promise<boolean>): Promise<boolean> {

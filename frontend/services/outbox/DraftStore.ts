@@ -40,7 +40,7 @@ export class DraftStore {
 
     /** Every read that leads to a write happens inside this, so that no tab overwrites another. */
     exclusively<Result>(work: () => Promise<Result>): Promise<Result> {
-        return this.ports.lock(`outbox-write-${this.ports.memberId}`, work);
+        return this.ports.withMutex(`outbox-write-${this.ports.memberId}`, work);
     }
 
     /** Takes the lock once for each entry, so that a long queue never keeps Save waiting. */

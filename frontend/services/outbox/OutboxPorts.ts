@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import type { Api } from '../ApiClient';
+import type { Api } from '../api/ApiClient';
 
 export interface PhotoFile {
     bytes: Uint8Array;
@@ -45,7 +45,7 @@ export interface OutboxPorts {
     /** Answers with the media key; the same id gives the same key. */
     upload(photoId: string, file: PhotoFile): Promise<string>;
     /** Holds across browser tabs. */
-    lock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+    withMutex<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
     newId(): string;
     reportError(error: unknown): void;
 }

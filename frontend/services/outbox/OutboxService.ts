@@ -1,5 +1,5 @@
 import type { Entry } from '@carehome/contract/diary';
-import { Signal } from '../Signal';
+import { Signal } from '../runtime/Signal';
 import type { Draft } from './DraftFormat';
 import { Outbox } from './Outbox';
 import type { OutboxPorts } from './OutboxPorts';

@@ -1,4 +1,4 @@
-import { backoff } from '../Backoff';
+import { backoff } from '../api/Backoff';
 import type { OutboxClock } from './OutboxPorts';
 
 const LONGEST_WAIT = 60_000;

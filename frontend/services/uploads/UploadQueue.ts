@@ -4,13 +4,13 @@ import { messageEndpoints } from '@carehome/contract/messages';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import { i18n } from '../../locales/i18n';
-import type { Account } from '../Account';
-import { accounts } from '../AccountService';
-import { isRefusal } from '../ApiError';
-import { inBackground } from '../Background';
-import { withLock } from '../DeviceLock';
-import { uploadMedia, type UploadSource } from '../MediaUpload';
-import { UnreadableError } from '../SealedStorage';
+import type { Account } from '../account/Account';
+import { accounts } from '../account/AccountService';
+import { isRefusal } from '../api/ApiError';
+import { uploadMedia, type UploadSource } from '../media/MediaUpload';
+import { inBackground } from '../runtime/Background';
+import { withMutex } from '../storage/Mutex';
+import { UnreadableError } from '../storage/SealedStorage';
 import type { StoredUpload } from './UploadFormat';
 import { measure, UPLOAD_PREFIX, UploadStore } from './UploadStore';
 import { describeUploadError } from './UploadTexts';
@@ -76,7 +76,7 @@ export class UploadQueue {
         this.running.set(id, stopper);
         this.setProgress(id, 0);
         try {
-            await withLock('upload', () => this.transfer(upload, stopper.signal));
+            await withMutex('upload', () => this.transfer(upload, stopper.signal));
             await this.account.invalidate(LISTS[upload.purpose], { id: upload.residentId });
             await this.store.remove(id);
         } catch (error) {
@@ -107,7 +107,7 @@ export class UploadQueue {
     }
 
     private reload(): Promise<void> {
-        return withLock(`upload-list-${this.account.id}`, async () => {
+        return withMutex(`upload-list-${this.account.id}`, async () => {
             const uploads = await this.store.list();
             this.contents.setState({ uploads: uploads.sort((one, other) => other.createdAt - one.createdAt) });
         });

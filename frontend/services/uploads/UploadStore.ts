@@ -1,6 +1,6 @@
-import { discardFile } from '../LocalFile';
-import type { UploadSource } from '../MediaUpload';
-import { UnreadableError, type SealedStorage } from '../SealedStorage';
+import { discardFile } from '../media/LocalFile';
+import type { UploadSource } from '../media/MediaUpload';
+import { UnreadableError, type SealedStorage } from '../storage/SealedStorage';
 import { storedUpload, type StoredUpload } from './UploadFormat';
 import { joinParts, readPart } from './UploadParts';
 

@@ -1,6 +1,6 @@
 import { i18n } from '../../locales/i18n';
-import { describeError } from '../ErrorText';
-import { StorageFullError } from '../SealedStorage';
+import { describeError } from '../api/ErrorText';
+import { StorageFullError } from '../storage/SealedStorage';
 import type { StoredUpload } from './UploadFormat';
 
 export const describeUploadError = (error: unknown): string =>

@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import type { Queryable, Transaction } from '../../config/Database';
+import type { Queryable, Transaction } from '../../config/database/Database';
 
 // Names come from the catalog, already quoted, and never from a backup file.
 export interface Table {

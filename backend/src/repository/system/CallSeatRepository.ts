@@ -1,7 +1,7 @@
 import type { CallState } from '@carehome/contract/calls';
 import type { CallSeat } from '@carehome/contract/callSignals';
 import sql from 'sql-template-tag';
-import { NOTICE_CHANNEL, type Queryable } from '../../config/Database';
+import { NOTICE_CHANNEL, type Queryable } from '../../config/database/Database';
 import { readOne } from '../Queries';
 
 /** How long a seat waits for its socket to come back. */

@@ -1,7 +1,7 @@
 import type { NewFacility } from '@carehome/contract/auth';
 import type { Invite } from '@carehome/contract/invites';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 import { inviteColumns } from '../InviteRepository';
 import { readOne } from '../Queries';
 

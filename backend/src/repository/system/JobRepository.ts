@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 
 export async function registerJobs(system: Queryable, names: string[]): Promise<void> {
     await system.query(sql`insert into job_runs (name) select unnest(${names}::text[]) on conflict do nothing`);

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 
 interface MailRemoval {
     email: string;

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 
 export const UNFINISHED_HOURS = 24;
 /** Long enough for a device that confirmed a photo and then stayed offline over a holiday. */

@@ -1,6 +1,6 @@
 import { notificationRules, type NotificationType } from '@carehome/contract/notifications';
 import sql from 'sql-template-tag';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 import type { Notice } from './EventRepository';
 
 const mailedTypes = Object.entries(notificationRules)

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { Queryable, Transaction } from '../../config/Database';
+import type { Queryable, Transaction } from '../../config/database/Database';
 
 export interface SqlFile {
     name: string;

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { Actor, Queryable } from '../../config/Database';
+import type { Actor, Queryable } from '../../config/database/Database';
 import { findOne, readOne } from '../Queries';
 
 const SESSION_IS_STALE = sql`last_used_at < now() - interval '1440 hours'`;

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 
 /** Uses a code up and logs it. A code counts only while its carer, its resident and their login stand as they did. */
 export async function redeemTabletCode(transaction: Queryable, codeHash: string) {

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 import { readOne } from '../Queries';
 
 /** Counts one more hit on a key and answers how many its window now holds. */

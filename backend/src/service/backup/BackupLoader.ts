@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
-import type { Transaction } from '../../config/Database';
+import type { Transaction } from '../../config/database/Database';
 import { StartError } from '../../config/StartError';
 import { listTables, refillTables, setSequence, writeBatch } from '../../repository/system/BackupRepository';
 import { applyMigrations, beginUpgrade } from '../../repository/system/SchemaRepository';

@@ -3,7 +3,7 @@ import { cp, link, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import type { Db, Transaction } from '../../config/Database';
+import type { Db, Transaction } from '../../config/database/Database';
 import { codeOf, replacePrivateFile } from '../../config/DataFolder';
 import { loadSecret, secretFile } from '../../config/Secret';
 import type { Settings } from '../../config/Settings';

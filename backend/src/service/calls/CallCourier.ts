@@ -1,6 +1,6 @@
 import { relayedSignal, type RelayedSignal } from '@carehome/contract/callSignals';
 import * as z from 'zod';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 import { notifyServers } from '../../repository/system/CallSeatRepository';
 
 // A notice must stay under 8,000 bytes. Base64 keeps a part's size the same inside JSON.

@@ -8,8 +8,8 @@ import { whoCanSee } from '../../repository/system/EventRepository';
 import { iceServersFor } from '../../security/CallRelayCredentials';
 import { refusalOf } from '../../security/DatabaseRefusals';
 import { Refusal } from '../../security/Refusal';
-import type { Connection } from '../Connections';
 import type { Core } from '../Core';
+import type { Connection } from '../events/Connections';
 
 const tell = (connection: Connection, news: CallNews) => connection.send(news);
 

@@ -1,7 +1,7 @@
 import type { CallJoin, CallSignal } from '@carehome/contract/callSignals';
 import type { Notice } from '../../repository/system/EventRepository';
-import type { Connection } from '../Connections';
 import type { Core } from '../Core';
+import type { Connection } from '../events/Connections';
 import { CallCourier } from './CallCourier';
 import { CallRoom } from './CallRoom';
 

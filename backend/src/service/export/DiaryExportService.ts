@@ -5,7 +5,7 @@ import {
     type ExportQuery,
 } from '@carehome/contract/diaryExport';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 import { listExportedEntries, logExport, readExportHeading } from '../../repository/DiaryExportRepository';
 import { Refusal } from '../../security/Refusal';
 import { workerQueue } from '../WorkerQueue';

@@ -2,7 +2,7 @@ import { limits } from '@carehome/contract/limits';
 import type { BadFileCode, NewUpload } from '@carehome/contract/media';
 import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import type { Queryable } from '../../config/Database';
+import type { Queryable } from '../../config/database/Database';
 import { codeOf } from '../../config/DataFolder';
 import {
     findReadyFile,

@@ -1,6 +1,6 @@
 import type { NotificationPayload, NotificationType } from '@carehome/contract/notifications';
 import type { Logger } from '../../config/Logger';
-import type { Connections } from '../Connections';
+import type { Connections } from '../events/Connections';
 
 export interface PushSender {
     send(memberId: string, type: NotificationType, payload: NotificationPayload): void;

@@ -1,4 +1,4 @@
-import { UnsentBanner } from '../../../components/UnsentBanner';
+import { UnsentBanner } from '../../../screens/diary/unsent/UnsentBanner';
 import { ShellTabs } from '../../../screens/shell/ShellTabs';
 
 export default function TabsLayout() {

@@ -1,5 +1,5 @@
-import { RoleGuard } from '../../../components/RoleGuard';
 import { isAdmin } from '../../../constants/tabs';
+import { RoleGuard } from '../../../screens/shell/RoleGuard';
 import { ShellStack } from '../../../screens/shell/ShellStack';
 
 export default function AdminLayout() {

@@ -1,7 +1,7 @@
 import { mayContribute } from '@carehome/contract/roles';
 import { useLocalSearchParams } from 'expo-router';
-import { RoleGuard } from '../../../components/RoleGuard';
 import { CallFormScreen } from '../../../screens/calls/CallFormScreen';
+import { RoleGuard } from '../../../screens/shell/RoleGuard';
 
 export default function NewCallRoute() {
     const { resident = '', when } = useLocalSearchParams<{ resident?: string; when?: string }>();

@@ -1,7 +1,7 @@
 import { mayContribute } from '@carehome/contract/roles';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { RoleGuard } from '../../../components/RoleGuard';
 import { MessageRecorderScreen } from '../../../screens/messages/MessageRecorderScreen';
+import { RoleGuard } from '../../../screens/shell/RoleGuard';
 
 export default function NewMessageRoute() {
     const { resident } = useLocalSearchParams<{ resident?: string }>();

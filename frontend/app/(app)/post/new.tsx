@@ -1,6 +1,6 @@
 import { isStaff } from '@carehome/contract/roles';
-import { RoleGuard } from '../../../components/RoleGuard';
 import { IntranetEditorScreen } from '../../../screens/intranet/IntranetEditorScreen';
+import { RoleGuard } from '../../../screens/shell/RoleGuard';
 
 export default function NewPostRoute() {
     return (

@@ -1,6 +1,6 @@
 import { isStaff } from '@carehome/contract/roles';
-import { RoleGuard } from '../../../components/RoleGuard';
 import { SharedDeviceScreen } from '../../../screens/device/SharedDeviceScreen';
+import { RoleGuard } from '../../../screens/shell/RoleGuard';
 
 export default function SharedDeviceRoute() {
     return (

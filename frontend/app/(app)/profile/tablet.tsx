@@ -1,5 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
-import { RoleGuard } from '../../../components/RoleGuard';
+import { RoleGuard } from '../../../screens/shell/RoleGuard';
 import { TabletCodeScreen } from '../../../screens/tablets/TabletCodeScreen';
 
 export default function TabletCodeRoute() {

@@ -1,7 +1,7 @@
 import { isStaff } from '@carehome/contract/roles';
 import { useLocalSearchParams } from 'expo-router';
-import { RoleGuard } from '../../../../components/RoleGuard';
 import { DiaryVersionsScreen } from '../../../../screens/diary/DiaryVersionsScreen';
+import { RoleGuard } from '../../../../screens/shell/RoleGuard';
 
 export default function VersionsRoute() {
     const { id } = useLocalSearchParams<{ id: string }>();

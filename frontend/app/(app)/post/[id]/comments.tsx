@@ -1,7 +1,7 @@
 import { isStaff } from '@carehome/contract/roles';
 import { useLocalSearchParams } from 'expo-router';
-import { RoleGuard } from '../../../../components/RoleGuard';
 import { IntranetCommentsScreen } from '../../../../screens/intranet/IntranetCommentsScreen';
+import { RoleGuard } from '../../../../screens/shell/RoleGuard';
 
 export default function CommentsRoute() {
     const { id } = useLocalSearchParams<{ id: string }>();

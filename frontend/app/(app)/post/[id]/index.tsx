@@ -1,7 +1,7 @@
 import { isStaff } from '@carehome/contract/roles';
 import { useLocalSearchParams } from 'expo-router';
-import { RoleGuard } from '../../../../components/RoleGuard';
 import { IntranetPostScreen } from '../../../../screens/intranet/IntranetPostScreen';
+import { RoleGuard } from '../../../../screens/shell/RoleGuard';
 
 export default function PostRoute() {
     const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/kit/AppText';
+import { Banner } from '../../../components/kit/Banner';
+import { Card } from '../../../components/kit/Card';
+import type { TypedNote } from '../../../services/outbox/DraftFormat';
+import { space } from '../../../styles/scales';
+import { DiscardDialog } from '../unsent/DiscardDialog';
+import type { Editor } from './useEditor';
+
+function EditorVersion({ title, note }: { title: string; note: TypedNote }) {
+    const { t } = useTranslation(['editor', 'diary']);
+    const details = [note.category && t(`diary:categories.${note.category}`), note.staffOnly && t('staffOnly')];
+    return (
+        <View role="group" aria-label={title} style={styles.version}>
+            <Card style={styles.card}>
+                <AppText variant="label">{title}</AppText>
+                <AppText variant="caption" tone="soft">
+                    {details.filter(Boolean).join(' · ')}
+                </AppText>
+                <AppText selectable>{note.text}</AppText>
+            </Card>
+        </View>
+    );
+}
+
+export function EditorNotices({ editor, restored }: { editor: Editor; restored: boolean }) {
+    const { t } = useTranslation('editor');
+    const [offered, setOffered] = useState(restored);
+    const [discarding, setDiscarding] = useState(false);
+    const { closed, theirs } = editor.standing;
+
+    async function discard() {
+        await editor.discardTyped();
+        setOffered(false);
+    }
+
+    return (
+        <>
+            {editor.cannotKeepTyping && <Banner tone="caution" message={t('failure.typed')} />}
+            {offered && (
+                <Banner
+                    message={t('restored.message')}
+                    action={{ label: t('restored.discard'), onPress: () => setDiscarding(true) }}
+                />
+            )}
+            {discarding && <DiscardDialog what="typed" onConfirm={discard} onClose={() => setDiscarding(false)} />}
+            {closed && <Banner tone="caution" message={t(`closed.${closed}`)} />}
+            {theirs && (
+                <>
+                    <Banner tone="caution" title={t('conflict.title')} message={t('conflict.message')} />
+                    <View style={styles.versions}>
+                        <EditorVersion title={t('conflict.theirs')} note={theirs} />
+                        <EditorVersion title={t('conflict.mine')} note={editor.form.values} />
+                    </View>
+                </>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    versions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    version: { flexGrow: 1, flexBasis: 150 },
+    card: { flexGrow: 1, gap: space.xs },
+});
