@@ -29,6 +29,7 @@ export default defineConfig(
                 'error',
                 { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in the palette.' },
                 { selector: 'JSXText[value=/[a-z]{2}/i]', message: 'Texts live in locales/.' },
+                { selector: "[property.name='call'][object.property.name='api']", message: 'Write with useWrite.' },
             ],
         },
     },

@@ -1,5 +1,4 @@
 import { NotFoundScreen } from '../screens/shell/NotFoundScreen';
+import { route } from '../screens/shell/Route';
 
-export default function NotFoundRoute() {
-    return <NotFoundScreen />;
-}
+export default route(NotFoundScreen);

@@ -1,1 +1,4 @@
-export { DiaryExportScreen as default } from '../../screens/diary/DiaryExportScreen';
+import { DiaryExportScreen } from '../../screens/diary/DiaryExportScreen';
+import { route } from '../../screens/shell/Route';
+
+export default route(DiaryExportScreen);

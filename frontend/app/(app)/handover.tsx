@@ -1,11 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
 import { DiaryHandoverScreen } from '../../screens/diary/DiaryHandoverScreen';
-import { RoleGuard } from '../../screens/shell/RoleGuard';
+import { route } from '../../screens/shell/Route';
 
-export default function HandoverRoute() {
-    return (
-        <RoleGuard allow={isStaff}>
-            <DiaryHandoverScreen />
-        </RoleGuard>
-    );
-}
+export default route(DiaryHandoverScreen, isStaff);

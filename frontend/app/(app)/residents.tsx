@@ -1,5 +1,4 @@
 import { ResidentPickerScreen } from '../../screens/residents/ResidentPickerScreen';
+import { route } from '../../screens/shell/Route';
 
-export default function ResidentPickerRoute() {
-    return <ResidentPickerScreen />;
-}
+export default route(ResidentPickerScreen);

@@ -1,1 +1,4 @@
-export { UnsentScreen as default } from '../../screens/diary/unsent/UnsentScreen';
+import { UnsentScreen } from '../../screens/diary/unsent/UnsentScreen';
+import { route } from '../../screens/shell/Route';
+
+export default route(UnsentScreen);

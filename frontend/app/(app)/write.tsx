@@ -1,11 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
 import { EditorScreen } from '../../screens/diary/editor/EditorScreen';
-import { RoleGuard } from '../../screens/shell/RoleGuard';
+import { route } from '../../screens/shell/Route';
 
-export default function WriteRoute() {
-    return (
-        <RoleGuard allow={isStaff}>
-            <EditorScreen />
-        </RoleGuard>
-    );
-}
+export default route(EditorScreen, isStaff);

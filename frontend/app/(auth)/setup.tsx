@@ -1,5 +1,4 @@
 import { SetupScreen } from '../../screens/auth/SetupScreen';
+import { route } from '../../screens/shell/Route';
 
-export default function SetupRoute() {
-    return <SetupScreen />;
-}
+export default route(SetupScreen);

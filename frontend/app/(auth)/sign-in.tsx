@@ -1,5 +1,4 @@
 import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { route } from '../../screens/shell/Route';
 
-export default function SignInRoute() {
-    return <SignInScreen />;
-}
+export default route(SignInScreen);

@@ -1,1 +1,4 @@
-export { SignInTabletScreen as default } from '../../screens/auth/SignInTabletScreen';
+import { SignInTabletScreen } from '../../screens/auth/SignInTabletScreen';
+import { route } from '../../screens/shell/Route';
+
+export default route(SignInTabletScreen);

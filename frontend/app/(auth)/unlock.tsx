@@ -1,5 +1,4 @@
 import { LockScreen } from '../../screens/device/LockScreen';
+import { route } from '../../screens/shell/Route';
 
-export default function UnlockRoute() {
-    return <LockScreen />;
-}
+export default route(LockScreen);

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { useResident } from '../../hooks/useResidents';
+import { useWrite } from '../../hooks/useWrite';
 import { dropPhoto } from '../../services/cache/PhotoCache';
 import { goBack } from '../../services/runtime/Navigation';
 import { ConfirmDialog } from '../kit/dialogs/ConfirmDialog';
@@ -31,18 +32,17 @@ export function MediaActions({ kind, item, senderId }: Props) {
     const [deleting, setDeleting] = useState(false);
     const endpoints = ENDPOINTS[kind];
     const params = { id: item.id };
-
-    async function remove() {
-        await account.api.call(endpoints.remove, { params });
-        goBack();
-        account.updateItems(endpoints.list, undefined, (listed) => (listed.id === item.id ? null : listed));
-        await dropPhoto(account, item.media_key);
-    }
-
-    async function setHidden(hidden: boolean) {
-        await account.api.call(endpoints.setHidden, { params, body: { hidden } });
-        await Promise.all([account.invalidate(endpoints.list), account.invalidate(endpoints.read, params)]);
-    }
+    const removal = useWrite(endpoints.remove, {
+        async onDone() {
+            goBack();
+            account.updateItems(endpoints.list, undefined, (listed) => (listed.id === item.id ? null : listed));
+            await dropPhoto(account, item.media_key);
+        },
+    });
+    const hiding = useWrite(endpoints.setHidden, {
+        onDone: () => Promise.all([account.invalidate(endpoints.list), account.invalidate(endpoints.read, params)]),
+    });
+    const remove = () => removal.send({ params });
 
     if (!mayContribute(me.role)) return null;
     if (me.role === 'admin' || senderId !== me.id) {
@@ -51,7 +51,7 @@ export function MediaActions({ kind, item, senderId }: Props) {
                 label={t(`actions.${kind}.options`)}
                 targetType={kind}
                 item={{ ...item, author_id: senderId }}
-                setHidden={setHidden}
+                setHidden={(hidden) => hiding.send({ params, body: { hidden } })}
                 remove={remove}
             />
         );

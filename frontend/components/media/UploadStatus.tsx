@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUploadProgress, useUploadQueue } from '../../hooks/useUploads';
+import { mayHaveArrived } from '../../services/api/Arrival';
 import { inBackground } from '../../services/runtime/Background';
 import type { StoredUpload } from '../../services/uploads/UploadFormat';
 import { discardQuestion } from '../../services/uploads/UploadTexts';
@@ -64,7 +65,7 @@ export function UploadStatus({ upload }: { upload: StoredUpload }) {
             </Cluster>
             {discarding && (
                 <ConfirmDialog
-                    {...discardQuestion(upload.purpose)}
+                    {...discardQuestion(upload.purpose, mayHaveArrived(upload))}
                     danger
                     onConfirm={() => queue.discard(upload.id)}
                     onClose={() => setDiscarding(false)}

@@ -37,6 +37,7 @@ export default {
         discard: 'Discard',
         keep: 'Keep it',
         discardTitle: { photo: 'Discard this photo?', video: 'Discard this recording?' },
+        discardInDoubt: 'It may have been sent already. If it appears in the list, open it and delete it there.',
         discardMessage: 'It has not been sent, and will be deleted from this app.',
     },
 } as const;

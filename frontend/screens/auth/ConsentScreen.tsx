@@ -14,9 +14,10 @@ import { Field } from '../../components/kit/fields/Field';
 import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
 import { Row } from '../../components/kit/Row';
 import { RowGroup } from '../../components/kit/RowGroup';
-import { useApi, useMe } from '../../hooks/useAccount';
+import { useMe } from '../../hooks/useAccount';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useForm } from '../../hooks/useForm';
+import { useWrite } from '../../hooks/useWrite';
 import { accounts } from '../../services/account/AccountService';
 import { AuthFrame } from './AuthFrame';
 
@@ -48,12 +49,12 @@ const SECTIONS = [
 export function ConsentScreen() {
     const { t } = useTranslation(['auth', 'profile']);
     const me = useMe();
-    const api = useApi();
+    const agree = useWrite(meEndpoints.consent, { onDone: (agreed) => accounts.setMe(agreed) });
     const signOut = useAttempt(() => accounts.signOut());
     const form = useForm({
         schema: consent,
         initialValues: { display_name: me.display_name },
-        onSubmit: async (body) => accounts.setMe(await api.call(meEndpoints.consent, { body })),
+        onSubmit: (body) => agree.send({ body }),
     });
     return (
         <AuthFrame icon={ShieldCheck} title={t('consent.title')} intro={t('consent.intro', { home: me.facility.name })}>

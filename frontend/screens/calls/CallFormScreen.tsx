@@ -1,5 +1,6 @@
 import { callEndpoints } from '@carehome/contract/calls';
 import { limits } from '@carehome/contract/limits';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/kit/page/ErrorState';
 import { LoadingState } from '../../components/kit/page/LoadingState';
@@ -9,8 +10,9 @@ import { useResident } from '../../hooks/useResidents';
 import { useWholeList } from '../../hooks/useWholeList';
 import { CallForm } from './CallForm';
 
-export function CallFormScreen({ residentId, atOnce }: { residentId: string; atOnce: boolean }) {
+export function CallFormScreen({ residentId }: { residentId: string }) {
     const { t } = useTranslation('calls');
+    const atOnce = useLocalSearchParams().when === 'now';
     const resident = useResident(residentId);
     const people = useWholeList(
         useList(callEndpoints.invitees, { params: { id: residentId }, query: { limit: limits.maxPageSize } }),

@@ -14,6 +14,7 @@ import { Cluster } from '../../components/kit/Cluster';
 import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
 import { useAccount } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
+import { useWrite } from '../../hooks/useWrite';
 import { storeEntry } from '../../services/cache/DiaryCache';
 import { DiaryRefileDialog } from './DiaryRefileDialog';
 
@@ -27,11 +28,8 @@ export function DiaryEntryActions({ entry, right }: { entry: Entry; right: EditR
 
     const edit = () => router.push({ pathname: '/write', params: { resident: entry.resident_id, entry: entry.id } });
     const showHistory = () => router.push(`/entry/${entry.id}/versions`);
-
-    async function withdraw(reason: string) {
-        const sent = { params: { id: entry.id }, body: { reason } };
-        storeEntry(account, await account.api.call(diaryEndpoints.withdraw, sent));
-    }
+    const withdrawal = useWrite(diaryEndpoints.withdraw, { onDone: (withdrawn) => storeEntry(account, withdrawn) });
+    const withdraw = (reason: string) => withdrawal.send({ params: { id: entry.id }, body: { reason } });
 
     return (
         <>

@@ -11,6 +11,7 @@ import { SearchPill } from '../../components/kit/fields/SearchPill';
 import { PersonRow } from '../../components/people/PersonRow';
 import { useAccount } from '../../hooks/useAccount';
 import { useResidents } from '../../hooks/useResidents';
+import { useWrite } from '../../hooks/useWrite';
 import { reloadEntry, storeEntry } from '../../services/cache/DiaryCache';
 import { inBackground } from '../../services/runtime/Background';
 import { roomName } from '../../services/text/ResidentText';
@@ -21,14 +22,13 @@ export function DiaryRefileDialog({ entry, onClose }: { entry: Entry; onClose():
     const { residents } = useResidents();
     const [search, setSearch] = useState('');
     const [chosen, setChosen] = useState<Resident | null>(null);
-
-    async function refile(resident: Resident, reason: string) {
-        const sent = { params: { id: entry.id }, body: { resident_id: resident.id, reason } };
-        const copy = await account.api.call(diaryEndpoints.refile, sent);
-        storeEntry(account, copy);
-        inBackground(reloadEntry(account, entry.id, entry.resident_id));
-        router.replace(`/entry/${copy.id}`);
-    }
+    const refile = useWrite(diaryEndpoints.refile, {
+        onDone(copy) {
+            storeEntry(account, copy);
+            inBackground(reloadEntry(account, entry.id, entry.resident_id));
+            router.replace(`/entry/${copy.id}`);
+        },
+    });
 
     if (chosen) {
         return (
@@ -37,7 +37,9 @@ export function DiaryRefileDialog({ entry, onClose }: { entry: Entry; onClose():
                 message={t('refile.message', { name: chosen.name })}
                 label={t('withdraw.reason')}
                 confirmLabel={t('refile.confirm')}
-                onConfirm={(reason) => refile(chosen, reason)}
+                onConfirm={(reason) =>
+                    refile.send({ params: { id: entry.id }, body: { resident_id: chosen.id, reason } })
+                }
                 onClose={onClose}
             />
         );

@@ -66,7 +66,7 @@ function Viewer({ photo, onPrevious, onNext }: ViewerProps) {
     );
 }
 
-export function GalleryViewerScreen({ firstId, residentId }: { firstId: string; residentId: string }) {
+export function GalleryViewerScreen({ id: firstId, residentId }: { id: string; residentId: string }) {
     const { t } = useTranslation('gallery');
     // By id and not by place, so that a photo arriving meanwhile moves nothing.
     const [id, setId] = useState(firstId);

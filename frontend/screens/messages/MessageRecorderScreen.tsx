@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { Redirect, router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LeaveGuard } from '../../components/kit/dialogs/LeaveGuard';
@@ -12,7 +12,7 @@ import { MessagePreview } from './MessagePreview';
 import { MessageViewfinder } from './MessageViewfinder';
 import { useMessageRecorder } from './useMessageRecorder';
 
-export function MessageRecorderScreen({ residentId }: { residentId: string }) {
+function MessageRecorder({ residentId }: { residentId: string }) {
     const { t } = useTranslation('messages');
     const resident = useResident(residentId);
     const queue = useUploadQueue();
@@ -60,3 +60,6 @@ export function MessageRecorderScreen({ residentId }: { residentId: string }) {
         </Screen>
     );
 }
+
+export const MessageRecorderScreen = ({ residentId }: { residentId: string }) =>
+    residentId ? <MessageRecorder residentId={residentId} /> : <Redirect href="/messages" />;

@@ -7,6 +7,7 @@ import { MediaMissing } from '../../components/media/MediaMissing';
 import { MessagePlayer } from '../../components/media/MessagePlayer';
 import { useAccount, useMe } from '../../hooks/useAccount';
 import { useItem } from '../../hooks/useItem';
+import { useWrite } from '../../hooks/useWrite';
 import { inBackground } from '../../services/runtime/Background';
 import { isNewTo, originOf } from './MessageTexts';
 
@@ -15,15 +16,15 @@ export function MessageScreen({ id }: { id: string }) {
     const account = useAccount();
     const me = useMe();
     const read = useItem(messageEndpoints.read, { params: { id } });
+    const markSeen = useWrite(messageEndpoints.markSeen, {
+        onDone(seen) {
+            const replace = (held: VideoMessage) => (held.id === id ? seen : held);
+            account.updateItems(messageEndpoints.list, { id: seen.resident_id }, replace);
+            account.updateItems(messageEndpoints.read, { id }, replace);
+        },
+    });
     const message = read.item;
     if (!message) return <MediaMissing title={t('video')} gone={t('player.gone')} icon={VideoOff} {...read} />;
-
-    async function markSeen() {
-        const seen = await account.api.call(messageEndpoints.markSeen, { params: { id } });
-        const replace = (held: VideoMessage) => (held.id === id ? seen : held);
-        account.updateItems(messageEndpoints.list, { id: seen.resident_id }, replace);
-        account.updateItems(messageEndpoints.read, { id }, replace);
-    }
 
     const origin = originOf(me, message);
     return (
@@ -33,7 +34,10 @@ export function MessageScreen({ id }: { id: string }) {
             scroll={false}
             actions={<MediaActions kind="video" item={message} senderId={message.sender_id} />}
         >
-            <MessagePlayer id={id} onWatched={() => isNewTo(me, message) && inBackground(markSeen())} />
+            <MessagePlayer
+                id={id}
+                onWatched={() => isNewTo(me, message) && inBackground(markSeen.send({ params: { id } }))}
+            />
         </Screen>
     );
 }

@@ -15,6 +15,7 @@ import { Avatar } from '../../components/people/Avatar';
 import { useAccount, useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
+import { useWrite } from '../../hooks/useWrite';
 import { accounts } from '../../services/account/AccountService';
 import { uploadMedia } from '../../services/media/MediaUpload';
 import type { PickedPhoto } from '../../services/media/PhotoPicker';
@@ -34,6 +35,7 @@ export function ProfileDetailsScreen() {
     const me = useMe();
     const account = useAccount();
     const { online } = useConnection();
+    const change = useWrite(meEndpoints.change, { onDone: (changed) => accounts.setMe(changed) });
 
     async function keyOf(photo: PhotoChoice): Promise<string | null | undefined> {
         if (photo === 'kept') return undefined;
@@ -45,8 +47,7 @@ export function ProfileDetailsScreen() {
         schema,
         initialValues: { display_name: me.display_name, photo: 'kept' as PhotoChoice },
         async onSubmit({ display_name, photo }) {
-            const body = { display_name, avatar_key: await keyOf(photo) };
-            await accounts.setMe(await account.api.call(meEndpoints.change, { body }));
+            await change.send({ body: { display_name, avatar_key: await keyOf(photo) } });
             inBackground(account.data.recheck());
             goBack();
         },

@@ -19,6 +19,8 @@ export type UploadSource = PickedPhoto | { uri: string; size: number; contentTyp
 
 export interface UploadOptions {
     onProgress?(share: number): void;
+    /** The confirmation is what publishes a photo or a video message. */
+    beforeConfirming?(): Promise<void>;
     signal?: AbortSignal;
 }
 
@@ -79,6 +81,7 @@ export async function uploadMedia(
     const { media_key: key, upload_url, status } = await api.call(mediaEndpoints.startUpload, { body }, { signal });
     if (status !== 'ready') {
         await send(ownServerUrl(upload_url), file, options);
+        await options.beforeConfirming?.();
         await api.call(mediaEndpoints.confirm, { params: { key } }, { signal, timeout: CONFIRM_TIMEOUT_MS });
     }
     return key;

@@ -6,7 +6,7 @@ import { accounts } from '../account/AccountService';
 import { socket } from '../api/SocketService';
 import { storeEntry } from '../cache/DiaryCache';
 import { uploadMedia } from '../media/MediaUpload';
-import { inBackground } from '../runtime/Background';
+import { reportInBackground } from '../runtime/Background';
 import { withMutex } from '../storage/Mutex';
 import { OutboxService } from './OutboxService';
 
@@ -19,7 +19,7 @@ export const outboxes = new OutboxService<Account>((account) => ({
     upload: (photoId, file) => uploadMedia(account.api, { client_id: photoId, purpose: 'diary' }, file),
     withMutex,
     newId: randomUUID,
-    reportError: (error) => inBackground(Promise.reject(error)),
+    reportError: reportInBackground,
     clock: {
         read: () => ({ wall: Date.now(), ticks: performance.now(), run, believed: account.serverNow() }),
         after(milliseconds, action) {

@@ -1,5 +1,6 @@
 // How a draft moves from state to state. Nothing here touches storage or the network.
 import type { Entry } from '@carehome/contract/diary';
+import { mayHaveArrived } from '../api/Arrival';
 import {
     noteFormat,
     wordingOf,
@@ -36,7 +37,7 @@ export const targetOf = (entry: Entry): Target => ({
     }),
 });
 
-export const mayHaveArrived = (draft: Draft): boolean => draft.attempt !== null || draft.target !== null;
+export const mayBeInDiary = (draft: Draft): boolean => draft.target !== null || mayHaveArrived(draft);
 
 export const photoIsDeclared = (draft: Draft): boolean =>
     draft.declaredPhoto !== null && draft.declaredPhoto === localPhotoId(draft.note);

@@ -2,6 +2,7 @@ import { diaryEndpoints, type Entry } from '@carehome/contract/diary';
 import { meEndpoints } from '@carehome/contract/me';
 import type { ErrorCode } from '@carehome/contract/refusals';
 import { ApiError, isRefusal } from '../api/ApiError';
+import { isTurnedDown } from '../api/Arrival';
 import { wordingOf, type Draft, type Note, type Target } from './DraftFormat';
 import {
     attempted,
@@ -23,7 +24,7 @@ const PHOTO_LOST = { code: 'photo_lost', message: 'The photo can no longer be op
 const needsRequest = (draft: Draft) => !['wait', 'upload', 'done'].includes(nextStep(draft));
 
 function finalRefusal(error: unknown): Draft['refusal'] {
-    if (!isRefusal(error) || error.transient || !error.code || MENDS_ITSELF.includes(error.code)) return null;
+    if (!isTurnedDown(error) || !error.code || MENDS_ITSELF.includes(error.code)) return null;
     return { code: error.code, message: error.message };
 }
 

@@ -1,10 +1,8 @@
-import type * as z from 'zod';
+import { SealedRecords } from '../storage/SealedRecords';
 import { draftFormat, typedFormat, type Draft, type Note, type Typed } from './DraftFormat';
 import { localPhotoId, nextStep } from './DraftRules';
 import type { OutboxPorts, PhotoFile } from './OutboxPorts';
 
-const DRAFTS = 'outbox/draft/';
-const TYPED = 'outbox/typed/';
 const PHOTOS = 'outbox/photo/';
 
 export interface StoreContents {
@@ -16,25 +14,27 @@ export interface StoreContents {
     unreadable: string[];
 }
 
-/** One member's drafts, half-typed texts and photos. Storage is the truth; `contents` is a copy for the screens. */
+/** One member's drafts, half-typed texts and photos. */
 export class DraftStore {
-    private readonly drafts = new Map<string, Draft>();
-    private readonly typed = new Map<string, Typed>();
-    private readonly unreadable = new Set<string>();
+    private readonly drafts: SealedRecords<Draft>;
+    private readonly typed: SealedRecords<Typed>;
     private loaded = false;
     private snapshot?: StoreContents;
 
     constructor(
         private readonly ports: OutboxPorts,
         private readonly listener: () => void,
-    ) {}
+    ) {
+        this.drafts = new SealedRecords(ports, 'outbox/draft/', draftFormat);
+        this.typed = new SealedRecords(ports, 'outbox/typed/', typedFormat);
+    }
 
     get contents(): StoreContents {
         return (this.snapshot ??= {
             loaded: this.loaded,
-            drafts: [...this.drafts.values()].sort((one, other) => one.order - other.order),
-            typed: [...this.typed.values()],
-            unreadable: [...this.unreadable],
+            drafts: [...this.drafts.held.values()].sort((one, other) => one.order - other.order),
+            typed: [...this.typed.held.values()],
+            unreadable: this.kinds.flatMap(({ prefix, unreadable }) => [...unreadable].map((id) => prefix + id)),
         });
     }
 
@@ -45,36 +45,28 @@ export class DraftStore {
 
     /** Takes the lock once for each entry, so that a long queue never keeps Save waiting. */
     async load(): Promise<void> {
-        for (const key of await this.allKeys()) await this.exclusively(() => this.refresh(key));
-        for (const { slot } of this.typed.values()) await this.forgetTypedIfSaved(slot);
+        for (const kind of this.kinds)
+            for (const id of await kind.ids()) await this.exclusively(() => kind.refresh(id));
+        for (const { slot } of this.typed.held.values()) await this.forgetTypedIfSaved(slot);
         this.loaded = true;
         this.onChange();
     }
 
     /** Follows another tab's write. True if it brought something new to send. */
     async follow(key: string): Promise<boolean> {
-        if (!key.startsWith(DRAFTS) && !key.startsWith(TYPED)) return false;
-        const known = this.drafts.get(key);
-        await this.exclusively(() => this.refresh(key));
-        this.onChange();
-        const draft = this.drafts.get(key);
-        return draft !== undefined && draft.revision !== known?.revision;
+        const held = () => this.drafts.held.get(key.slice(this.drafts.prefix.length));
+        const known = held();
+        await this.withRecord(key, (kind, id) => kind.refresh(id));
+        return held() !== undefined && held()?.revision !== known?.revision;
     }
 
     read(id: string): Promise<Draft | null> {
-        return this.ports.storage.read(DRAFTS + id, draftFormat);
+        return this.drafts.read(id);
     }
 
     /** Null, or a draft with nothing left to send, removes it. */
     async put(id: string, draft: Draft | null): Promise<void> {
-        const key = DRAFTS + id;
-        if (draft && nextStep(draft) !== 'done') {
-            await this.ports.storage.write(key, draft);
-            this.drafts.set(key, draft);
-        } else {
-            await this.ports.storage.remove(key);
-            this.drafts.delete(key);
-        }
+        await this.drafts.put(id, draft && nextStep(draft) !== 'done' ? draft : null);
         this.onChange();
     }
 
@@ -85,17 +77,12 @@ export class DraftStore {
         });
     }
 
-    async readTyped(slot: string): Promise<Typed | null> {
-        await this.refresh(TYPED + slot);
-        return this.typed.get(TYPED + slot) ?? null;
+    readTyped(slot: string): Promise<Typed | null> {
+        return this.typed.refresh(slot);
     }
 
     async putTyped(slot: string, typed: Typed | null): Promise<void> {
-        const key = TYPED + slot;
-        await (typed ? this.ports.storage.write(key, typed) : this.ports.storage.remove(key));
-        if (typed) this.typed.set(key, typed);
-        else this.typed.delete(key);
-        this.unreadable.delete(key);
+        await this.typed.put(slot, typed);
         this.onChange();
     }
 
@@ -117,30 +104,29 @@ export class DraftStore {
         }
     }
 
-    async removeUnreadable(key: string): Promise<void> {
-        await this.exclusively(async () => {
-            await this.refresh(key);
-            if (!this.unreadable.has(key)) return;
-            await this.ports.storage.remove(key);
-            this.unreadable.delete(key);
+    removeUnreadable(key: string): Promise<void> {
+        return this.withRecord(key, async (kind, id) => {
+            await kind.refresh(id);
+            if (kind.unreadable.has(id)) await kind.put(id, null);
         });
-        this.onChange();
     }
 
     async removeUnusedPhotos(): Promise<void> {
         if ((await this.unusedPhotos()).length === 0) return;
         await this.exclusively(async () => {
             // Another tab may have just saved the note that uses one.
-            for (const key of await this.allKeys()) await this.refresh(key);
+            for (const kind of this.kinds) await kind.refreshAll();
             for (const key of await this.unusedPhotos()) await this.ports.storage.removeBlob(key);
         });
         this.onChange();
     }
 
     private async unusedPhotos(): Promise<string[]> {
-        if (this.unreadable.size > 0) return [];
+        if (this.kinds.some(({ unreadable }) => unreadable.size > 0)) return [];
         const keys = await this.ports.storage.blobKeys(PHOTOS);
-        const used = new Set([...this.drafts.values(), ...this.typed.values()].map(({ note }) => localPhotoId(note)));
+        const used = new Set(
+            [...this.drafts.held.values(), ...this.typed.held.values()].map(({ note }) => localPhotoId(note)),
+        );
         return keys.filter((key) => !used.has(key.slice(PHOTOS.length)));
     }
 
@@ -148,7 +134,7 @@ export class DraftStore {
     private forgetTypedIfSaved(slot: string): Promise<void> {
         return this.exclusively(async () => {
             const typed = await this.readTyped(slot);
-            const saved = [...this.drafts.values()].some((draft) => draft.typedToken === typed?.token);
+            const saved = [...this.drafts.held.values()].some((draft) => draft.typedToken === typed?.token);
             if (saved) await this.putTyped(slot, null);
         });
     }
@@ -158,27 +144,15 @@ export class DraftStore {
         this.listener();
     }
 
-    private async allKeys(): Promise<Set<string>> {
-        const stored = [...(await this.ports.storage.keys(DRAFTS)), ...(await this.ports.storage.keys(TYPED))];
-        return new Set([...stored, ...this.drafts.keys(), ...this.typed.keys(), ...this.unreadable]);
+    private get kinds(): SealedRecords<object>[] {
+        return [this.drafts, this.typed];
     }
 
-    private refresh(key: string): Promise<void> {
-        return key.startsWith(DRAFTS)
-            ? this.copy(key, draftFormat, this.drafts)
-            : this.copy(key, typedFormat, this.typed);
-    }
-
-    private async copy<Value>(key: string, format: z.ZodType<Value>, copies: Map<string, Value>): Promise<void> {
-        try {
-            const value = await this.ports.storage.read(key, format);
-            if (value) copies.set(key, value);
-            else copies.delete(key);
-            this.unreadable.delete(key);
-        } catch (error) {
-            if (!this.unreadable.has(key)) this.ports.reportError(error);
-            copies.delete(key);
-            this.unreadable.add(key);
-        }
+    /** Does nothing for a storage key that is not a draft's or a half-typed text's. */
+    private async withRecord(key: string, work: (kind: SealedRecords<object>, id: string) => Promise<unknown>) {
+        const kind = this.kinds.find(({ prefix }) => key.startsWith(prefix));
+        if (!kind) return;
+        await this.exclusively(() => work(kind, key.slice(kind.prefix.length)));
+        this.onChange();
     }
 }

@@ -2,7 +2,7 @@ import type { Entry } from '@carehome/contract/diary';
 import type { Basis, Draft, Note, TypedNote } from './DraftFormat';
 import {
     changeDropped,
-    mayHaveArrived,
+    mayBeInDiary,
     onlyPhotoLeft,
     photoDropped,
     presumedDelivered,
@@ -144,7 +144,7 @@ export class Outbox {
             if (stored && stored.revision !== seen.revision) throw new DraftChangedError(stored);
             if (seen.withdrawReason || !seen.target) {
                 const draft = stored ?? presumedDelivered(seen);
-                const withdrawing = mayHaveArrived(draft) && !seen.withdrawReason;
+                const withdrawing = mayBeInDiary(draft) && !seen.withdrawReason;
                 await this.store.put(
                     seen.id,
                     withdrawing ? { ...revised(draft, draft.note), withdrawReason: reason } : null,

@@ -1,5 +1,5 @@
-import type * as z from 'zod';
 import type { Api } from '../api/ApiClient';
+import type { SealedStorage } from '../storage/SealedStorage';
 
 export interface PhotoFile {
     bytes: Uint8Array;
@@ -7,18 +7,7 @@ export interface PhotoFile {
 }
 
 /** One member's storage. A write is whole or absent, and survives a crash once it has returned. */
-export interface OutboxStorage {
-    read<Schema extends z.ZodType>(key: string, schema: Schema): Promise<z.output<Schema> | null>;
-    write(key: string, value: object): Promise<void>;
-    remove(key: string): Promise<void>;
-    keys(prefix: string): Promise<string[]>;
-    readBlob(key: string): Promise<Uint8Array | null>;
-    writeBlob(key: string, bytes: Uint8Array): Promise<void>;
-    removeBlob(key: string): Promise<void>;
-    blobKeys(prefix: string): Promise<string[]>;
-    /** Reports the writes of other browser tabs. */
-    onChange(listener: (key: string) => void): () => void;
-}
+export type OutboxStorage = Omit<SealedStorage, 'readOrNull'>;
 
 export interface ClockReading {
     /** The device's date and time, which may jump. */

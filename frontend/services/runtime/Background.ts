@@ -1,8 +1,9 @@
 import { ApiError } from '../api/ApiError';
 
-/** For work that nobody waits on. A failed request is routine, since the next reconnect repeats it. */
-export function inBackground(work: Promise<unknown>): void {
-    work.catch((error: unknown) => {
-        if (!(error instanceof ApiError)) console.error(error);
-    });
+/** A failed request is routine, since the next reconnect repeats it. */
+export function reportInBackground(error: unknown): void {
+    if (!(error instanceof ApiError)) console.error(error);
 }
+
+/** For work that nobody waits on. */
+export const inBackground = (work: Promise<unknown>): void => void work.catch(reportInBackground);

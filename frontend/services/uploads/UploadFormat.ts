@@ -11,6 +11,8 @@ export const storedUpload = z.object({
     size: z.number(),
     parts: z.number(),
     createdAt: z.number(),
+    /** A confirmation that has had no answer. A record that does not say may have had one. */
+    attempt: z.object({}).nullable().default({}),
     /** Why the last try failed. `final` means that the file itself is at fault, so another try cannot help. */
     failure: z.object({ message: z.string(), final: z.boolean() }).nullable(),
 });

@@ -7,12 +7,13 @@ import { i18n } from '../../locales/i18n';
 import type { Account } from '../account/Account';
 import { accounts } from '../account/AccountService';
 import { isRefusal } from '../api/ApiError';
+import { isTurnedDown } from '../api/Arrival';
 import { uploadMedia, type UploadSource } from '../media/MediaUpload';
 import { inBackground } from '../runtime/Background';
 import { withMutex } from '../storage/Mutex';
 import { UnreadableError } from '../storage/SealedStorage';
 import type { StoredUpload } from './UploadFormat';
-import { measure, UPLOAD_PREFIX, UploadStore } from './UploadStore';
+import { measure, UploadStore } from './UploadStore';
 import { describeUploadError } from './UploadTexts';
 
 const LISTS = { photo: galleryEndpoints.list, video: messageEndpoints.list };
@@ -36,9 +37,7 @@ export class UploadQueue {
     private readonly running = new Map<string, AbortController>();
 
     constructor(private readonly account: Account) {
-        this.store = new UploadStore(account.storage);
-        account.storage.onChange((key) => key.startsWith(UPLOAD_PREFIX) && inBackground(this.reload()));
-        inBackground(this.reload());
+        this.store = new UploadStore(account, (uploads) => this.contents.setState({ uploads }));
     }
 
     get underWay(): number {
@@ -54,6 +53,7 @@ export class UploadQueue {
             ...measure(file),
             contentType: file.contentType,
             createdAt: this.account.serverNow(),
+            attempt: null,
             failure: null,
         };
         this.setProgress(upload.id, 0);
@@ -65,7 +65,6 @@ export class UploadQueue {
             throw error;
         }
         inBackground(this.send(upload));
-        await this.reload();
     }
 
     /** Every try asks for a fresh address, and has the same `client_id`, so that none can double the item. */
@@ -76,13 +75,12 @@ export class UploadQueue {
         this.running.set(id, stopper);
         this.setProgress(id, 0);
         try {
-            await withMutex('upload', () => this.transfer(upload, stopper.signal));
+            await withMutex('upload', () => this.transfer(id, stopper.signal));
             await this.account.invalidate(LISTS[upload.purpose], { id: upload.residentId });
             await this.store.remove(id);
         } catch (error) {
-            if (await this.store.has(id)) await this.store.save({ ...upload, failure: failureOf(error) });
+            await this.store.update(id, { failure: failureOf(error) });
         } finally {
-            await this.reload();
             this.running.delete(id);
             this.setProgress(id, null);
             inBackground(accounts.settle());
@@ -92,25 +90,28 @@ export class UploadQueue {
     async discard(id: string): Promise<void> {
         await this.store.remove(id);
         this.running.get(id)?.abort();
-        await this.reload();
     }
 
-    private async transfer(upload: StoredUpload, signal: AbortSignal): Promise<void> {
-        const { id, purpose, residentId, caption } = upload;
+    private async transfer(id: string, signal: AbortSignal): Promise<void> {
+        const upload = await this.store.read(id);
         // It may have been discarded, or sent by another tab, while it waited.
-        if (!(await this.store.has(id))) return;
-        const details = { client_id: id, purpose, resident_id: residentId, caption };
+        if (!upload) return;
+        const details = {
+            client_id: id,
+            purpose: upload.purpose,
+            resident_id: upload.residentId,
+            caption: upload.caption,
+        };
         const onProgress = (share: number) => this.setProgress(id, share);
-        await this.store.withFile(upload, (file) =>
-            uploadMedia(this.account.api, details, file, { signal, onProgress }),
-        );
-    }
-
-    private reload(): Promise<void> {
-        return withMutex(`upload-list-${this.account.id}`, async () => {
-            const uploads = await this.store.list();
-            this.contents.setState({ uploads: uploads.sort((one, other) => other.createdAt - one.createdAt) });
-        });
+        const beforeConfirming = () => this.store.update(id, { attempt: {} });
+        try {
+            await this.store.withFile(upload, (file) =>
+                uploadMedia(this.account.api, details, file, { signal, onProgress, beforeConfirming }),
+            );
+        } catch (error) {
+            if (isTurnedDown(error)) await this.store.update(id, { attempt: upload.attempt });
+            throw error;
+        }
     }
 
     private setProgress(id: string, share: number | null): void {

@@ -1,14 +1,17 @@
+import type { Account } from '../account/Account';
 import { discardFile } from '../media/LocalFile';
 import type { UploadSource } from '../media/MediaUpload';
-import { UnreadableError, type SealedStorage } from '../storage/SealedStorage';
+import { inBackground, reportInBackground } from '../runtime/Background';
+import { withMutex } from '../storage/Mutex';
+import { SealedRecords } from '../storage/SealedRecords';
+import { UnreadableError } from '../storage/SealedStorage';
 import { storedUpload, type StoredUpload } from './UploadFormat';
 import { joinParts, readPart } from './UploadParts';
 
-export const UPLOAD_PREFIX = 'upload/';
+const PREFIX = 'upload/';
 const PART_BYTES = 4 * 1024 * 1024;
 
-const keyOf = (id: string) => UPLOAD_PREFIX + id;
-const partKey = (id: string, index: number) => `${keyOf(id)}/${index}`;
+const partKey = (id: string, index: number) => `${PREFIX}${id}/${index}`;
 
 export const measure = (file: UploadSource) =>
     'bytes' in file
@@ -17,40 +20,54 @@ export const measure = (file: UploadSource) =>
 
 /** One member's unsent files. A video is sealed in parts, so that it is never in memory as a whole. */
 export class UploadStore {
-    constructor(private readonly storage: SealedStorage) {}
+    private readonly records: SealedRecords<StoredUpload>;
 
-    async list(): Promise<StoredUpload[]> {
-        const keys = await this.storage.keys(UPLOAD_PREFIX);
-        const uploads = await Promise.all(keys.map((key) => this.storage.readOrNull(key, storedUpload)));
-        return uploads.filter((upload) => upload !== null);
+    /** `onChange` gets all of them, newest first, after a change here or in another tab. */
+    constructor(
+        private readonly account: Pick<Account, 'id' | 'storage'>,
+        private readonly onChange: (uploads: StoredUpload[]) => void,
+    ) {
+        this.records = new SealedRecords(
+            { storage: account.storage, reportError: reportInBackground },
+            PREFIX,
+            storedUpload,
+        );
+        const load = () => inBackground(this.exclusively(() => this.records.refreshAll()));
+        account.storage.onChange((key) => key.startsWith(PREFIX) && load());
+        load();
     }
 
-    async has(id: string): Promise<boolean> {
-        return (await this.storage.keys(keyOf(id))).length > 0;
+    read(id: string): Promise<StoredUpload | null> {
+        return this.records.read(id);
     }
 
-    save(upload: StoredUpload): Promise<void> {
-        return this.storage.write(keyOf(upload.id), upload);
+    /** Does nothing to one that was discarded meanwhile. */
+    update(id: string, change: Partial<StoredUpload>): Promise<void> {
+        return this.exclusively(async () => {
+            const upload = await this.read(id);
+            if (upload) await this.records.put(id, { ...upload, ...change });
+        });
     }
 
     /** The record goes first and leaves last, so that a crash leaves no parts that nothing lists. */
     async add(upload: StoredUpload, file: UploadSource): Promise<void> {
-        await this.save(upload);
+        await this.records.put(upload.id, upload);
         for (let index = 0; index < upload.parts; index++) {
             const start = index * PART_BYTES;
             const length = Math.min(PART_BYTES, upload.size - start);
             const part = 'bytes' in file ? file.bytes : await readPart(file.uri, start, length);
-            await this.storage.writeBlob(partKey(upload.id, index), part);
+            await this.account.storage.writeBlob(partKey(upload.id, index), part);
         }
+        await this.exclusively(() => this.records.refresh(upload.id));
     }
 
     async remove(id: string): Promise<void> {
-        for (const key of await this.storage.blobKeys(keyOf(id))) await this.storage.removeBlob(key);
-        await this.storage.remove(keyOf(id));
+        for (const key of await this.account.storage.blobKeys(PREFIX + id)) await this.account.storage.removeBlob(key);
+        await this.exclusively(() => this.records.put(id, null));
     }
 
     async readPart(id: string, index = 0): Promise<Uint8Array> {
-        const part = await this.storage.readBlob(partKey(id, index));
+        const part = await this.account.storage.readBlob(partKey(id, index));
         if (!part) throw new UnreadableError(`${partKey(id, index)} is missing.`);
         return part;
     }
@@ -63,5 +80,12 @@ export class UploadStore {
         } finally {
             discardFile(uri);
         }
+    }
+
+    private exclusively(work: () => Promise<unknown>): Promise<void> {
+        return withMutex(`upload-list-${this.account.id}`, async () => {
+            await work();
+            this.onChange([...this.records.held.values()].sort((one, other) => other.createdAt - one.createdAt));
+        });
     }
 }

@@ -1,5 +1,4 @@
 import { AdminScreen } from '../../../screens/admin/AdminScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function AdminRoute() {
-    return <AdminScreen />;
-}
+export default route(AdminScreen);

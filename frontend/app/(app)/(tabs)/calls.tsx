@@ -1,1 +1,4 @@
-export { CallsScreen as default } from '../../../screens/calls/CallsScreen';
+import { CallsScreen } from '../../../screens/calls/CallsScreen';
+import { route } from '../../../screens/shell/Route';
+
+export default route(CallsScreen);

@@ -1,1 +1,4 @@
-export { DiaryScreen as default } from '../../../screens/diary/DiaryScreen';
+import { DiaryScreen } from '../../../screens/diary/DiaryScreen';
+import { route } from '../../../screens/shell/Route';
+
+export default route(DiaryScreen);

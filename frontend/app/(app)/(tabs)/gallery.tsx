@@ -1,1 +1,4 @@
-export { GalleryScreen as default } from '../../../screens/gallery/GalleryScreen';
+import { GalleryScreen } from '../../../screens/gallery/GalleryScreen';
+import { route } from '../../../screens/shell/Route';
+
+export default route(GalleryScreen);

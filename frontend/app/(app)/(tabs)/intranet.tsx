@@ -1,5 +1,4 @@
 import { IntranetScreen } from '../../../screens/intranet/IntranetScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function IntranetRoute() {
-    return <IntranetScreen />;
-}
+export default route(IntranetScreen);

@@ -1,1 +1,4 @@
-export { MessagesScreen as default } from '../../../screens/messages/MessagesScreen';
+import { MessagesScreen } from '../../../screens/messages/MessagesScreen';
+import { route } from '../../../screens/shell/Route';
+
+export default route(MessagesScreen);

@@ -1,5 +1,4 @@
 import { ProfileScreen } from '../../../screens/profile/ProfileScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function ProfileRoute() {
-    return <ProfileScreen />;
-}
+export default route(ProfileScreen);

@@ -1,5 +1,4 @@
 import { DeletionQueueScreen } from '../../../screens/deletion/DeletionQueueScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function DeletionQueueRoute() {
-    return <DeletionQueueScreen />;
-}
+export default route(DeletionQueueScreen);

@@ -1,5 +1,4 @@
 import { AdminInviteScreen } from '../../../screens/admin/AdminInviteScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function AdminInviteRoute() {
-    return <AdminInviteScreen />;
-}
+export default route(AdminInviteScreen);

@@ -1,5 +1,4 @@
 import { AdminInvitesScreen } from '../../../screens/admin/AdminInvitesScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function AdminInvitesRoute() {
-    return <AdminInvitesScreen />;
-}
+export default route(AdminInvitesScreen);

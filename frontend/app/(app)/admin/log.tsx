@@ -1,5 +1,4 @@
 import { AdminLogScreen } from '../../../screens/admin/AdminLogScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function AdminLogRoute() {
-    return <AdminLogScreen />;
-}
+export default route(AdminLogScreen);

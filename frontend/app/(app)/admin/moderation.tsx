@@ -1,5 +1,4 @@
 import { ModerationScreen } from '../../../screens/moderation/ModerationScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function ModerationRoute() {
-    return <ModerationScreen />;
-}
+export default route(ModerationScreen);

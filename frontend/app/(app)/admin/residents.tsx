@@ -1,5 +1,4 @@
 import { AdminResidentsScreen } from '../../../screens/admin/AdminResidentsScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function AdminResidentsRoute() {
-    return <AdminResidentsScreen />;
-}
+export default route(AdminResidentsScreen);

@@ -1,1 +1,4 @@
-export { TabletListScreen as default } from '../../../screens/tablets/TabletListScreen';
+import { route } from '../../../screens/shell/Route';
+import { TabletListScreen } from '../../../screens/tablets/TabletListScreen';
+
+export default route(TabletListScreen);

@@ -1,7 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
 import { CallScreen } from '../../../screens/calls/CallScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function CallRoute() {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    return <CallScreen key={id} id={id} />;
-}
+export default route(CallScreen);

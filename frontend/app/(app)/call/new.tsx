@@ -1,13 +1,5 @@
 import { mayContribute } from '@carehome/contract/roles';
-import { useLocalSearchParams } from 'expo-router';
 import { CallFormScreen } from '../../../screens/calls/CallFormScreen';
-import { RoleGuard } from '../../../screens/shell/RoleGuard';
+import { route } from '../../../screens/shell/Route';
 
-export default function NewCallRoute() {
-    const { resident = '', when } = useLocalSearchParams<{ resident?: string; when?: string }>();
-    return (
-        <RoleGuard allow={mayContribute}>
-            <CallFormScreen residentId={resident} atOnce={when === 'now'} />
-        </RoleGuard>
-    );
-}
+export default route(CallFormScreen, mayContribute);

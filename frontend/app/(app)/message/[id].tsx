@@ -1,7 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
 import { MessageScreen } from '../../../screens/messages/MessageScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function MessageRoute() {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    return <MessageScreen key={id} id={id} />;
-}
+export default route(MessageScreen);

@@ -1,13 +1,5 @@
 import { mayContribute } from '@carehome/contract/roles';
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import { MessageRecorderScreen } from '../../../screens/messages/MessageRecorderScreen';
-import { RoleGuard } from '../../../screens/shell/RoleGuard';
+import { route } from '../../../screens/shell/Route';
 
-export default function NewMessageRoute() {
-    const { resident } = useLocalSearchParams<{ resident?: string }>();
-    return (
-        <RoleGuard allow={mayContribute}>
-            {resident ? <MessageRecorderScreen key={resident} residentId={resident} /> : <Redirect href="/messages" />}
-        </RoleGuard>
-    );
-}
+export default route(MessageRecorderScreen, mayContribute);

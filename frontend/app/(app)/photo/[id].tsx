@@ -1,7 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
 import { GalleryViewerScreen } from '../../../screens/gallery/GalleryViewerScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function PhotoRoute() {
-    const { id, resident = '' } = useLocalSearchParams<{ id: string; resident?: string }>();
-    return <GalleryViewerScreen key={id} firstId={id} residentId={resident} />;
-}
+export default route(GalleryViewerScreen);

@@ -1,11 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
 import { IntranetEditorScreen } from '../../../screens/intranet/IntranetEditorScreen';
-import { RoleGuard } from '../../../screens/shell/RoleGuard';
+import { route } from '../../../screens/shell/Route';
 
-export default function NewPostRoute() {
-    return (
-        <RoleGuard allow={isStaff}>
-            <IntranetEditorScreen />
-        </RoleGuard>
-    );
-}
+export default route(IntranetEditorScreen, isStaff);

@@ -1,5 +1,4 @@
 import { DeletionOwnScreen } from '../../../screens/deletion/DeletionOwnScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function DeletionOwnRoute() {
-    return <DeletionOwnScreen />;
-}
+export default route(DeletionOwnScreen);

@@ -1,5 +1,4 @@
 import { ProfileDetailsScreen } from '../../../screens/profile/ProfileDetailsScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function ProfileDetailsRoute() {
-    return <ProfileDetailsScreen />;
-}
+export default route(ProfileDetailsScreen);

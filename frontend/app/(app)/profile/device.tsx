@@ -1,11 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
 import { SharedDeviceScreen } from '../../../screens/device/SharedDeviceScreen';
-import { RoleGuard } from '../../../screens/shell/RoleGuard';
+import { route } from '../../../screens/shell/Route';
 
-export default function SharedDeviceRoute() {
-    return (
-        <RoleGuard allow={isStaff}>
-            <SharedDeviceScreen />
-        </RoleGuard>
-    );
-}
+export default route(SharedDeviceScreen, isStaff);

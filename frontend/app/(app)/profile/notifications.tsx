@@ -1,5 +1,4 @@
 import { NotificationSettingsScreen } from '../../../screens/notifications/NotificationSettingsScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function NotificationSettingsRoute() {
-    return <NotificationSettingsScreen />;
-}
+export default route(NotificationSettingsScreen);

@@ -1,5 +1,4 @@
 import { ProfileSessionsScreen } from '../../../screens/profile/ProfileSessionsScreen';
+import { route } from '../../../screens/shell/Route';
 
-export default function ProfileSessionsRoute() {
-    return <ProfileSessionsScreen />;
-}
+export default route(ProfileSessionsScreen);

@@ -1,11 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
-import { RoleGuard } from '../../../screens/shell/RoleGuard';
+import { route } from '../../../screens/shell/Route';
 import { TabletCodeScreen } from '../../../screens/tablets/TabletCodeScreen';
 
-export default function TabletCodeRoute() {
-    return (
-        <RoleGuard allow={isStaff}>
-            <TabletCodeScreen />
-        </RoleGuard>
-    );
-}
+export default route(TabletCodeScreen, isStaff);

@@ -4,21 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
 import { Card } from '../../../components/kit/Card';
-import type { TypedNote } from '../../../services/outbox/DraftFormat';
+import { wordingOf, type TypedNote } from '../../../services/outbox/DraftFormat';
 import { space } from '../../../styles/scales';
+import { DiaryBadges } from '../DiaryBadges';
 import { DiscardDialog } from '../unsent/DiscardDialog';
 import type { Editor } from './useEditor';
 
 function EditorVersion({ title, note }: { title: string; note: TypedNote }) {
-    const { t } = useTranslation(['editor', 'diary']);
-    const details = [note.category && t(`diary:categories.${note.category}`), note.staffOnly && t('staffOnly')];
     return (
         <View role="group" aria-label={title} style={styles.version}>
             <Card style={styles.card}>
                 <AppText variant="label">{title}</AppText>
-                <AppText variant="caption" tone="soft">
-                    {details.filter(Boolean).join(' · ')}
-                </AppText>
+                <DiaryBadges of={wordingOf(note)} />
                 <AppText selectable>{note.text}</AppText>
             </Card>
         </View>

@@ -6,7 +6,7 @@ import { useItem } from '../../../hooks/useItem';
 import { useOutbox } from '../../../hooks/useOutbox';
 import { useServerNow } from '../../../hooks/useServerNow';
 import type { Basis } from '../../../services/outbox/DraftFormat';
-import { mayHaveArrived, sameWording, targetOf } from '../../../services/outbox/DraftRules';
+import { mayBeInDiary, sameWording, targetOf } from '../../../services/outbox/DraftRules';
 
 /** Follows what happens to a note while it is in the editor: sent, changed by another, withdrawn or past its window. */
 export function useEditorStanding(opened: Basis) {
@@ -45,6 +45,6 @@ export function useEditorStanding(opened: Basis) {
         needsReason: !closed && (right === 'with_reason' || refusal === 'reason_required'),
         editableUntil: !closed && right === 'free' ? entry?.editable_until : undefined,
         /** An entry's time is fixed once the server may have it. */
-        timeIsFixed: !closed && Boolean(base || (draft && (mayHaveArrived(draft) || !queued))),
+        timeIsFixed: !closed && Boolean(base || (draft && (mayBeInDiary(draft) || !queued))),
     } as const;
 }

@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import ImageIcon from 'lucide-react-native/icons/image';
-import Lock from 'lucide-react-native/icons/lock';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,19 +13,20 @@ import { Button } from '../../../components/kit/Button';
 import { Card } from '../../../components/kit/Card';
 import { Cluster } from '../../../components/kit/Cluster';
 import { ErrorBanner } from '../../../components/kit/page/ErrorBanner';
-import { CATEGORY_LOOK } from '../../../constants/categories';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useConnection } from '../../../hooks/useConnection';
 import { useMoment } from '../../../hooks/useMoment';
 import type { PendingNote } from '../../../hooks/useOutbox';
+import { mayHaveArrived } from '../../../services/api/Arrival';
 import { outboxes } from '../../../services/outbox/AppOutbox';
-import type { Draft } from '../../../services/outbox/DraftFormat';
+import { wordingOf, type Draft } from '../../../services/outbox/DraftFormat';
 import { onlyPhotoLeft } from '../../../services/outbox/DraftRules';
 import { believedTimeOf } from '../../../services/outbox/DraftTime';
 import { inBackground } from '../../../services/runtime/Background';
 import { space } from '../../../styles/scales';
 import { themedStyles } from '../../../styles/themedStyles';
+import { DiaryBadges } from '../DiaryBadges';
 import { DiscardDialog, type Discarded } from './DiscardDialog';
 
 const STATE_LOOK = { sent: { icon: Check, tone: 'good' }, attention: { icon: CircleAlert, tone: 'alert' } } as const;
@@ -46,7 +46,7 @@ function stateOf({ draft, sent }: PendingNote, online: boolean) {
 function discardedBy(draft: Draft): Discarded {
     if (draft.withdrawReason) return 'withdrawal';
     if (draft.target) return onlyPhotoLeft(draft) ? 'photo' : 'change';
-    return draft.attempt ? 'inDoubt' : 'note';
+    return mayHaveArrived(draft) ? 'inDoubt' : 'note';
 }
 
 function PendingNoteActions({ draft }: { draft: Draft }) {
@@ -88,7 +88,7 @@ function PendingNoteActions({ draft }: { draft: Draft }) {
 }
 
 export const PendingNoteCard = memo(function PendingNoteCard({ draft, sent }: PendingNote) {
-    const { t } = useTranslation(['editor', 'diary']);
+    const { t } = useTranslation('editor');
     const styles = useStyles();
     const moment = useMoment();
     const state = stateOf({ draft, sent }, useConnection().online);
@@ -98,7 +98,7 @@ export const PendingNoteCard = memo(function PendingNoteCard({ draft, sent }: Pe
         <View testID="pending-note">
             <Card style={[styles.card, refusal && styles.refused]}>
                 <View style={styles.heading}>
-                    <Badge label={t(`diary:categories.${note.category}`)} {...CATEGORY_LOOK[note.category]} />
+                    <DiaryBadges of={wordingOf(note)} />
                     <AppText variant="caption" tone="soft" bold>
                         {moment(new Date(believedTimeOf(draft)).toISOString())}
                     </AppText>
@@ -106,7 +106,6 @@ export const PendingNoteCard = memo(function PendingNoteCard({ draft, sent }: Pe
                 <AppText selectable>{note.text}</AppText>
                 <Cluster>
                     <Badge label={t(`state.${state}`)} {...look} />
-                    {note.staffOnly && <Badge label={t('staffOnly')} icon={Lock} />}
                     {note.photo.kind === 'local' && <Badge label={t('photo.waiting')} icon={ImageIcon} />}
                 </Cluster>
                 {refusal && (

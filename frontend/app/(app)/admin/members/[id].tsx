@@ -1,7 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
 import { AdminMemberScreen } from '../../../../screens/admin/AdminMemberScreen';
+import { route } from '../../../../screens/shell/Route';
 
-export default function AdminMemberRoute() {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    return <AdminMemberScreen id={id} />;
-}
+export default route(AdminMemberScreen);

@@ -1,5 +1,4 @@
 import { AdminMembersScreen } from '../../../../screens/admin/AdminMembersScreen';
+import { route } from '../../../../screens/shell/Route';
 
-export default function AdminMembersRoute() {
-    return <AdminMembersScreen />;
-}
+export default route(AdminMembersScreen);

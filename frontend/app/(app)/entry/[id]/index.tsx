@@ -1,7 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
 import { DiaryEntryScreen } from '../../../../screens/diary/DiaryEntryScreen';
+import { route } from '../../../../screens/shell/Route';
 
-export default function EntryRoute() {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    return <DiaryEntryScreen key={id} id={id} />;
-}
+export default route(DiaryEntryScreen);

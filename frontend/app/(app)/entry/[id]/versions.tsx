@@ -1,13 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
-import { useLocalSearchParams } from 'expo-router';
 import { DiaryVersionsScreen } from '../../../../screens/diary/DiaryVersionsScreen';
-import { RoleGuard } from '../../../../screens/shell/RoleGuard';
+import { route } from '../../../../screens/shell/Route';
 
-export default function VersionsRoute() {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    return (
-        <RoleGuard allow={isStaff}>
-            <DiaryVersionsScreen id={id} />
-        </RoleGuard>
-    );
-}
+export default route(DiaryVersionsScreen, isStaff);

@@ -1,13 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
-import { useLocalSearchParams } from 'expo-router';
 import { IntranetCommentsScreen } from '../../../../screens/intranet/IntranetCommentsScreen';
-import { RoleGuard } from '../../../../screens/shell/RoleGuard';
+import { route } from '../../../../screens/shell/Route';
 
-export default function CommentsRoute() {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    return (
-        <RoleGuard allow={isStaff}>
-            <IntranetCommentsScreen id={id} />
-        </RoleGuard>
-    );
-}
+export default route(IntranetCommentsScreen, isStaff);

@@ -1,13 +1,5 @@
 import { isStaff } from '@carehome/contract/roles';
-import { useLocalSearchParams } from 'expo-router';
 import { IntranetPostScreen } from '../../../../screens/intranet/IntranetPostScreen';
-import { RoleGuard } from '../../../../screens/shell/RoleGuard';
+import { route } from '../../../../screens/shell/Route';
 
-export default function PostRoute() {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    return (
-        <RoleGuard allow={isStaff}>
-            <IntranetPostScreen id={id} />
-        </RoleGuard>
-    );
-}
+export default route(IntranetPostScreen, isStaff);
