@@ -14,6 +14,7 @@ const project = (name: string, include: string[], options = {}) => ({
 const withPostgres = {
     globalSetup: 'backend/test/support/postgresSetup.ts',
     setupFiles: 'backend/test/support/usePostgres.ts',
+    provide: { long: true },
 };
 
 // A real browser on a busy CI machine gets a second try, which the report marks as a retry.
@@ -21,9 +22,15 @@ const inBrowser = { testTimeout: 180_000, retry: process.env.CI ? 1 : 0 };
 
 export default defineConfig({
     test: {
+        maxWorkers: '100%',
         projects: [
             project('node', ['{backend,contract}/test/**/*.test.ts', 'e2e/outbox/**/*.test.ts'], {
                 exclude: ['**/*.postgres.test.ts'],
+                globalSetup: 'backend/test/support/embeddedSetup.ts',
+            }),
+            // These two take their number of rounds from `inject('long')`.
+            project('long', ['e2e/outbox/OutboxSimulation.test.ts', 'backend/test/repository/Durability.test.ts'], {
+                provide: { long: true },
             }),
             project(
                 'postgres',

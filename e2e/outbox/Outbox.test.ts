@@ -1,10 +1,12 @@
+import { wording } from '@carehome/contract/entryContent';
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { contentSamples, sampleAt } from '../../backend/test/support/ContentSamples';
 import { jpegFile } from '../../backend/test/support/MediaFiles';
 import { createHome, writeEntry } from '../../backend/test/support/TestHome';
 import { startServer } from '../../backend/test/support/TestServer';
 import { ApiError } from '../../frontend/services/api/ApiError';
-import { targetOf } from '../../frontend/services/outbox/DraftRules';
+import { targetOf, UNCHANGED } from '../../frontend/services/outbox/DraftRules';
 import { serverTimeOf } from '../../frontend/services/outbox/DraftTime';
 import { DraftChangedError, Outbox } from '../../frontend/services/outbox/Outbox';
 import { MemoryDevice, never } from './support/MemoryDevice';
@@ -90,6 +92,26 @@ test('Save returns while the network hangs', async () => {
     await phone.save('Second');
 
     expect(phone.outbox.contents.drafts.map(({ note }) => note.text)).toEqual(['First', 'Second']);
+});
+
+test.each(wording.keyof().options)('a new note carries its %s, and a change of that alone is sent', async (field) => {
+    const { outbox, resident, entries, drained } = await openPhone();
+    const samples = await contentSamples(home.employee);
+    const first = wording.parse(sampleAt(samples, 0));
+    async function save(content, target) {
+        const note = { ...targetOf({ id: '', version: 1, ...content }).note, photo: UNCHANGED };
+        await outbox.save({
+            slot: resident.id,
+            basis: { residentId: resident.id, draft: null, target },
+            note,
+            file: null,
+        });
+        await drained();
+        expect(await entries()).toMatchObject([content]);
+    }
+
+    await save(first, null);
+    await save({ ...first, [field]: samples[field][1] }, targetOf((await entries())[0]));
 });
 
 test('passing trouble is retried after ever longer waits', async () => {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { heicFile } from '../../backend/test/support/MediaFiles';
-import { writeEntry } from '../../backend/test/support/TestHome';
+import { inviteFirstAdmin, inviteMember, writeEntry } from '../../backend/test/support/TestHome';
 import { ROOT } from '../../backend/test/support/TestServer';
 import { addVideo, upload } from '../../backend/test/support/TestUploads';
 import { useSite } from '../support/Site';
@@ -26,7 +26,10 @@ afterAll(() => rmSync(folder, { recursive: true, force: true }));
 const site = useSite({ program, dataDir: join(folder, 'data') });
 
 test('installed from its tarball, carehome serves the diary with its web app and backs it up', async () => {
-    const { employee, relative, resident } = await site.createHome();
+    const admin = await inviteFirstAdmin(site.server);
+    const resident = await admin.must.post('/residents', { name: 'Edith Example' });
+    const employee = await inviteMember(site.server, admin, 'employee');
+    const relative = await inviteMember(site.server, admin, 'relative', { residents: [resident] });
     // The HEIC decoder, the video reader and the PDF writer each load files of their own.
     const photo_key = await upload(employee, { content_type: 'image/heic' }, await heicFile());
     const { occurred_at } = await writeEntry(employee, resident, { text: 'Soup and a roll.', photo_key });
@@ -35,7 +38,8 @@ test('installed from its tarball, carehome serves the diary with its web app and
     const pdf = await employee.must.get(`/residents/${resident.id}/diary/export?from=${day}&to=${day}&format=pdf`);
     expect(String(pdf)).toMatch(/^%PDF/);
 
-    const app = await site.open(relative);
+    const app = await site.open(null);
+    await app.signIn(relative);
     await app.page.getByText('Soup and a roll.').waitFor();
 
     const { stdout } = await run(program, ['backup', 'home.backup'], { cwd: folder, env: site.server.env });

@@ -1,16 +1,7 @@
-import {
-    cpSync,
-    existsSync,
-    mkdirSync,
-    readdirSync,
-    readFileSync,
-    rmSync,
-    statSync,
-    symlinkSync,
-    writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { nextRelease } from '../support/NextRelease';
 import {
     contentsOf,
     expectContents,
@@ -21,7 +12,7 @@ import {
     succeeded,
     useScratch,
 } from '../support/TestBackups';
-import { carehome, ROOT, startServer } from '../support/TestServer';
+import { carehome, startServer } from '../support/TestServer';
 import { filesOf } from '../support/TestUploads';
 
 const scratch = useScratch();
@@ -36,15 +27,6 @@ beforeAll(async () => {
 });
 afterAll(() => server?.stop());
 
-/** A copy of the server with one more migration. */
-function nextRelease(migration) {
-    for (const part of ['package.json', 'dist/server', 'backend/migrations', 'backend/rules'])
-        cpSync(join(ROOT, part), scratch('next', part), { recursive: true });
-    symlinkSync(join(ROOT, 'node_modules'), scratch('next/node_modules'));
-    writeFileSync(scratch('next/backend/migrations/999_next.sql'), migration);
-    return scratch('next/dist/server/carehome.js');
-}
-
 test('a running server’s backup is its owner’s alone, and restores row for row and file for file', async () => {
     expect(statSync(file).mode & 0o777).toBe(0o600);
     expect(readdirSync(join(server.dataDir, 'media/incoming'))).toEqual([]);
@@ -57,10 +39,13 @@ test('a running server’s backup is its owner’s alone, and restores row for r
 }, 180_000);
 
 test('a later release restores an earlier backup and migrates it, and not the other way round', async () => {
-    const program = nextRelease(`
+    const program = nextRelease({
+        'rules/residents.sql': ['room', 'bedroom'],
+        'migrations/999_next.sql': `
         alter table residents rename column room to bedroom;
         create table counted (id integer generated always as identity, rooms text, twice integer generated always as (id * 2) stored);
-        insert into counted (rooms) select string_agg(bedroom, ',' order by bedroom) from residents;`);
+        insert into counted (rooms) select string_agg(bedroom, ',' order by bedroom) from residents;`,
+    });
     const [env, again] = [{ DATA_DIR: scratch('upgraded') }, { DATA_DIR: scratch('upgraded-again') }];
     expect(await carehome(['restore', file], env, program)).toMatchObject(succeeded);
     expect(await carehome(['backup', scratch('next.backup')], env, program)).toMatchObject(succeeded);

@@ -1,7 +1,7 @@
 import { decodeJwt } from 'jose';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createClient } from '../support/TestClient';
-import { addMember, createFacility, mailsTo, newAddress, requestCode, signIn } from '../support/TestHome';
+import { addMember, inviteFirstAdmin, mailsTo, newAddress, requestCode, signIn } from '../support/TestHome';
 import { startServer } from '../support/TestServer';
 
 let server, visitor, admin, setupAnswers;
@@ -23,7 +23,7 @@ beforeAll(async () => {
         badZone: await setUp({ time_zone: 'Europe/Atlantis' }),
         racing: await Promise.all([setUp(), setUp()]),
     };
-    ({ admin } = await createFacility(server));
+    admin = await inviteFirstAdmin(server);
 });
 afterAll(() => server.stop());
 

@@ -3,7 +3,15 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { jpegFile } from '../support/MediaFiles';
 import { addCall, inMinutes } from '../support/TestCalls';
-import { addMember, createFacility, createHome, newAddress, requestCode, writeEntry } from '../support/TestHome';
+import {
+    addMember,
+    createFacility,
+    createHome,
+    inviteMember,
+    newAddress,
+    requestCode,
+    writeEntry,
+} from '../support/TestHome';
 import { holdJobs, runJob } from '../support/TestJobs';
 import { report, writeComment, writePost } from '../support/TestPosts';
 import { actingAs, startServer } from '../support/TestServer';
@@ -19,7 +27,7 @@ afterAll(() => server.stop());
 const ask = (member, body = {}) => member.must.post('/deletion-requests', body);
 const decide = (request, body, admin = home.admin) => admin.patch(`/deletion-requests/${request.id}`, body);
 const addRelative = (name, options?) =>
-    addMember(server, home.admin, 'relative', { name, residents: [home.resident], ...options });
+    inviteMember(server, home.admin, 'relative', { name, residents: [home.resident], ...options });
 
 /** The tables, mail files and media files in which any of these can be found. */
 async function placesOf(traces) {
@@ -39,7 +47,7 @@ async function placesOf(traces) {
 
 /** A member who has left their name, two addresses and files wherever they can. */
 async function busyMember(role, name) {
-    const member = await addMember(server, home.admin, role, {
+    const member = await inviteMember(server, home.admin, role, {
         name,
         residents: role === 'relative' ? [home.resident] : [],
     });

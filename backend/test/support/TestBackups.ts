@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { afterAll, expect } from 'vitest';
 import { createClient, send } from './TestClient';
-import { createHome, signIn, writeEntry } from './TestHome';
+import { createHome, inviteMember, signIn, writeEntry } from './TestHome';
 import { addPhoto, addVideo, upload } from './TestUploads';
 
 /** Answers with a function that names paths in a folder that lasts as long as the test file. */
@@ -23,6 +23,7 @@ export async function fillHome(server) {
     await server.sql(`update job_runs set due_at = now() + interval '1 day'`);
     const home = await createHome(server);
     const { employee, relative, resident } = home;
+    await inviteMember(server, home.admin, 'employee');
     const text = 'Said "no" \\ twice,\n\t(NULL) \\N \'; שלום 🌻';
     const entry = await writeEntry(employee, resident, { text, photo_key: await upload(employee) });
     await employee.must.patch(`/diary/${entry.id}`, { version: entry.version, category: 'mood' });
@@ -41,7 +42,7 @@ export async function fillHome(server) {
 }
 
 /** Each table's rows as JSON, which is not the form that a backup uses. */
-async function rowsOf(server) {
+export async function rowsOf(server) {
     const tables = await server.sql(`select tablename from pg_tables where schemaname = 'public'`);
     const rows = {};
     for (const { tablename } of tables) {

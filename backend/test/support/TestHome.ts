@@ -1,6 +1,9 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { loadSecret } from '../../src/config/Secret';
+import { Signer } from '../../src/security/Signer';
+import { TokenIssuer } from '../../src/security/TokenIssuer';
 import { createClient } from './TestClient';
 import { carehome } from './TestServer';
 import { waitFor } from './waiting';
@@ -41,11 +44,12 @@ export async function signIn(server, email, inviteCode) {
     const code = await requestCode(server, email);
     const tokens = await createClient(server).must.post('/auth/verify', { email, code, invite_code: inviteCode });
     const client = createClient(server, tokens);
-    const { id, display_name: name } = await client.must.get('/me');
-    return Object.assign(client, { id, email, name });
+    const { id, display_name: name, facility_id: facilityId } = await client.must.get('/me');
+    return Object.assign(client, { id, email, name, facilityId });
 }
 
-export async function addMember(server, admin, role, { residents = [], name = `A ${role}`, consent = true } = {}) {
+/** A new member who came in as real ones do, and so has a used invite and mail. */
+export async function inviteMember(server, admin, role, { residents = [], name = `A ${role}`, consent = true } = {}) {
     const email = newAddress(role);
     const invite = await admin.must.post('/invites', {
         email,
@@ -58,17 +62,54 @@ export async function addMember(server, admin, role, { residents = [], name = `A
     return member;
 }
 
-/** A home with only its admin. */
-export async function createFacility(server, { timeZone = 'Europe/London', name = 'Test House' } = {}) {
+/** The admin of a home that the operator's command has made. */
+export async function inviteFirstAdmin(server) {
     const email = newAddress('admin');
     const { stdout, stderr, status } = await carehome(
-        ['add-facility', '--name', name, '--time-zone', timeZone, '--admin-email', email],
+        ['add-facility', '--name', 'Test House', '--time-zone', 'Europe/London', '--admin-email', email],
         server.env,
     );
     if (status !== 0) throw new Error(stderr);
     const admin = await signIn(server, email, stdout.trim().split('\n').at(-1));
-    const me = await admin.must.post('/me/consent', { display_name: 'Ada Admin' });
-    return { id: me.facility_id, admin: Object.assign(admin, { name: me.display_name }) };
+    await admin.must.post('/me/consent', { display_name: 'Ada Admin' });
+    return admin;
+}
+
+/** The tokens of a new session, for a test whose subject is not signing in. */
+export async function openSession(server, { email }) {
+    const [actor] = await server.sql(
+        `insert into sessions (member_id) select member_id from member_addresses where email = $1
+        returning id as "sessionId", (select auth_subject from members where id = member_id) as subject`,
+        [email],
+    );
+    const secret = await loadSecret({ secret: server.env.SERVER_SECRET, dataDir: server.dataDir });
+    return new TokenIssuer(new Signer(secret)).issue(actor, 0);
+}
+
+/** A signed-in member of `admin`'s home, made in SQL. */
+export async function addMember(server, admin, role, { residents = [], name = `A ${role}`, consent = true } = {}) {
+    const [id, email, { facilityId }] = [randomUUID(), newAddress(role), admin];
+    await server.transaction([
+        [
+            `insert into members (id, facility_id, role, display_name, status, consent_at) values ($1, $2, $3, $4, $5, case when $6 then now() end)`,
+            [id, facilityId, role, name, consent ? 'active' : 'invited', consent],
+        ],
+        ['insert into member_addresses values ($1, $2)', [id, email]],
+        [
+            'insert into resident_links (facility_id, member_id, resident_id) select $1, $2, unnest($3::uuid[])',
+            [facilityId, id, residents.map((resident) => resident.id)],
+        ],
+    ]);
+    return Object.assign(createClient(server, await openSession(server, { email })), { id, email, name, facilityId });
+}
+
+/** A home with only its admin. */
+export async function createFacility(server, { timeZone = 'Europe/London', name = 'Test House' } = {}) {
+    const [{ id }] = await server.sql('insert into facilities (name, time_zone) values ($1, $2) returning id', [
+        name,
+        timeZone,
+    ]);
+    return { id, admin: await addMember(server, { facilityId: id }, 'admin', { name: 'Ada Admin' }) };
 }
 
 /** A home with two residents and one member of each kind. `relative` and `residentLogin` belong to `resident`. */

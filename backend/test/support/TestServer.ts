@@ -11,19 +11,22 @@ export const ROOT = join(import.meta.dirname, '../../..');
 export const COMMAND = join(ROOT, 'dist/server/carehome.js');
 const TEMPLATES = join(ROOT, 'dist/test-databases');
 
+// Optimising the embedded engine's WebAssembly costs a short-lived process more than it ever gains.
+const QUICK_START = ['--liftoff-only'];
+
 /** Runs the built `carehome` command to its end. */
 export const carehome = (args, env, program = COMMAND) =>
     new Promise((resolve) =>
         execFile(
             process.execPath,
-            [program, ...args],
+            [...QUICK_START, program, ...args],
             { env: { PATH: process.env.PATH, ...env } },
             (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr }),
         ),
     );
 
-/** Making an embedded database takes two thirds of a first start, so it is done once for each set of migrations. */
-async function emptyDatabase() {
+/** Making an embedded database takes two thirds of a first start, so it is done once for each set of migrations and rules. */
+export async function emptyDatabase() {
     const migrations = ['backend/migrations', 'backend/rules'].flatMap((folder) =>
         readdirSync(join(ROOT, folder)).map((name) => `${folder}/${name}`),
     );
@@ -56,7 +59,7 @@ export async function startServer({
     env: extra = {},
     dataDir: givenDir,
     command = 'serve',
-    nodeOptions = [],
+    nodeOptions = QUICK_START,
     program = COMMAND,
 } = {}) {
     const scratch = mkdtempSync(join(tmpdir(), 'carehome-test-'));
@@ -136,9 +139,10 @@ export async function startServer({
         /** Plain SQL as the restricted role, in this member's session. */
         sqlAs: (member, text, values) => transaction([actingAs(member), [text, values]]),
         kill: (signal = 'SIGKILL') => end(signal),
-        /** Starts again on the same port and folder. */
-        async restart() {
+        /** Starts again on the same port and folder, as another release if one is given. */
+        async restart(withProgram = program) {
             await end('SIGTERM');
+            program = withProgram;
             await launch();
         },
         async stop() {

@@ -1,3 +1,4 @@
+import { notificationEndpoints } from '@carehome/contract/notifications';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { accounts } from '../../services/account/AccountService';
 import { socket } from '../../services/api/SocketService';
@@ -5,6 +6,7 @@ import { useResidentStore } from '../../store/residentStore';
 import { openApp } from '../support/app';
 import { createHome } from '../support/server';
 import { system, tap } from '../support/standIns/notifications';
+import { divertTo, restoreWire } from '../support/wire';
 
 const write = (resident) =>
     home.employee.must.post(`/residents/${resident.id}/diary`, { category: 'meal', text: 'Two helpings.' });
@@ -49,6 +51,17 @@ test('with the permission, the system shows it without a name or text, and a tap
     tap(request);
     await waitFor(() => expect(app.getPathname()).toBe('/diary'));
     expect(useResidentStore.getState().residentId).toBe(home.otherResident.id);
+});
+
+test('the settings leave out a type that only a newer server knows, and one that an older one lacks', async () => {
+    await openSettings(home.employee);
+    await divertTo((request, response) =>
+        response.end(request.url.endsWith('/me/notifications') ? '{"diary_entry":false,"birthday":true}' : ''),
+    );
+    await accounts.active().invalidate(notificationEndpoints.readSettings).finally(restoreWire);
+
+    await screen.findByRole('switch', { name: 'Diary entries', checked: false });
+    expect(screen.getAllByRole('switch').length).toBe(1);
 });
 
 test('a call’s reminder is scheduled on the device, and follows the toggle, a cancellation and sign-out', async () => {

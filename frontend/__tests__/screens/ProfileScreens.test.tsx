@@ -36,7 +36,8 @@ test('a member changes their name and photo, and removes the photo again', async
     await press(/Name and photo/);
     await press('Remove photo');
     await press('Save');
-    await waitFor(async () => expect((await me()).avatar_key).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Your name')).not.toBeOnTheScreen());
+    expect((await me()).avatar_key).toBeNull();
 });
 
 test('a member asks for deletion and sees why it was rejected', async () => {
@@ -69,7 +70,7 @@ test('an admin records a removed member’s request and erases them, but is not 
 
     await press('Delete data of Sam Sample');
     await press('Delete and mark done');
-    await waitFor(() => expect(screen.queryByText('Sam Sample')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Sam Sample')).not.toBeOnTheScreen());
     fireEvent.press(screen.getByRole('radio', { name: 'Done' }));
     await screen.findByText('Deleted user');
 });

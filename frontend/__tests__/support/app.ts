@@ -1,5 +1,6 @@
 import { cleanup, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { routingQueue } from 'expo-router/build/global-state/routingQueue';
 import { renderRouter } from 'expo-router/testing-library';
 import https from 'node:https';
 import { join } from 'node:path';
@@ -17,6 +18,8 @@ export async function signIn({ email }) {
 
 /** Renders the real routes at `path`, signed in as `member` unless that is null. */
 export async function openApp(member, path = '/') {
+    // An answer that reached the last test's screen after its end may have left a move, such as Back, for this router.
+    routingQueue.queue = [];
     const app = renderRouter(join(__dirname, '../../app'), { initialUrl: member ? '/' : path });
     jest.useRealTimers();
     // A real server and socket update the screens at any time, which no act() can wrap.

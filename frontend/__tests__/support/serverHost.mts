@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { videoFile } from '../../../backend/test/support/MediaFiles';
-import { createHome, mailedCode, signIn } from '../../../backend/test/support/TestHome';
+import { createHome, mailedCode, openSession } from '../../../backend/test/support/TestHome';
 import { startServer } from '../../../backend/test/support/TestServer';
 
 const server = await startServer();
@@ -22,7 +22,7 @@ const calls = {
     },
     request: (memberId, method, ...args) => clients.get(memberId)[method](...args),
     must: (memberId, method, ...args) => clients.get(memberId).must[method](...args),
-    newSession: async (email) => (await signIn(server, email)).tokens,
+    newSession: (email) => openSession(server, { email }),
     sql: (text, values) => server.sql(text, values),
     videoFile: async (options) => (await videoFile(options)).toString('base64'),
     mailedCode: (email) => mailedCode(server, email),

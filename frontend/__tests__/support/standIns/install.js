@@ -20,7 +20,10 @@ jest.mock('expo-video', () => require('./video'));
 jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-secure-store', () => require('./secureStore'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// The app animates nothing with it, the router and the gestures do without it, and it is a third of all there is to compile.
+jest.mock('react-native-reanimated', () => {
+    throw new Error('Reanimated is left out of the tests.');
+});
 
 // Expo's own mocks of these do no cryptography. Its web builds do, on Node's WebCrypto.
 jest.mock('../../../../node_modules/expo-crypto/build/ExpoCrypto', () =>

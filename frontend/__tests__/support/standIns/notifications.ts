@@ -3,7 +3,7 @@ export const PermissionStatus = { GRANTED: 'granted' };
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
-export const system = { status: 'denied', answer: 'denied', presented: new Map(), scheduled: new Map() };
+export const system = { status: 'denied', answer: 'denied', channels: [], presented: new Map(), scheduled: new Map() };
 const listeners = new Set();
 let lastResponse = null;
 
@@ -14,7 +14,7 @@ export function tap(request) {
 }
 
 export const setNotificationHandler = () => undefined;
-export const setNotificationChannelAsync = async () => null;
+export const setNotificationChannelAsync = async (id) => void system.channels.push(id);
 export const getPermissionsAsync = async () => ({
     status: system.status,
     canAskAgain: system.status === 'undetermined',
