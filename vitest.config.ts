@@ -24,12 +24,16 @@ export default defineConfig({
     test: {
         maxWorkers: '100%',
         projects: [
-            project('node', ['{backend,contract}/test/**/*.test.ts', 'e2e/outbox/**/*.test.ts'], {
-                exclude: ['**/*.postgres.test.ts'],
-                globalSetup: 'backend/test/support/embeddedSetup.ts',
-            }),
-            // These two take their number of rounds from `inject('long')`.
-            project('long', ['e2e/outbox/OutboxSimulation.test.ts', 'backend/test/repository/Durability.test.ts'], {
+            project(
+                'node',
+                ['{backend,contract}/test/**/*.test.ts', 'e2e/outbox/**/*.test.ts', 'e2e/upgrade/Checksums.test.ts'],
+                {
+                    exclude: ['**/*.postgres.test.ts'],
+                    globalSetup: 'backend/test/support/embeddedSetup.ts',
+                },
+            ),
+            // These run more rounds here and on PostgreSQL than under `npm test`.
+            project('long', ['{backend,e2e}/**/{OutboxSimulation,Durability,DiaryRules}.test.ts'], {
                 provide: { long: true },
             }),
             project(
@@ -42,6 +46,10 @@ export default defineConfig({
                 ...withPostgres,
                 ...inBrowser,
                 env: { TEST_TWO_SERVERS: '1' },
+            }),
+            project('upgrade', ['e2e/upgrade/**/*.test.ts'], {
+                globalSetup: ['backend/test/support/postgresSetup.ts', 'e2e/upgrade/support/releaseSetup.ts'],
+                testTimeout: 300_000,
             }),
             project('package', ['e2e/package/**/*.test.ts'], { hookTimeout: 600_000, testTimeout: 180_000 }),
             project('network', ['e2e/network/**/*.test.ts'], { ...inBrowser, testTimeout: 300_000 }),

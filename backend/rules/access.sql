@@ -42,16 +42,18 @@ create function app.linked_residents() returns uuid[] stable language sql
 create function app.health_note_residents() returns uuid[] stable language sql
     return nullif(current_setting('app.health_note_residents', true), '')::uuid[];
 
--- Who sees a resident of their own home: staff, and those who are linked to them.
-create function app.role_sees_resident(role text, linked uuid[], resident uuid) returns boolean immutable language sql
-    return role in ('employee', 'admin') or resident = any (linked);
--- The same question about the acting member. Every row of a resident's record asks it.
-create function app.sees_resident(facility uuid, resident uuid) returns boolean stable language sql
-    return facility = app.facility_id() and app.role_sees_resident(app.role(), app.linked_residents(), resident);
--- And about another member of the home.
-create function app.member_sees_resident(candidate members, resident uuid) returns boolean stable language sql
-    return candidate.status = 'active' and app.role_sees_resident(
-        candidate.role, array(select resident_id from resident_links where member_id = candidate.id), resident);
+-- Who sees a resident, and so any row of their record: the staff of their home, and those who are linked to them.
+-- The last three arguments describe the viewer, who is the acting member unless they are given.
+create function app.sees_resident(
+    facility uuid, resident uuid,
+    home uuid default app.facility_id(), staff boolean default app.is_staff(), linked uuid[] default app.linked_residents()
+) returns boolean immutable language sql
+    return facility = home and (staff or resident = any (linked));
+
+create function app.member_sees_resident(viewer members, resident uuid) returns boolean stable language sql
+    return viewer.status = 'active' and app.sees_resident(
+        (select facility_id from residents where id = resident), resident, viewer.facility_id,
+        viewer.role in ('employee', 'admin'), array(select resident_id from resident_links where member_id = viewer.id));
 
 -- The server turns this SQLSTATE into the API refusal of that name.
 create function app.refuse(code text) returns void language plpgsql as $$

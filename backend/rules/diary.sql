@@ -9,13 +9,20 @@ create function app.content_of(entry_or_version jsonb) returns app.entry_content
 
 -- Reading
 
--- Staff read every entry. Family read those that are not staff-only, and health notes only if their link allows it.
-create function app.sees_entry(entry diary_entries) returns boolean stable language sql
-    return app.sees_resident(entry.facility_id, entry.resident_id) and (
-        app.is_staff()
-        or not entry.staff_only and (entry.category <> 'health_note' or entry.resident_id = any (app.health_note_residents()))
-    );
-create policy visible on diary_entries using (app.sees_entry(diary_entries));
+-- Staff read every entry. For family, a staff-only entry counts no link, and a health note only the links that allow it.
+create function app.sees_entry(
+    entry diary_entries, home uuid default app.facility_id(), staff boolean default app.is_staff(),
+    linked uuid[] default app.linked_residents(), with_health_notes uuid[] default app.health_note_residents()
+) returns boolean immutable language sql
+    return app.sees_resident(entry.facility_id, entry.resident_id, home, staff, case
+        when entry.staff_only then '{}'
+        when entry.category = 'health_note' then with_health_notes
+        else linked end);
+-- A search reads a whole diary, so the viewer is worked out once per statement, by (select …), and not once per row.
+-- That holds only while both functions are inlined, for which each must use these arguments once.
+create policy visible on diary_entries using (app.sees_entry(
+    diary_entries, (select app.facility_id()), (select app.is_staff()), (select app.linked_residents()),
+    (select app.health_note_residents())));
 grant select on diary_entries to carehome_member;
 
 -- How far each member has read.

@@ -2,9 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium, type Browser, type BrowserContext, type LaunchOptions, type Page } from 'playwright-core';
-import { mailedCode } from '../../backend/test/support/TestHome';
+import { mailedCode, openSession } from '../../backend/test/support/TestHome';
 import type { TestServer } from '../../backend/test/support/TestServer';
 import type { Link } from './Link';
+import { readySignInScript } from './readySignIn';
 
 export const SIZES = {
     small: { width: 320, height: 568 },
@@ -22,6 +23,7 @@ export interface AppOptions {
     /** Gives the app its own browser and a profile on disk, which `killAndReopen` needs. */
     persistent?: boolean;
     permissions?: string[];
+    serviceWorkers?: 'block';
 }
 
 interface Surroundings {
@@ -57,6 +59,12 @@ export class App {
 
     async goto(path: string) {
         await this.page.goto(new URL(path, this.site.server.url).href);
+    }
+
+    /** Stores a ready session on this device, from a page of the server's that is not the app. */
+    async takeSession(member: { email: string }) {
+        const tokens = JSON.stringify(await openSession(this.site.server, member));
+        await this.page.evaluate(`${await readySignInScript()}; readySignIn.accounts.signIn(${tokens})`);
     }
 
     /** From the sign-in screen, as a member who has signed in before. */
@@ -101,7 +109,14 @@ export class App {
     }
 
     private async newContext() {
-        const { size = 'phone', theme = 'light', timeZone = 'Europe/London', permissions, persistent } = this.options;
+        const {
+            size = 'phone',
+            theme = 'light',
+            timeZone = 'Europe/London',
+            permissions,
+            persistent,
+            serviceWorkers,
+        } = this.options;
         const settings = {
             viewport: SIZES[size],
             hasTouch: true,
@@ -109,6 +124,7 @@ export class App {
             locale: 'en-GB',
             timezoneId: timeZone,
             permissions,
+            serviceWorkers,
             offline: this.offline,
             proxy: this.link.proxySettings,
         };

@@ -54,9 +54,11 @@ class Site {
     async open(member: { email: string } | null, options: AppOptions = {}) {
         const app = new App(await Link.open(this.server.url, this.served.ports), this, options);
         this.apps.push(app);
-        await app.start(member ? '/' : options.path);
-        if (member) await app.signIn(member);
-        if (member && options.path) await app.goto(options.path);
+        await app.start(member ? '/manifest.json' : options.path);
+        if (!member) return app;
+        await app.takeSession(member);
+        await app.goto(options.path ?? '/');
+        await app.page.waitForURL((url) => url.pathname !== '/');
         return app;
     }
 

@@ -17,7 +17,7 @@ import { done, type Wiring } from './Route';
 
 export function wireDiary({ route }: Wiring): void {
     route(diaryEndpoints.list, ({ db, params, query }) => listEntries(db, params.id, query));
-    route(diaryEndpoints.create, ({ db, params, body }) => createEntry(db, params.id, body));
+    route(diaryEndpoints.create, ({ db, params, body }) => createEntry(db, params.id, body), { statementsOnly: true });
     route(diaryEndpoints.markRead, ({ db, params, body }) => markRead(db, params.id, body.read_until).then(done));
     route(diaryEndpoints.read, ({ db, params }) => readEntry(db, params.id));
     route(diaryEndpoints.change, ({ db, params, body }) => changeEntry(db, params.id, body));

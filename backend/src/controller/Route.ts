@@ -24,6 +24,8 @@ type Call<E extends Endpoint> = Received<E> & {
 export type Route = <E extends Endpoint>(
     endpoint: E,
     handler: (call: Call<E>) => Promise<Answer<E> | JsonText<Answer<E>>>,
+    /** `statementsOnly` spares a busy write its check beforehand, since its handler has no effect but through `db`. */
+    options?: { statementsOnly: true },
 ) => void;
 
 /** What a controller is given to wire its area in. */
@@ -82,7 +84,7 @@ export function createRoute(app: FastifyInstance, { database, tokens }: Core): R
     // The app checks answers against the contract; here the schemas only describe them.
     app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
 
-    return (endpoint, handler) => {
+    return (endpoint, handler, options) => {
         const { method, path, access, status } = endpoint;
         app.route({
             method,
@@ -102,7 +104,7 @@ export function createRoute(app: FastifyInstance, { database, tokens }: Core): R
                 const { params, query, body, caller } = request;
                 const call = { params, query, body, request, reply, actor: caller?.actor, db: caller?.db };
                 // A write is checked before it can have any effect. A read has none but its answer.
-                if (method !== 'GET') await caller?.check();
+                if (method !== 'GET' && !options?.statementsOnly) await caller?.check();
                 const answer = await handler(call as unknown as Parameters<typeof handler>[0]);
                 await caller?.check();
                 if (status) reply.code(status);

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../support/TestHome';
-import { carehome, startServer } from '../support/TestServer';
+import { carehome, startServer, withEmptyDatabase } from '../support/TestServer';
 import { freePort } from '../support/waiting';
 
 let server;
@@ -19,7 +19,11 @@ test('the first start prints a set-up link and how to trust the CA', () => {
 
 test.each([
     ['a data folder in use', async () => ({ PORT: await freePort() }), 'in use by another server'],
-    ['a taken port', () => ({ DATA_DIR: `${server.dataDir}-second` }), 'Port \\d+ is in use'],
+    [
+        'a taken port',
+        async () => ({ DATA_DIR: await withEmptyDatabase(`${server.dataDir}-second`) }),
+        'Port \\d+ is in use',
+    ],
     ['a bad setting', () => ({ PORT: 'eighty' }), 'PORT must'],
     [
         'a database out of reach',

@@ -143,6 +143,13 @@ describe('in plain SQL', () => {
             expect(await whoCan(`select internal.${call}`), call).toEqual([]);
     });
 
+    test('the diary’s policy is inlined, and reads no setting for each row', async () => {
+        const plan = await server.sqlAs(home.relative, 'explain select from diary_entries');
+        const lines = plan.map((row) => row['QUERY PLAN']).join('\n');
+        expect(lines).toContain('staff_only');
+        expect(lines).not.toMatch(/sees_|current_setting/);
+    });
+
     // The policies stop a query that forgets a filter. They do not stop injected SQL, which could set app.role itself.
     test('the restricted role sees nothing until a member is set', async () => {
         for (const [table] of withRules(tables))

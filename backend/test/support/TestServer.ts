@@ -27,11 +27,11 @@ export const carehome = (args, env, program = COMMAND) =>
 
 /** Making an embedded database takes two thirds of a first start, so it is done once for each set of migrations and rules. */
 export async function emptyDatabase() {
-    const migrations = ['backend/migrations', 'backend/rules'].flatMap((folder) =>
+    const sqlFiles = ['backend/migrations', 'backend/rules'].flatMap((folder) =>
         readdirSync(join(ROOT, folder)).map((name) => `${folder}/${name}`),
     );
     const hash = createHash('sha256');
-    for (const file of [...migrations, 'node_modules/@electric-sql/pglite/package.json'])
+    for (const file of [...sqlFiles, 'contract/notifications.ts', 'node_modules/@electric-sql/pglite/package.json'])
         hash.update(file).update(readFileSync(join(ROOT, file)));
     const template = join(TEMPLATES, hash.digest('hex').slice(0, 16));
     if (existsSync(template)) return template;
@@ -51,6 +51,11 @@ export async function emptyDatabase() {
     return template;
 }
 
+export async function withEmptyDatabase(dataDir) {
+    cpSync(await emptyDatabase(), join(dataDir, 'database'), { recursive: true });
+    return dataDir;
+}
+
 /**
  * Runs the built server as a process of its own, on a free port and a new data folder.
  * Give a second server the first one's `dataDir` and `env.DATABASE_URL` to have two on one database.
@@ -67,8 +72,7 @@ export async function startServer({
     const env = { PATH: process.env.PATH, PORT: String(await freePort()), DATA_DIR: dataDir, ...extra };
     if (process.env.TEST_POSTGRES_URL && !('DATABASE_URL' in env))
         env.DATABASE_URL = await createDatabase(process.env.TEST_POSTGRES_URL);
-    if (!env.DATABASE_URL && !givenDir && command === 'serve')
-        cpSync(await emptyDatabase(), join(dataDir, 'database'), { recursive: true });
+    if (!env.DATABASE_URL && !givenDir && command === 'serve') await withEmptyDatabase(dataDir);
 
     let child;
     let output = '';

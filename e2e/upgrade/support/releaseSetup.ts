@@ -1,0 +1,1 @@
+export { buildRelease as default } from './Release';
