@@ -22,7 +22,6 @@ const inBrowser = { testTimeout: 180_000, retry: process.env.CI ? 1 : 0 };
 
 export default defineConfig({
     test: {
-        maxWorkers: '100%',
         projects: [
             project(
                 'node',
@@ -30,6 +29,7 @@ export default defineConfig({
                 {
                     exclude: ['**/*.postgres.test.ts'],
                     globalSetup: 'backend/test/support/embeddedSetup.ts',
+                    maxWorkers: '100%',
                 },
             ),
             // These run more rounds here and on PostgreSQL than under `npm test`.

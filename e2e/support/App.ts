@@ -63,7 +63,7 @@ export class App {
 
     /** Stores a ready session on this device, from a page of the server's that is not the app. */
     async takeSession(member: { email: string }) {
-        const tokens = JSON.stringify(await openSession(this.site.server, member));
+        const tokens = JSON.stringify(await openSession(this.site.server, member, 'Chromium'));
         await this.page.evaluate(`${await readySignInScript()}; readySignIn.accounts.signIn(${tokens})`);
     }
 

@@ -10,7 +10,7 @@ interface Job {
     run(): Promise<void>;
 }
 
-/** Runs each job on one server at a time of all that share the database. */
+/** Of the servers that share the database, one starts each due run. A run that outlasts its interval may meet the next. */
 export class JobRunner {
     private readonly jobs: Job[] = [];
     private readonly running = new Map<string, Promise<void>>();

@@ -52,7 +52,7 @@ test('one upgrade can add a value to a choice, and use it in rows and in rules',
                 alter domain diary_category drop constraint known;
                 alter domain diary_category add constraint known check (value in ('meal', 'medicine'));
                 update diary_entries set category = 'medicine' where id = '${id}'`,
-            'rules/diary.sql': [`entry.category <> 'health_note'`, `entry.category <> 'medicine'::diary_category`],
+            'rules/diary.sql': [`entry.category = 'health_note'`, `entry.category = 'medicine'::diary_category`],
         }),
     );
     expect(await home.admin.must.get(`/diary/${id}`)).toMatchObject({ category: 'medicine', version: 1 });

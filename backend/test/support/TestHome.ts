@@ -76,11 +76,11 @@ export async function inviteFirstAdmin(server) {
 }
 
 /** The tokens of a new session, for a test whose subject is not signing in. */
-export async function openSession(server, { email }) {
+export async function openSession(server, { email }, deviceName = null) {
     const [actor] = await server.sql(
-        `insert into sessions (member_id) select member_id from member_addresses where email = $1
+        `insert into sessions (member_id, device_name) select member_id, $2 from member_addresses where email = $1
         returning id as "sessionId", (select auth_subject from members where id = member_id) as subject`,
-        [email],
+        [email, deviceName],
     );
     const secret = await loadSecret({ secret: server.env.SERVER_SECRET, dataDir: server.dataDir });
     return new TokenIssuer(new Signer(secret)).issue(actor, 0);

@@ -15,7 +15,7 @@ export function DiaryBadges({ of, children }: { of: Pick<Entry, keyof Wording>; 
         staff_only: of.staff_only && { label: t('entry.staffOnly'), icon: EyeOff },
     } satisfies Record<Exclude<keyof Wording, 'text'>, unknown>;
     return (
-        <Cluster style={{ flexShrink: 1 }}>
+        <Cluster>
             {Object.entries(badges).map(([field, badge]) => badge && <Badge key={field} {...badge} />)}
             {children}
         </Cluster>

@@ -98,7 +98,9 @@ export const PendingNoteCard = memo(function PendingNoteCard({ draft, sent }: Pe
         <View testID="pending-note">
             <Card style={[styles.card, refusal && styles.refused]}>
                 <View style={styles.heading}>
-                    <DiaryBadges of={wordingOf(note)} />
+                    <View style={styles.badges}>
+                        <DiaryBadges of={wordingOf(note)} />
+                    </View>
                     <AppText variant="caption" tone="soft" bold>
                         {moment(new Date(believedTimeOf(draft)).toISOString())}
                     </AppText>
@@ -123,6 +125,7 @@ export const PendingNoteCard = memo(function PendingNoteCard({ draft, sent }: Pe
 const useStyles = themedStyles(({ colors }) => ({
     card: { gap: space.md, borderStyle: 'dashed', borderColor: colors.outline },
     refused: { borderStyle: 'solid', borderColor: colors.alert },
+    badges: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
     heading: {
         flexDirection: 'row',
         flexWrap: 'wrap',
