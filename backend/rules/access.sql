@@ -61,6 +61,12 @@ begin
     raise exception using errcode = 'CH001', message = code;
 end $$;
 
+-- For a trigger whose condition is the whole rule. Its argument is the refusal.
+create function internal.refuse() returns trigger language plpgsql as $$
+begin
+    perform app.refuse(tg_argv[0]);
+end $$;
+
 -- Before a write to a resident's record: 404 if the resident is hidden, 403 unless allowed, 409 if archived.
 create function app.check_writable(resident uuid, allowed boolean, saved_at timestamptz default 'infinity')
 returns void language plpgsql as $$
@@ -75,14 +81,6 @@ begin
     elsif archived <= saved_at then
         perform app.refuse('resident_archived');
     end if;
-end $$;
-
-create function internal.check_admin() returns trigger language plpgsql as $$
-begin
-    if not app.is_admin() then
-        perform app.refuse('not_allowed');
-    end if;
-    return case tg_op when 'DELETE' then old else new end;
 end $$;
 
 -- Drops to the restricted role as this member until the transaction ends.

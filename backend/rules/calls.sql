@@ -32,17 +32,12 @@ end $$;
 create trigger check_new before insert on calls
     for each row when (current_user = 'carehome_member') execute function internal.check_new_call();
 
-create function internal.check_call_change() returns trigger language plpgsql as $$
-begin
-    if old.created_by <> app.member_id() or new.state <> 'cancelled' then
-        perform app.refuse('not_allowed');
-    elsif old.state = 'ended' then
-        perform app.refuse('call_ended');
-    end if;
-    return new;
-end $$;
+-- The one change that a member can make is to cancel their own call. Triggers fire in the order of their names.
 create trigger check_change before update on calls
-    for each row when (current_user = 'carehome_member') execute function internal.check_call_change();
+    for each row when (current_user = 'carehome_member' and (old.created_by <> app.member_id() or new.state <> 'cancelled'))
+    execute function internal.refuse('not_allowed');
+create trigger check_ended before update on calls
+    for each row when (current_user = 'carehome_member' and old.state = 'ended') execute function internal.refuse('call_ended');
 
 create function internal.call_changed() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

@@ -4,7 +4,7 @@ create policy unless_hidden on comments as restrictive using (not hidden or (sel
 grant select, delete, insert (target_type, target_id, client_id, text), update (hidden) on comments to carehome_member;
 
 create trigger check_change before update or delete on comments
-    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
+    for each row when (current_user = 'carehome_member' and not app.is_admin()) execute function internal.refuse('not_allowed');
 
 create function internal.announce_comment() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

@@ -22,7 +22,7 @@ create trigger check_new before insert on deletion_requests
     for each row when (current_user = 'carehome_member') execute function internal.check_deletion_request();
 
 create trigger check_admin before update on deletion_requests
-    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
+    for each row when (current_user = 'carehome_member' and not app.is_admin()) execute function internal.refuse('not_allowed');
 
 create function internal.check_deletion_decision() returns trigger language plpgsql as $$
 begin
@@ -40,14 +40,8 @@ end $$;
 create trigger check_decision before update on deletion_requests
     for each row when (current_user = 'carehome_member') execute function internal.check_deletion_decision();
 
-create function internal.announce_deletion_request() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-    perform internal.emit('deletion.changed', 'deletion_requests', new.facility_id, new.id);
-    return null;
-end $$;
 create trigger announce after insert or update of state on deletion_requests
-    for each row execute function internal.announce_deletion_request();
+    for each row execute function internal.announce('deletion.changed');
 
 -- Erasure
 

@@ -73,15 +73,26 @@ create function app.editable_until(created_at timestamptz, first_received_at tim
 create function internal.window_is_open(entry diary_entries) returns boolean stable language sql
     return now() < app.editable_until(entry.created_at, entry.first_received_at);
 
--- Locks an entry for its author or an admin. Others get a 403 if they can see it, and a 404 if not.
-create function internal.entry_to_change(wanted uuid) returns diary_entries language plpgsql as $$
+-- Locks an entry for a member of staff. Others get a 403 if they can see it, and a 404 if not.
+create function internal.entry_for_staff(wanted uuid) returns diary_entries language plpgsql as $$
 declare
     entry diary_entries;
 begin
     select * into entry from diary_entries where id = wanted and app.sees_entry(diary_entries) for no key update;
     if not found then
         perform app.refuse('not_found');
-    elsif not (app.is_admin() or app.is_staff() and entry.author_id = app.member_id()) then
+    elsif not app.is_staff() then
+        perform app.refuse('not_allowed');
+    end if;
+    return entry;
+end $$;
+
+-- Only its author or an admin changes an entry.
+create function internal.entry_to_change(wanted uuid) returns diary_entries language plpgsql as $$
+declare
+    entry constant diary_entries := internal.entry_for_staff(wanted);
+begin
+    if entry.author_id <> app.member_id() and not app.is_admin() then
         perform app.refuse('not_allowed');
     end if;
     return entry;
@@ -208,14 +219,8 @@ end $$;
 create function app.deliver_photo(wanted uuid, photo uuid) returns diary_entries
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-    entry diary_entries;
+    entry diary_entries := internal.entry_for_staff(wanted);
 begin
-    select * into entry from diary_entries where id = wanted and app.sees_entry(diary_entries) for no key update;
-    if not found then
-        perform app.refuse('not_found');
-    elsif not app.is_staff() then
-        perform app.refuse('not_allowed');
-    end if;
     -- The photo follows an entry that was refiled meanwhile.
     while entry.withdrawn_at is not null loop
         select * into entry from diary_entries where refiled_from = entry.id for no key update;

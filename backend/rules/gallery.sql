@@ -49,30 +49,20 @@ end $$;
 create trigger follow_upload after insert or update of status on media
     for each row when (new.purpose in ('photo', 'video')) execute function internal.follow_upload();
 
-create function internal.check_caption() returns trigger language plpgsql as $$
-begin
-    if new.caption is distinct from old.caption and old.status = 'ready' then
-        perform app.refuse('already_confirmed');
-    end if;
-    return new;
-end $$;
 create trigger check_caption before update of caption on photos
-    for each row when (current_user = 'carehome_member') execute function internal.check_caption();
+    for each row when (current_user = 'carehome_member' and new.caption is distinct from old.caption and old.status = 'ready')
+    execute function internal.refuse('already_confirmed');
 
-create function internal.check_seen() returns trigger language plpgsql as $$
-begin
-    if new.seen_by <> old.seen_by || app.member_id() or app.member_id() = any (old.seen_by || old.sender_id) then
-        perform app.refuse('not_allowed');
-    end if;
-    return new;
-end $$;
-create trigger check_seen before update of seen_by on video_messages
-    for each row when (current_user = 'carehome_member') execute function internal.check_seen();
+-- A member adds only themselves, once, and not to their own message.
+create trigger check_seen before update of seen_by on video_messages for each row when (
+    current_user = 'carehome_member'
+    and (new.seen_by <> old.seen_by || app.member_id() or app.member_id() = any (old.seen_by || old.sender_id))
+) execute function internal.refuse('not_allowed');
 
 create trigger check_hiding before update of hidden on photos
-    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
+    for each row when (current_user = 'carehome_member' and not app.is_admin()) execute function internal.refuse('not_allowed');
 create trigger check_hiding before update of hidden on video_messages
-    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
+    for each row when (current_user = 'carehome_member' and not app.is_admin()) execute function internal.refuse('not_allowed');
 
 -- Argument: the column that names the member who sent the item. Admins moderate an archived resident's record too.
 create function internal.check_item_deletion() returns trigger language plpgsql as $$

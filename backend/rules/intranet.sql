@@ -6,9 +6,10 @@ grant select, delete, insert (client_id, title, body_html, excerpt, pinned), upd
     on posts to carehome_member;
 
 create trigger check_new before insert on posts
-    for each row when (new.pinned and current_user = 'carehome_member') execute function internal.check_admin();
+    for each row when (new.pinned and current_user = 'carehome_member' and not app.is_admin())
+    execute function internal.refuse('not_allowed');
 create trigger check_change before update or delete on posts
-    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
+    for each row when (current_user = 'carehome_member' and not app.is_admin()) execute function internal.refuse('not_allowed');
 
 -- A hidden or deleted row cannot say who could see it, so its event names this row, which only staff can see.
 create view app.intranets with (security_invoker) as select id from facilities where (select app.is_staff());

@@ -22,7 +22,7 @@ create trigger check_new before insert on reports
     for each row when (current_user = 'carehome_member') execute function internal.check_new_report();
 
 create trigger check_admin before update on reports
-    for each row when (current_user = 'carehome_member') execute function internal.check_admin();
+    for each row when (current_user = 'carehome_member' and not app.is_admin()) execute function internal.refuse('not_allowed');
 
 create function internal.resolve_report() returns trigger language plpgsql as $$
 begin
@@ -37,10 +37,4 @@ end $$;
 create trigger resolve before update of outcome on reports
     for each row when (current_user = 'carehome_member') execute function internal.resolve_report();
 
-create function internal.announce_report() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-    perform internal.emit('report.changed', 'reports', new.facility_id, new.id);
-    return null;
-end $$;
-create trigger announce after insert or update on reports for each row execute function internal.announce_report();
+create trigger announce after insert or update on reports for each row execute function internal.announce('report.changed');

@@ -1,10 +1,11 @@
 import type { Endpoint } from '@carehome/contract/endpoint';
 import type { List } from '@carehome/contract/fields';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Input, RequestParts } from '../services/api/ApiClient';
 import type { ItemOf } from '../services/cache/QueryKeys';
 import { useAccount } from './useAccount';
+import { useConnection } from './useConnection';
 import { errorToShow, type ReadOptions } from './useItem';
 
 export interface ListResult<Item> {
@@ -66,4 +67,20 @@ export function useList<E extends Endpoint>(
         refreshing,
         refresh,
     };
+}
+
+const RETRY_MS = 2000;
+
+/** Follows a list to its last page, for lists that are searched on the device. */
+export function useWholeList<Item>(list: ListResult<Item>): ListResult<Item> {
+    const { hasMore, error, loadMore } = list;
+    const { online } = useConnection();
+    useEffect(() => {
+        if (!hasMore || error || !online) return;
+        void loadMore();
+        // A refetch cancels the page on its way, and nothing in the list's state shows that it did.
+        const timer = setInterval(loadMore, RETRY_MS);
+        return () => clearInterval(timer);
+    }, [hasMore, error, online, loadMore]);
+    return list;
 }

@@ -1,8 +1,7 @@
 import { residentEndpoints, type Resident } from '@carehome/contract/residents';
 import { useEffect } from 'react';
 import { useResidentStore } from '../store/residentStore';
-import { useList } from './useList';
-import { useWholeList } from './useWholeList';
+import { useList, useWholeList } from './useList';
 
 export const useResidentList = () => useWholeList(useList(residentEndpoints.list, { query: {} }, { persist: true }));
 

@@ -2,7 +2,7 @@ import type { Comment, CommentTarget, NewComment } from '@carehome/contract/comm
 import type { PageQuery } from '@carehome/contract/fields';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
-import { createOnce, isVisible, readOne, readPage } from './Queries';
+import { createOnce, deleteOne, isVisible, readOne, readPage } from './Queries';
 
 const TARGET_TABLES: Record<CommentTarget, string> = { diary: 'diary_entries', post: 'posts' };
 
@@ -37,6 +37,4 @@ export const createComment = (db: Queryable, target: CommentTarget, targetId: st
 export const setCommentHidden = (db: Queryable, id: string, hidden: boolean) =>
     readOne<Comment>(db, sql`update comments set hidden = ${hidden} where id = ${id} returning ${commentColumns}`);
 
-export async function deleteComment(db: Queryable, id: string): Promise<void> {
-    await readOne(db, sql`delete from comments where id = ${id} returning id`);
-}
+export const deleteComment = (db: Queryable, id: string) => deleteOne(db, 'comments', id);

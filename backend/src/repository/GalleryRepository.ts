@@ -2,7 +2,7 @@ import type { PageQuery } from '@carehome/contract/fields';
 import type { GalleryPhoto } from '@carehome/contract/gallery';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
-import { isVisible, readOne, readPage } from './Queries';
+import { deleteOne, isVisible, readOne, readPage } from './Queries';
 
 export type PhotoRow = Omit<GalleryPhoto, 'url' | 'thumbnail_url'>;
 
@@ -29,6 +29,4 @@ export const setPhotoHidden = (db: Queryable, id: string, hidden: boolean) =>
     readOne<PhotoRow>(db, sql`update photos set hidden = ${hidden} where id = ${id} returning ${photoColumns}`);
 
 /** Also deletes its media row, which queues its files for removal. */
-export async function deletePhoto(db: Queryable, id: string): Promise<void> {
-    await readOne(db, sql`delete from photos where id = ${id} returning id`);
-}
+export const deletePhoto = (db: Queryable, id: string) => deleteOne(db, 'photos', id);

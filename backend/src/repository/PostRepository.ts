@@ -3,7 +3,7 @@ import type { NewPost, Post, PostChange } from '@carehome/contract/posts';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
 import { cleanPostBody } from '../security/PostCleaner';
-import { assignments, createOnce, readOne, readPage } from './Queries';
+import { assignments, createOnce, deleteOne, readOne, readPage } from './Queries';
 
 const postColumns = sql`
     id, facility_id, author_id, (select display_name from members where id = posts.author_id) as author_name,
@@ -34,6 +34,4 @@ export function createPost(db: Queryable, post: NewPost) {
 export const changePost = (db: Queryable, id: string, change: PostChange) =>
     readOne<Post>(db, sql`update posts set ${assignments(change)} where id = ${id} returning ${postColumns}`);
 
-export async function deletePost(db: Queryable, id: string): Promise<void> {
-    await readOne(db, sql`delete from posts where id = ${id} returning id`);
-}
+export const deletePost = (db: Queryable, id: string) => deleteOne(db, 'posts', id);

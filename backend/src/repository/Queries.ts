@@ -28,6 +28,10 @@ export async function readOne<Item>(db: Queryable, statement: Sql): Promise<Item
     return item;
 }
 
+export async function deleteOne(db: Queryable, table: string, id: string): Promise<void> {
+    await readOne(db, sql`delete from ${raw(table)} where id = ${id} returning id`);
+}
+
 const given = (values: Record<string, unknown>) => Object.entries(values).filter(([, value]) => value !== undefined);
 
 /** The `set` list of an update, without the columns whose value is undefined. */

@@ -2,7 +2,7 @@ import type { Session } from '@carehome/contract/auth';
 import type { PageQuery } from '@carehome/contract/fields';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
-import { readOne, readPage } from './Queries';
+import { deleteOne, readOne, readPage } from './Queries';
 
 export const listOwnSessions = (db: Queryable, page: PageQuery) =>
     readPage<Session>(
@@ -17,9 +17,7 @@ export const listOwnSessions = (db: Queryable, page: PageQuery) =>
         page,
     );
 
-export async function endSession(db: Queryable, id: string): Promise<void> {
-    await readOne(db, sql`delete from sessions where id = ${id} returning id`);
-}
+export const endSession = (db: Queryable, id: string) => deleteOne(db, 'sessions', id);
 
 /** Refuses an ended session or a lesser role, as every statement does. */
 export const identify = (db: Queryable) =>

@@ -2,7 +2,7 @@ import type { PageQuery } from '@carehome/contract/fields';
 import type { VideoMessage } from '@carehome/contract/messages';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
-import { isVisible, readOne, readPage } from './Queries';
+import { deleteOne, isVisible, readOne, readPage } from './Queries';
 
 export type MessageRow = Omit<VideoMessage, 'url'>;
 
@@ -39,6 +39,4 @@ export const setMessageHidden = (db: Queryable, id: string, hidden: boolean) =>
     );
 
 /** Also deletes its media row, which queues its file for removal. */
-export async function deleteMessage(db: Queryable, id: string): Promise<void> {
-    await readOne(db, sql`delete from video_messages where id = ${id} returning id`);
-}
+export const deleteMessage = (db: Queryable, id: string) => deleteOne(db, 'video_messages', id);

@@ -2,8 +2,8 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import House from 'lucide-react-native/icons/house';
 import { Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
-import DayCalendar from '../../components/kit/fields/DayCalendar';
+import DayCalendar from '../../components/kit/DayCalendar';
+import { ReasonDialog } from '../../components/kit/Question';
 import { ShellTabBar } from '../../screens/shell/ShellTabBar';
 import { ApiError } from '../../services/api/ApiError';
 

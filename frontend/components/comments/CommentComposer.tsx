@@ -11,10 +11,10 @@ import { useForm } from '../../hooks/useForm';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { AppText } from '../kit/AppText';
-import { LeaveGuard } from '../kit/dialogs/LeaveGuard';
-import { FieldError } from '../kit/fields/FieldError';
-import { IconButton } from '../kit/IconButton';
-import { ErrorBanner } from '../kit/page/ErrorBanner';
+import { ErrorBanner } from '../kit/Banner';
+import { IconButton } from '../kit/Button';
+import { FieldError } from '../kit/Field';
+import { LeaveGuard } from '../kit/Question';
 import type { CommentsProps } from './CommentThread';
 
 const COUNT_FROM = limits.commentText - 100;

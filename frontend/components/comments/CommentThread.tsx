@@ -3,15 +3,15 @@ import { isStaff } from '@carehome/contract/roles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMe } from '../../hooks/useAccount';
+import { useMoment } from '../../hooks/useClock';
 import { useComments } from '../../hooks/useComments';
-import { useMoment } from '../../hooks/useMoment';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { AppText } from '../kit/AppText';
 import { Badge } from '../kit/Badge';
+import { ErrorBanner } from '../kit/Banner';
 import { Button } from '../kit/Button';
-import { ErrorBanner } from '../kit/page/ErrorBanner';
-import { LoadingState } from '../kit/page/LoadingState';
+import { LoadingState } from '../kit/ScreenState';
 import { CommentMenu } from './CommentMenu';
 
 export interface CommentsProps {

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../hooks/useConnection';
 import { useDeletionRequest, useHomeDay, useOwnDeletion } from '../../hooks/useDeletion';
-import { Banner } from '../kit/Banner';
+import { Banner, ErrorBanner } from '../kit/Banner';
 import { Button } from '../kit/Button';
-import { ConfirmDialog } from '../kit/dialogs/ConfirmDialog';
-import { ErrorBanner } from '../kit/page/ErrorBanner';
+import { ConfirmDialog } from '../kit/Question';
 
 /** The state of the member's own request, and the button that makes one. It works before consent too. */
 export function DeletionRequestPanel({ variant }: { variant: 'danger' | 'quiet' }) {

@@ -4,8 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
+import { describeError, isWorthRetrying } from '../../services/api/ErrorText';
 import { inkOf, toneColors, type Tone } from '../../styles/palette';
 import { radius, space } from '../../styles/scales';
 import { AppText } from './AppText';
@@ -14,7 +16,7 @@ import { Icon } from './Icon';
 
 const icons = { neutral: Info, action: Info, good: CircleCheck, caution: TriangleAlert, alert: CircleAlert };
 
-interface Props {
+interface BannerProps {
     tone?: Tone;
     icon?: LucideIcon;
     title?: string;
@@ -24,7 +26,7 @@ interface Props {
     flush?: boolean;
 }
 
-export function Banner({ tone = 'action', icon = icons[tone], title, message, action, flush }: Props) {
+export function Banner({ tone = 'action', icon = icons[tone], title, message, action, flush }: BannerProps) {
     const { colors, crowded } = useTheme();
     const ink = inkOf(tone);
     const urgent = tone === 'alert';
@@ -56,6 +58,13 @@ export function Banner({ tone = 'action', icon = icons[tone], title, message, ac
             {action && <Button {...action} variant="secondary" compact />}
         </View>
     );
+}
+
+export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
+    const { t } = useTranslation();
+    if (!error) return null;
+    const action = onRetry && isWorthRetrying(error) ? { label: t('retry'), onPress: onRetry } : undefined;
+    return <Banner tone="alert" message={describeError(error)} action={action} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,8 +10,8 @@ import { useResident } from '../../hooks/useResidents';
 import { useWrite } from '../../hooks/useWrite';
 import { dropPhoto } from '../../services/cache/PhotoCache';
 import { goBack } from '../../services/runtime/Navigation';
-import { ConfirmDialog } from '../kit/dialogs/ConfirmDialog';
-import { IconButton } from '../kit/IconButton';
+import { IconButton } from '../kit/Button';
+import { ConfirmDialog } from '../kit/Question';
 import { ModerationMenu } from '../moderation/ModerationMenu';
 
 const ENDPOINTS = { photo: galleryEndpoints, video: messageEndpoints };

@@ -1,9 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { isRefusal, isTransient } from '../../services/api/ApiError';
-import { EmptyState } from '../kit/page/EmptyState';
-import { ErrorState } from '../kit/page/ErrorState';
-import { LoadingState } from '../kit/page/LoadingState';
-import { Screen } from '../kit/page/Screen';
+import { Screen } from '../kit/Screen';
+import { EmptyState, ErrorState, LoadingState } from '../kit/ScreenState';
 
 interface Props {
     title: string;

@@ -7,8 +7,8 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { usePhoto } from '../../hooks/usePhoto';
 import { AppText } from '../kit/AppText';
+import { IconButton } from '../kit/Button';
 import { Icon } from '../kit/Icon';
-import { IconButton } from '../kit/IconButton';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
 
 interface MediaPhotoProps extends PhotoFrameProps {

@@ -8,9 +8,7 @@ import { ScrollView } from 'react-native';
 import { useApi } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { ownServerUrl } from '../../services/api/ServerAddress';
-import { EmptyState } from '../kit/page/EmptyState';
-import { ErrorState } from '../kit/page/ErrorState';
-import { LoadingState } from '../kit/page/LoadingState';
+import { EmptyState, ErrorState, LoadingState } from '../kit/ScreenState';
 import { VideoPlayer } from './VideoPlayer';
 
 /** A link that is nearly at its end counts as expired. */

@@ -14,7 +14,7 @@ import { AppText } from '../kit/AppText';
 import { Badge } from '../kit/Badge';
 import { Button } from '../kit/Button';
 import { Cluster } from '../kit/Cluster';
-import { ConfirmDialog } from '../kit/dialogs/ConfirmDialog';
+import { ConfirmDialog } from '../kit/Question';
 
 function Progress({ share }: { share: number }) {
     const { t } = useTranslation('gallery');

@@ -8,9 +8,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
-import { ActionMenu, type MenuAction } from '../kit/dialogs/ActionMenu';
-import { ConfirmDialog } from '../kit/dialogs/ConfirmDialog';
-import { IconButton } from '../kit/IconButton';
+import { IconButton } from '../kit/Button';
+import { ActionMenu, type MenuAction } from '../kit/Dialog';
+import { ConfirmDialog } from '../kit/Question';
 import { ReportButton } from './ReportButton';
 import { ReportDialog } from './ReportDialog';
 

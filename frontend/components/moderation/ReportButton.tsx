@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../hooks/useConnection';
-import { IconButton } from '../kit/IconButton';
+import { IconButton } from '../kit/Button';
 import { ReportDialog } from './ReportDialog';
 
 export function ReportButton(target: { targetType: ReportTarget; targetId: string }) {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../hooks/useWrite';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
-import { Dialog } from '../kit/dialogs/Dialog';
-import { ReasonDialog } from '../kit/dialogs/ReasonDialog';
+import { Dialog } from '../kit/Dialog';
+import { ReasonDialog } from '../kit/Question';
 
 interface Props {
     targetType: ReportTarget;

@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { AppText } from '../kit/AppText';
-import { CountBadge } from '../kit/CountBadge';
+import { CountBadge } from '../kit/Badge';
 import { Icon } from '../kit/Icon';
 import { Touchable } from '../kit/Touchable';
 import { Avatar } from './Avatar';

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { accounts } from '../../services/account/AccountService';
 import { useSession } from '../../store/sessionStore';
-import { IconButton } from '../kit/IconButton';
+import { IconButton } from '../kit/Button';
 
 export function LockButton() {
     const { t } = useTranslation('device');

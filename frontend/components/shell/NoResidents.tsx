@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useAccount';
-import { EmptyState } from '../kit/page/EmptyState';
+import { EmptyState } from '../kit/ScreenState';
 
 export function NoResidents() {
     const { t } = useTranslation('residents');

@@ -10,7 +10,7 @@ import { residentDetail } from '../../services/text/ResidentText';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { AppText } from '../kit/AppText';
-import { CountBadge } from '../kit/CountBadge';
+import { CountBadge } from '../kit/Badge';
 import { Icon } from '../kit/Icon';
 import { Touchable } from '../kit/Touchable';
 import { Avatar } from '../people/Avatar';

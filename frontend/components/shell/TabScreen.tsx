@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, CONTENT_WIDTH, space, WIDE_FROM } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { AppText } from '../kit/AppText';
-import { ScreenBody, type ScreenBodyProps } from '../kit/page/ScreenBody';
+import { ScreenBody, type ScreenBodyProps } from '../kit/Screen';
 import { LockButton } from './LockButton';
 import { ResidentChip } from './ResidentChip';
 

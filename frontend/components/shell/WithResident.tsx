@@ -2,9 +2,8 @@ import type { Resident } from '@carehome/contract/residents';
 import { Fragment, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useCurrentResident } from '../../hooks/useResidents';
-import { ErrorState } from '../kit/page/ErrorState';
-import { LoadingState } from '../kit/page/LoadingState';
-import { useScrollContent } from '../kit/page/ScreenBody';
+import { useScrollContent } from '../kit/Screen';
+import { ErrorState, LoadingState } from '../kit/ScreenState';
 import { NoResidents } from './NoResidents';
 
 /** Starts its content afresh for each resident, so that nothing of one shows under another's name. */

@@ -7,7 +7,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { formatMoment } from '../../services/text/TimeFormat';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
-import { ConfirmButton } from '../kit/dialogs/ConfirmButton';
+import { ConfirmButton } from '../kit/Question';
 
 export function TabletCard({ tablet }: { tablet: Tablet }) {
     const { t } = useTranslation('tablets');

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/kit/Banner';
-import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
+import { Banner, ErrorBanner } from '../../components/kit/Banner';
 import { TabletCard } from '../../components/tablets/TabletCard';
+import { useWholeList } from '../../hooks/useList';
 import { useTablets } from '../../hooks/useTablets';
-import { useWholeList } from '../../hooks/useWholeList';
 
 /** For an admin who is about to remove a member, who might still hold one of these tablets. */
 export function AdminCarerTablets({ memberId }: { memberId: string }) {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/kit/dialogs/ConfirmDialog';
+import { ConfirmDialog } from '../../components/kit/Question';
 import { Row } from '../../components/kit/Row';
 import { useConnection } from '../../hooks/useConnection';
 import { useDeletionRequest } from '../../hooks/useDeletion';

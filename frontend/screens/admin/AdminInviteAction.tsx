@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { FloatingAction } from '../../components/kit/FloatingAction';
+import { FloatingAction } from '../../components/kit/Button';
 import { useConnection } from '../../hooks/useConnection';
 
 export function AdminInviteAction() {

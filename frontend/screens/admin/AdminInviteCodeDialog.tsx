@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/kit/AppText';
 import { Button } from '../../components/kit/Button';
 import { CodeToCopy } from '../../components/kit/CodeToCopy';
-import { Dialog } from '../../components/kit/dialogs/Dialog';
+import { Dialog } from '../../components/kit/Dialog';
 import { useMe } from '../../hooks/useAccount';
 import { dayKey, formatDay } from '../../services/text/TimeFormat';
 

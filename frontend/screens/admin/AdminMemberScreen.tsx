@@ -1,8 +1,7 @@
 import { memberEndpoints } from '@carehome/contract/members';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/kit/page/ErrorState';
-import { LoadingState } from '../../components/kit/page/LoadingState';
-import { Screen } from '../../components/kit/page/Screen';
+import { Screen } from '../../components/kit/Screen';
+import { ErrorState, LoadingState } from '../../components/kit/ScreenState';
 import { MemberCard } from '../../components/people/MemberCard';
 import { useItem } from '../../hooks/useItem';
 import { AdminMemberAccess } from './AdminMemberAccess';

@@ -1,9 +1,8 @@
 import { newResident, residentEndpoints, type Resident } from '@carehome/contract/residents';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/kit/dialogs/Dialog';
-import { DialogButtons } from '../../components/kit/dialogs/DialogButtons';
-import { Field } from '../../components/kit/fields/Field';
-import { ErrorBanner } from '../../components/kit/page/ErrorBanner';
+import { ErrorBanner } from '../../components/kit/Banner';
+import { Dialog, DialogButtons } from '../../components/kit/Dialog';
+import { Field } from '../../components/kit/Field';
 import { useForm } from '../../hooks/useForm';
 import { useWrite } from '../../hooks/useWrite';
 

@@ -2,7 +2,7 @@ import type { Role } from '@carehome/contract/roles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/kit/AppText';
-import { ChoiceChips } from '../../components/kit/fields/ChoiceChips';
+import { ChoiceChips } from '../../components/kit/Chip';
 import { space } from '../../styles/scales';
 
 const ROLES = ['relative', 'employee', 'admin', 'resident'] as const;

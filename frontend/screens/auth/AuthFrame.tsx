@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/kit/AppText';
-import { IconTile } from '../../components/kit/IconTile';
-import { ScreenBody } from '../../components/kit/page/ScreenBody';
+import { IconTile } from '../../components/kit/Icon';
+import { ScreenBody } from '../../components/kit/Screen';
 import { space } from '../../styles/scales';
 
 interface Props {

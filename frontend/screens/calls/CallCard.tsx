@@ -8,7 +8,7 @@ import { Badge } from '../../components/kit/Badge';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { Cluster } from '../../components/kit/Cluster';
-import { ConfirmDialog } from '../../components/kit/dialogs/ConfirmDialog';
+import { ConfirmDialog } from '../../components/kit/Question';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';

@@ -7,9 +7,9 @@ import { Linking, Platform } from 'react-native';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
-import { Dialog } from '../../components/kit/dialogs/Dialog';
-import { EmptyState } from '../../components/kit/page/EmptyState';
-import { Screen } from '../../components/kit/page/Screen';
+import { Dialog } from '../../components/kit/Dialog';
+import { Screen } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/ScreenState';
 import type { OwnMedia } from '../../services/calls/CallDevices';
 
 type Problems = OwnMedia['problems'];

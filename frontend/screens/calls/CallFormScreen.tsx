@@ -2,12 +2,10 @@ import { callEndpoints } from '@carehome/contract/calls';
 import { limits } from '@carehome/contract/limits';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/kit/page/ErrorState';
-import { LoadingState } from '../../components/kit/page/LoadingState';
-import { Screen } from '../../components/kit/page/Screen';
-import { useList } from '../../hooks/useList';
+import { Screen } from '../../components/kit/Screen';
+import { ErrorState, LoadingState } from '../../components/kit/ScreenState';
+import { useList, useWholeList } from '../../hooks/useList';
 import { useResident } from '../../hooks/useResidents';
-import { useWholeList } from '../../hooks/useWholeList';
 import { CallForm } from './CallForm';
 
 export function CallFormScreen({ residentId }: { residentId: string }) {

@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/kit/AppText';
+import { Chip } from '../../components/kit/Chip';
 import { Cluster } from '../../components/kit/Cluster';
-import { Chip } from '../../components/kit/fields/Chip';
-import { FieldError } from '../../components/kit/fields/FieldError';
-import { SearchPill } from '../../components/kit/fields/SearchPill';
+import { FieldError } from '../../components/kit/Field';
+import { SearchPill } from '../../components/kit/SearchPill';
 import { searchPeople } from '../../services/text/PeopleSearch';
 import { space } from '../../styles/scales';
 

@@ -1,10 +1,9 @@
 import { callEndpoints } from '@carehome/contract/calls';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/kit/page/ErrorState';
-import { LoadingState } from '../../components/kit/page/LoadingState';
-import { Screen } from '../../components/kit/page/Screen';
+import { Screen } from '../../components/kit/Screen';
+import { ErrorState, LoadingState } from '../../components/kit/ScreenState';
+import { useServerNow } from '../../hooks/useClock';
 import { useItem } from '../../hooks/useItem';
-import { useServerNow } from '../../hooks/useServerNow';
 import { useCallStore } from '../../store/callStore';
 import { CallCard } from './CallCard';
 import { enterCall } from './CallNavigation';

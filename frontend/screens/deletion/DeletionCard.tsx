@@ -8,7 +8,7 @@ import { Badge } from '../../components/kit/Badge';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { Cluster } from '../../components/kit/Cluster';
-import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
+import { ReasonDialog } from '../../components/kit/Question';
 import { useAccount } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { useDeletionDecision, useHomeDay } from '../../hooks/useDeletion';

@@ -3,9 +3,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { DeletionRequestPanel } from '../../components/deletion/DeletionRequestPanel';
-import { Screen } from '../../components/kit/page/Screen';
-import { Row } from '../../components/kit/Row';
-import { RowGroup } from '../../components/kit/RowGroup';
+import { Row, RowGroup } from '../../components/kit/Row';
+import { Screen } from '../../components/kit/Screen';
 
 export function DeletionOwnScreen() {
     const { t } = useTranslation('deletion');

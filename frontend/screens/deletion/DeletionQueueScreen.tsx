@@ -2,10 +2,10 @@ import { deletionState, type DeletionState } from '@carehome/contract/deletion';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '../../components/kit/fields/ChoiceChips';
-import { EmptyState } from '../../components/kit/page/EmptyState';
-import { PagedList } from '../../components/kit/page/PagedList';
-import { Screen } from '../../components/kit/page/Screen';
+import { ChoiceChips } from '../../components/kit/Chip';
+import { PagedList } from '../../components/kit/PagedList';
+import { Screen } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/ScreenState';
 import { useDeletionQueue } from '../../hooks/useDeletion';
 import { DeletionCard } from './DeletionCard';
 

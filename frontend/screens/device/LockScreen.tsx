@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/kit/AppText';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
-import { Screen } from '../../components/kit/page/Screen';
+import { Screen } from '../../components/kit/Screen';
 import { PersonRow } from '../../components/people/PersonRow';
 import { accounts } from '../../services/account/AccountService';
 import { unlock } from '../../services/account/PinService';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/kit/page/Screen';
+import { Screen } from '../../components/kit/Screen';
 import { choosePin, isGuessable } from '../../services/account/PinService';
 import { PinPad } from './PinPad';
 

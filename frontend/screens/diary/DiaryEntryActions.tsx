@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Cluster } from '../../components/kit/Cluster';
-import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
+import { ReasonDialog } from '../../components/kit/Question';
 import { useAccount } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { useWrite } from '../../hooks/useWrite';

@@ -7,7 +7,7 @@ import { AppText } from '../../components/kit/AppText';
 import { Badge } from '../../components/kit/Badge';
 import { MediaPhoto } from '../../components/media/MediaPhoto';
 import { useMe } from '../../hooks/useAccount';
-import { useMoment } from '../../hooks/useMoment';
+import { useMoment } from '../../hooks/useClock';
 import { formatClock } from '../../services/text/TimeFormat';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';

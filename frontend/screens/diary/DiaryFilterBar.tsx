@@ -2,7 +2,7 @@ import { category, type Category } from '@carehome/contract/entryContent';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/kit/Banner';
-import { ChoiceChips } from '../../components/kit/fields/ChoiceChips';
+import { ChoiceChips } from '../../components/kit/Chip';
 import { CATEGORY_LOOK } from '../../constants/categories';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { DiaryFilter } from '../../services/cache/DiaryFilter';

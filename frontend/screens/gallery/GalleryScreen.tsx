@@ -3,7 +3,7 @@ import { mayContribute } from '@carehome/contract/roles';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FloatingAction } from '../../components/kit/FloatingAction';
+import { FloatingAction } from '../../components/kit/Button';
 import { TabScreen } from '../../components/shell/TabScreen';
 import { WithResident } from '../../components/shell/WithResident';
 import { useMe } from '../../hooks/useAccount';

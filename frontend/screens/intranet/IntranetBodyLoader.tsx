@@ -1,7 +1,6 @@
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
-import { ErrorState } from '../../components/kit/page/ErrorState';
-import { LoadingState } from '../../components/kit/page/LoadingState';
+import { ErrorState, LoadingState } from '../../components/kit/ScreenState';
 import type IntranetBodyField from './IntranetBodyField';
 
 const scripts = new QueryClient({ defaultOptions: { queries: { gcTime: 0, networkMode: 'always' } } });

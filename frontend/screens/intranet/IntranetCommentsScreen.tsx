@@ -3,8 +3,7 @@ import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { CommentComposer } from '../../components/comments/CommentComposer';
 import { CommentThread } from '../../components/comments/CommentThread';
-import { Screen } from '../../components/kit/page/Screen';
-import { useScrollContent } from '../../components/kit/page/ScreenBody';
+import { Screen, useScrollContent } from '../../components/kit/Screen';
 import { IntranetWithPost } from './IntranetWithPost';
 
 export function IntranetCommentsScreen({ id }: { id: string }) {

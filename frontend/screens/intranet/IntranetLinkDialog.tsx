@@ -2,9 +2,8 @@ import { toPostLink } from '@carehome/contract/postLinks';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button } from '../../components/kit/Button';
-import { Dialog } from '../../components/kit/dialogs/Dialog';
-import { DialogButtons } from '../../components/kit/dialogs/DialogButtons';
-import { Field } from '../../components/kit/fields/Field';
+import { Dialog, DialogButtons } from '../../components/kit/Dialog';
+import { Field } from '../../components/kit/Field';
 import { useForm } from '../../hooks/useForm';
 
 /** A stretch of the editor's text, and what it links to so far. */

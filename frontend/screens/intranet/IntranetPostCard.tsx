@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/kit/AppText';
 import { Card } from '../../components/kit/Card';
 import { Touchable } from '../../components/kit/Touchable';
-import { useMoment } from '../../hooks/useMoment';
+import { useMoment } from '../../hooks/useClock';
 import { space } from '../../styles/scales';
 import { IntranetCommentsButton } from './IntranetCommentsButton';
 import { IntranetPostBadges } from './IntranetPostBadges';

@@ -1,9 +1,9 @@
 import type { Post } from '@carehome/contract/posts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Screen } from '../../components/kit/page/Screen';
+import { Screen } from '../../components/kit/Screen';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useMoment } from '../../hooks/useMoment';
+import { useMoment } from '../../hooks/useClock';
 import { column, space } from '../../styles/scales';
 import { IntranetCommentsButton } from './IntranetCommentsButton';
 import { IntranetFrame } from './IntranetFrame';

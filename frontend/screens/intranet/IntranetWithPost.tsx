@@ -3,10 +3,8 @@ import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/kit/page/EmptyState';
-import { ErrorState } from '../../components/kit/page/ErrorState';
-import { LoadingState } from '../../components/kit/page/LoadingState';
-import { Screen } from '../../components/kit/page/Screen';
+import { Screen } from '../../components/kit/Screen';
+import { EmptyState, ErrorState, LoadingState } from '../../components/kit/ScreenState';
 import { usePost } from '../../hooks/usePosts';
 
 /** Stands in for a post's screen while the post loads, and once it is gone. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
-import { EmptyState } from '../../components/kit/page/EmptyState';
+import { EmptyState } from '../../components/kit/ScreenState';
 import type { CameraProblem } from './MessageCameraTypes';
 
 export function MessageCameraHelp({ problem, onRetry }: { problem: CameraProblem; onRetry: () => void }) {

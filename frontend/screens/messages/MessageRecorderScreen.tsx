@@ -1,8 +1,8 @@
 import { Redirect, router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LeaveGuard } from '../../components/kit/dialogs/LeaveGuard';
-import { Screen } from '../../components/kit/page/Screen';
+import { LeaveGuard } from '../../components/kit/Question';
+import { Screen } from '../../components/kit/Screen';
 import { useResident } from '../../hooks/useResidents';
 import { useUploadQueue } from '../../hooks/useUploads';
 import type { Recording } from '../../services/uploads/UploadFormat';

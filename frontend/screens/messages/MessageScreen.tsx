@@ -1,7 +1,7 @@
 import { messageEndpoints, type VideoMessage } from '@carehome/contract/messages';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/kit/page/Screen';
+import { Screen } from '../../components/kit/Screen';
 import { MediaActions } from '../../components/media/MediaActions';
 import { MediaMissing } from '../../components/media/MediaMissing';
 import { MessagePlayer } from '../../components/media/MessagePlayer';

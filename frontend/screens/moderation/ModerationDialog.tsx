@@ -1,7 +1,6 @@
 import { reportEndpoints, type Report, type ReportOutcome } from '@carehome/contract/reports';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/kit/dialogs/ConfirmDialog';
-import { ReasonDialog } from '../../components/kit/dialogs/ReasonDialog';
+import { ConfirmDialog, ReasonDialog } from '../../components/kit/Question';
 import { useAccount } from '../../hooks/useAccount';
 import { useWrite } from '../../hooks/useWrite';
 

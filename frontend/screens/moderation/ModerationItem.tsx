@@ -8,7 +8,7 @@ import { Badge } from '../../components/kit/Badge';
 import { Button } from '../../components/kit/Button';
 import { Cluster } from '../../components/kit/Cluster';
 import { MediaPhoto } from '../../components/media/MediaPhoto';
-import { useMoment } from '../../hooks/useMoment';
+import { useMoment } from '../../hooks/useClock';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { ModerationVideo } from './ModerationVideo';

@@ -1,9 +1,9 @@
 import type { QueuedReport } from '@carehome/contract/reports';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/kit/page/EmptyState';
-import { PagedList } from '../../components/kit/page/PagedList';
-import { Screen } from '../../components/kit/page/Screen';
+import { PagedList } from '../../components/kit/PagedList';
+import { Screen } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/ScreenState';
 import { useReportQueue } from '../../hooks/useReports';
 import { ModerationCard } from './ModerationCard';
 

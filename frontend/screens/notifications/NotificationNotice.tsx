@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, AppState, View } from 'react-native';
-import { IconButton } from '../../components/kit/IconButton';
+import { IconButton } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Row';
 import { useNotificationsLive } from '../../hooks/useNotifications';
 import { useResident } from '../../hooks/useResidents';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/kit/Card';
-import { ChoiceChips } from '../../components/kit/fields/ChoiceChips';
+import { ChoiceChips } from '../../components/kit/Chip';
 import { appearance, useAppearanceStore } from '../../store/appearanceStore';
 import { space } from '../../styles/scales';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/kit/Banner';
-import { ConfirmDialog } from '../../components/kit/dialogs/ConfirmDialog';
+import { ConfirmDialog } from '../../components/kit/Question';
 import { useUnsentCount } from '../../hooks/useOutbox';
 import { accounts } from '../../services/account/AccountService';
 

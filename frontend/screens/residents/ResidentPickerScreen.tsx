@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchPill } from '../../components/kit/fields/SearchPill';
-import { NoMatches } from '../../components/kit/page/NoMatches';
-import { PagedList } from '../../components/kit/page/PagedList';
-import { Screen } from '../../components/kit/page/Screen';
+import { PagedList } from '../../components/kit/PagedList';
+import { Screen } from '../../components/kit/Screen';
+import { NoMatches } from '../../components/kit/ScreenState';
+import { SearchPill } from '../../components/kit/SearchPill';
 import { PersonRow } from '../../components/people/PersonRow';
 import { NoResidents } from '../../components/shell/NoResidents';
 import { useCurrentResident, useResidentList } from '../../hooks/useResidents';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/kit/page/EmptyState';
-import { Screen } from '../../components/kit/page/Screen';
+import { Screen } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/ScreenState';
 
 export function NotFoundScreen() {
     const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { Redirect, useGlobalSearchParams, useSegments, type Href } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { LoadingState } from '../../components/kit/page/LoadingState';
+import { LoadingState } from '../../components/kit/ScreenState';
 import { HOME } from '../../services/runtime/Navigation';
 import { useSession } from '../../store/sessionStore';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/kit/AppText';
-import { ActionMenu } from '../../components/kit/dialogs/ActionMenu';
+import { ActionMenu } from '../../components/kit/Dialog';
 import { Icon } from '../../components/kit/Icon';
 import { Touchable } from '../../components/kit/Touchable';
 import { splitTabs, TAB_EMS, tabWidth, type Tab } from '../../constants/tabs';

@@ -1,8 +1,8 @@
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/kit/page/EmptyState';
-import { PagedList } from '../../components/kit/page/PagedList';
-import { Screen } from '../../components/kit/page/Screen';
+import { PagedList } from '../../components/kit/PagedList';
+import { Screen } from '../../components/kit/Screen';
+import { EmptyState } from '../../components/kit/ScreenState';
 import { TabletCard } from '../../components/tablets/TabletCard';
 import { useTablets } from '../../hooks/useTablets';
 

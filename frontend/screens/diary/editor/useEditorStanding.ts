@@ -2,9 +2,9 @@ import { diaryEndpoints } from '@carehome/contract/diary';
 import { editRight } from '@carehome/contract/diaryRules';
 import { useMemo, useState } from 'react';
 import { useMe } from '../../../hooks/useAccount';
+import { useServerNow } from '../../../hooks/useClock';
 import { useItem } from '../../../hooks/useItem';
 import { useOutbox } from '../../../hooks/useOutbox';
-import { useServerNow } from '../../../hooks/useServerNow';
 import type { Basis } from '../../../services/outbox/DraftFormat';
 import { mayBeInDiary, sameWording, targetOf } from '../../../services/outbox/DraftRules';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/kit/dialogs/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/kit/Question';
 
 export type Discarded = 'note' | 'inDoubt' | 'change' | 'photo' | 'withdrawal' | 'typed' | 'unreadable';
 

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
-import { space } from '../../../styles/scales';
-import { ErrorBanner } from './ErrorBanner';
-import { ErrorState } from './ErrorState';
-import { LoadingState } from './LoadingState';
-import { useScrollContent } from './ScreenBody';
+import { space } from '../../styles/scales';
+import { ErrorBanner } from './Banner';
+import { useScrollContent } from './Screen';
+import { ErrorState, LoadingState } from './ScreenState';
 
 interface ListState {
     items: readonly unknown[];

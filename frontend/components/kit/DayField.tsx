@@ -1,17 +1,27 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDay } from '../../../services/text/TimeFormat';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Dialog } from '../dialogs/Dialog';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { formatDay } from '../../services/text/TimeFormat';
+import { AppText } from './AppText';
+import { Button } from './Button';
 import type { DayCalendarProps } from './DayCalendar';
-import { DayPicker } from './DayPicker';
-import { useFieldStyles } from './Field';
-import { FieldError } from './FieldError';
+import { Dialog } from './Dialog';
+import { FieldError, useFieldStyles } from './Field';
+import { Icon } from './Icon';
+import { LoadingState } from './ScreenState';
+import { Touchable } from './Touchable';
+
+// The calendar library brings lodash and its own date library, which the diary's first load can do without.
+const DayCalendar = lazy(() => import('./DayCalendar'));
+
+export function DayPicker(props: DayCalendarProps) {
+    return (
+        <Suspense fallback={<LoadingState />}>
+            <DayCalendar {...props} />
+        </Suspense>
+    );
+}
 
 export function DayField({ label, error, onChange, ...picker }: DayCalendarProps & { label: string; error?: string }) {
     const { t } = useTranslation();

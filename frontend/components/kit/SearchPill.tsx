@@ -2,12 +2,12 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { useTheme } from '../../../contexts/ThemeContext';
-import { noteActivity } from '../../../services/runtime/Activity';
-import { radius, space } from '../../../styles/scales';
-import { themedStyles } from '../../../styles/themedStyles';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
+import { useTheme } from '../../contexts/ThemeContext';
+import { noteActivity } from '../../services/runtime/Activity';
+import { radius, space } from '../../styles/scales';
+import { themedStyles } from '../../styles/themedStyles';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
 
 interface Props {
     label: string;

@@ -23,3 +23,11 @@ begin atomic
     with taken as (delete from pending_events returning id, payload)
     select pg_notify('carehome', payload) from taken order by id;
 end;
+
+-- For a trigger that only tells of its row. Its argument is the event.
+create function internal.announce() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+    perform internal.emit(tg_argv[0], tg_table_name, new.facility_id, new.id);
+    return null;
+end $$;

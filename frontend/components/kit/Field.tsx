@@ -1,13 +1,12 @@
 import { countCharacters } from '@carehome/contract/text';
-import { useId, useImperativeHandle, useRef, type Ref } from 'react';
+import { useEffect, useId, useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme } from '../../../contexts/ThemeContext';
-import { noteActivity } from '../../../services/runtime/Activity';
-import { radius, space } from '../../../styles/scales';
-import { themedStyles } from '../../../styles/themedStyles';
-import { AppText } from '../AppText';
-import { FieldError } from './FieldError';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import { noteActivity } from '../../services/runtime/Activity';
+import { radius, space } from '../../styles/scales';
+import { themedStyles } from '../../styles/themedStyles';
+import { AppText } from './AppText';
 
 export interface FieldProps extends TextInputProps {
     label: string;
@@ -91,3 +90,16 @@ export const useFieldStyles = themedStyles(({ colors, type, target }) => ({
     notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
     counter: { marginLeft: 'auto' },
 }));
+
+export function EmailField(props: FieldProps) {
+    return <Field inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+}
+
+export function FieldError({ id, message }: { id?: string; message: string }) {
+    useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+    return (
+        <AppText id={id} role="alert" variant="label" tone="alert">
+            {message}
+        </AppText>
+    );
+}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { parseClock } from '../../../services/text/TimeFormat';
+import { parseClock } from '../../services/text/TimeFormat';
 import { Field, type FieldProps } from './Field';
 
 /** Takes free typing, and tidies it on leaving so that the writer sees how it was read. */

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
-import { addDays, formatDay } from '../../../services/text/TimeFormat';
-import { radius, space } from '../../../styles/scales';
-import { themedStyles } from '../../../styles/themedStyles';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
-import { Touchable } from '../Touchable';
+import { addDays, formatDay } from '../../services/text/TimeFormat';
+import { radius, space } from '../../styles/scales';
+import { themedStyles } from '../../styles/themedStyles';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Touchable } from './Touchable';
 
 /** Days are YYYY-MM-DD. */
 export interface DayCalendarProps {

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useAccount } from './useAccount';
+import { formatMoment } from '../services/text/TimeFormat';
+import { useAccount, useMe } from './useAccount';
 
 /** The server's clock in milliseconds, renewed often enough for deadlines and for "Today" to turn into "Yesterday". */
 export function useServerNow(everyMs = 15_000): number {
@@ -10,4 +11,11 @@ export function useServerNow(everyMs = 15_000): number {
         return () => clearInterval(timer);
     }, [account, everyMs]);
     return now;
+}
+
+/** Formats an instant on the home's clock, such as "Today, 14:05". */
+export function useMoment(): (instant: string) => string {
+    const account = useAccount();
+    const zone = useMe().facility.time_zone;
+    return (instant) => formatMoment(instant, zone, account.serverNow());
 }
