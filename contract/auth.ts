@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
 import {
-    byId,
+    aboutOne,
     email,
     id,
     instant,
@@ -114,8 +114,7 @@ export const authEndpoints = {
         method: 'DELETE',
         path: '/sessions/:id',
         summary: 'End one of your own sessions, or as an admin a resident tablet’s',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         response: nothing,
     },
 } as const satisfies Endpoints;

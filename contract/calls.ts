@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, clientId, id, instant, listOf, pageQuery, typedChoice, typedInstant } from './fields';
+import { aboutOne, clientId, id, instant, listOf, pageQuery, typedChoice, typedInstant } from './fields';
 import { role } from './roles';
 
 const MINUTE = 60_000;
@@ -92,8 +92,7 @@ export const callEndpoints = {
         method: 'GET',
         path: '/residents/:id/calls',
         summary: 'List a resident’s calls, latest first; upcoming ones come soonest first',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         query: callQuery,
         response: listOf(call),
     },
@@ -109,8 +108,7 @@ export const callEndpoints = {
         method: 'GET',
         path: '/residents/:id/call-invitees',
         summary: 'List whom you can invite to a resident’s call, by name',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         query: pageQuery,
         response: listOf(callInvitee),
     },
@@ -118,19 +116,17 @@ export const callEndpoints = {
         method: 'POST',
         path: '/residents/:id/calls',
         summary: 'Schedule a call, or start one at once',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         body: newCall,
         response: call,
         status: 201,
     },
-    read: { method: 'GET', path: '/calls/:id', summary: 'One call', access: 'member', params: byId, response: call },
+    read: { method: 'GET', path: '/calls/:id', summary: 'One call', ...aboutOne, response: call },
     cancel: {
         method: 'POST',
         path: '/calls/:id/cancel',
         summary: 'Cancel a call that you created',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         response: call,
     },
 } as const satisfies Endpoints;

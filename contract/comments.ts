@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, clientId, id, instant, listOf, pageQuery, text } from './fields';
+import { aboutOne, clientId, id, instant, listOf, pageQuery, text } from './fields';
 import { limits } from './limits';
 import { role } from './roles';
 
@@ -33,8 +33,7 @@ export const commentEndpointsAt = (path: string) =>
             method: 'GET',
             path: `${path}/comments`,
             summary: 'List comments, oldest first',
-            access: 'member',
-            params: byId,
+            ...aboutOne,
             query: pageQuery,
             response: listOf(comment),
         },
@@ -42,8 +41,7 @@ export const commentEndpointsAt = (path: string) =>
             method: 'POST',
             path: `${path}/comments`,
             summary: 'Add a comment',
-            access: 'member',
-            params: byId,
+            ...aboutOne,
             body: newComment,
             response: comment,
             status: 201,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { comment } from './comments';
 import { entry, entryVersion } from './diary';
 import type { Endpoints } from './endpoint';
-import { byId, day, id, instant, typedChoice } from './fields';
+import { aboutOne, day, id, instant, typedChoice } from './fields';
 import { role } from './roles';
 
 /** Both days are included, in the home's time zone. */
@@ -40,8 +40,7 @@ export const diaryExportEndpoints = {
         method: 'GET',
         path: '/residents/:id/diary/export',
         summary: 'A resident’s diary as a PDF or JSON file, holding what the asker may see',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         query: exportQuery,
     },
 } as const satisfies Endpoints;

@@ -1,8 +1,7 @@
 import type * as z from 'zod';
 
 /**
- * Who gets past the door. The row policies decide the rest, so an endpoint about one item asks for `member`: then
- * what is hidden answers 404 and what is forbidden answers 403.
+ * Who gets past the door. The database's rules decide the rest.
  *
  * - `public`: no token.
  * - `signed_in`: a live session, even before consent.

@@ -4,6 +4,8 @@ import { countCharacters } from './text';
 
 export const id = z.guid('This is not a valid id.').toLowerCase();
 export const byId = z.object({ id });
+/** An endpoint about one item. Any member may ask, so that what is hidden answers 404 and what is forbidden 403. */
+export const aboutOne = { access: 'member', params: byId } as const;
 export const nothing = z.object({});
 
 export const instant = z.iso.datetime({ offset: true, error: 'Give a date and time such as 2027-01-06T09:30:00Z.' });

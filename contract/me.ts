@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, text } from './fields';
+import { aboutOne, id, instant, text } from './fields';
 import { limits } from './limits';
 import { member } from './members';
 
@@ -38,8 +38,7 @@ export const meEndpoints = {
         method: 'GET',
         path: '/members/:id/photo',
         summary: 'The media key of the photo of a member whose name you may see',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         response: member.pick({ avatar_key: true }),
     },
 } as const satisfies Endpoints;

@@ -40,6 +40,21 @@ export type Purpose = z.infer<typeof purpose>;
 export const uploadStatus = z.enum(['uploading', 'ready', 'failed']);
 export type UploadStatus = z.infer<typeof uploadStatus>;
 
+/** What a photo and a video message have in common. */
+export const mediaItem = z.object({
+    id,
+    resident_id: id,
+    media_key: id,
+    /** Only whoever sent it sees one that is not ready. */
+    status: uploadStatus,
+    /** Only admins see a hidden one. */
+    hidden: z.boolean(),
+    /** When it became ready; until then, when its upload started. */
+    created_at: instant,
+    /** A signed link, null until it is ready. */
+    url: z.url().nullable(),
+});
+
 export const rendition = z.enum(['full', 'thumbnail']);
 export type Rendition = z.infer<typeof rendition>;
 export type LinkUse = Rendition | 'upload';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { commentEndpointsAt } from './comments';
 import type { Endpoints } from './endpoint';
-import { byId, clientId, id, instant, listOf, nothing, pageQuery, text } from './fields';
+import { aboutOne, clientId, id, instant, listOf, nothing, pageQuery, text } from './fields';
 import { limits } from './limits';
 
 /** Characters of HTML, markup included. At four bytes each they still fit in one request. */
@@ -57,13 +57,12 @@ export const postEndpoints = {
         response: post,
         status: 201,
     },
-    read: { method: 'GET', path: '/posts/:id', summary: 'One post', access: 'member', params: byId, response: post },
+    read: { method: 'GET', path: '/posts/:id', summary: 'One post', ...aboutOne, response: post },
     change: {
         method: 'PATCH',
         path: '/posts/:id',
         summary: 'Pin or unpin a post; hide it from everyone but admins, or show it again',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         body: postChange,
         response: post,
     },
@@ -71,8 +70,7 @@ export const postEndpoints = {
         method: 'DELETE',
         path: '/posts/:id',
         summary: 'Delete a post and its comments',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         response: nothing,
     },
 } as const satisfies Endpoints;

@@ -2,7 +2,19 @@ import * as z from 'zod';
 import { comment, commentTarget } from './comments';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, clientId, id, instant, listOf, nothing, optionalText, pageQuery, text, typedChoice } from './fields';
+import {
+    aboutOne,
+    byId,
+    clientId,
+    id,
+    instant,
+    listOf,
+    nothing,
+    optionalText,
+    pageQuery,
+    text,
+    typedChoice,
+} from './fields';
 import { limits } from './limits';
 
 export const reportRefusals = {
@@ -100,8 +112,7 @@ export const commentModerationEndpoints = {
         method: 'PATCH',
         path: '/comments/:id',
         summary: 'Hide a comment from everyone but admins, or show it again',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         body: z.object({ hidden: z.boolean() }),
         response: comment,
     },
@@ -109,8 +120,7 @@ export const commentModerationEndpoints = {
         method: 'DELETE',
         path: '/comments/:id',
         summary: 'Delete a comment',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         response: nothing,
     },
 } as const satisfies Endpoints;

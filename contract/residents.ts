@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, clientId, id, instant, listOf, optionalText, pageQuery, text } from './fields';
+import { aboutOne, clientId, id, instant, listOf, optionalText, pageQuery, text } from './fields';
 import { limits } from './limits';
 import { role } from './roles';
 
@@ -50,8 +50,7 @@ export const residentEndpoints = {
         method: 'PATCH',
         path: '/residents/:id',
         summary: 'Edit, archive or restore a resident',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         body: residentChange,
         response: resident,
     },

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { deviceName, session, tokens } from './auth';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, id, instant, listOf, pageQuery, typedCode } from './fields';
+import { aboutOne, id, instant, listOf, pageQuery, typedCode } from './fields';
 
 /** 80 random bits. Nobody can guess that in ten minutes, so tries need no limit that a stranger could use up. */
 export const TABLET_CODE_LENGTH = 16;
@@ -38,8 +38,7 @@ export const tabletEndpoints = {
         method: 'POST',
         path: '/residents/:id/tablet-code',
         summary: 'Make a one-time code that signs a tablet in as this resident, in place of any earlier code',
-        access: 'member',
-        params: byId,
+        ...aboutOne,
         response: tabletCode,
         status: 201,
     },

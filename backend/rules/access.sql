@@ -61,6 +61,10 @@ begin
     raise exception using errcode = 'CH001', message = code;
 end $$;
 
+-- The same for one rule. A plain "if" is quicker, for what every request runs.
+create function app.refuse_if(code text, broken boolean) returns void language sql
+    return case when broken then app.refuse(code) end;
+
 -- For a trigger whose condition is the whole rule. Its argument is the refusal.
 create function internal.refuse() returns trigger language plpgsql as $$
 begin

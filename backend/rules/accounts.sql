@@ -14,7 +14,7 @@ create policy visible on members using (
 );
 grant select, update (role, status, display_name, avatar_key) on members to carehome_member;
 
-create function app.consent(name text) returns void language sql security definer set search_path = public, pg_temp
+create function app.consent(name text) returns void language sql security definer
 begin atomic
     update members set consent_at = now(), status = 'active', display_name = coalesce(name, display_name)
     where id = app.member_id() and status = 'invited';
@@ -23,16 +23,13 @@ end;
 -- Judges statements by the restricted role; functions that run as the owner make their own checks.
 create function internal.check_member_change() returns trigger language plpgsql as $$
 begin
-    if (new.role, new.status) is distinct from (old.role, old.status) and not app.is_admin()
+    perform app.refuse_if('not_allowed', (new.role, new.status) is distinct from (old.role, old.status) and not app.is_admin()
         or (new.display_name, new.avatar_key) is distinct from (old.display_name, old.avatar_key)
-            and (old.id <> app.member_id() or old.status <> 'active') then
-        perform app.refuse('not_allowed');
-    elsif old.status = 'removed' and new.status <> 'removed' and (
+            and (old.id <> app.member_id() or old.status <> 'active'));
+    perform app.refuse_if('cannot_restore', old.status = 'removed' and new.status <> 'removed' and (
         old.erased_at is not null
         or old.role <> 'resident' and not exists (select from member_addresses where member_id = old.id)
-    ) then
-        perform app.refuse('cannot_restore');
-    end if;
+    ));
     return new;
 end $$;
 create trigger check_change before update on members
@@ -46,15 +43,13 @@ end $$;
 create trigger remember_staff before insert or update of role on members
     for each row when (new.role in ('employee', 'admin')) execute function internal.remember_staff();
 
-create function internal.member_changed() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.member_changed() returns trigger language plpgsql security definer as $$
 begin
     if old.role = 'admin' and old.status <> 'removed' and (new.role <> 'admin' or new.status = 'removed') then
         -- The lock stops two admins from removing each other at once.
         perform from facilities where id = old.facility_id for no key update;
-        if not exists (select from members where facility_id = old.facility_id and role = 'admin' and status = 'active') then
-            perform app.refuse('last_admin');
-        end if;
+        perform app.refuse_if('last_admin',
+            not exists (select from members where facility_id = old.facility_id and role = 'admin' and status = 'active'));
     end if;
     if new.role <> old.role then
         perform internal.audit(new.facility_id, 'role_changed', new.id, null, jsonb_build_object('from', old.role, 'to', new.role));
@@ -83,8 +78,7 @@ create policy managed on member_addresses
     using ((select app.is_admin()) and exists (select from members where id = member_id));
 grant select, insert, update (email) on member_addresses to carehome_member;
 
-create function internal.log_address() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.log_address() returns trigger language plpgsql security definer as $$
 begin
     perform internal.audit(app.facility_id(), 'address_changed', new.member_id, null);
     return null;
@@ -100,8 +94,7 @@ create policy own_or_tablet on sessions using (
 );
 grant select, delete on sessions to carehome_member;
 
-create function internal.session_ended() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.session_ended() returns trigger language plpgsql security definer as $$
 begin
     perform internal.emit('session.ended', 'sessions', null, old.id);
     return null;
@@ -117,21 +110,15 @@ grant select, delete, insert (email, role, display_name, resident_ids, same_pers
     update (role, display_name, resident_ids, same_person, code_hash, expires_at) on invites to carehome_member;
 
 -- An address belongs to one member of one facility, so this looks across all of them.
-create function internal.check_invite() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.check_invite() returns trigger language plpgsql security definer as $$
 declare
     holder members;
 begin
     select m.* into holder from member_addresses a join members m on m.id = a.member_id where a.email = new.email;
-    if holder.status <> 'removed' then
-        perform app.refuse('address_taken');
-    elsif holder.facility_id = new.facility_id and new.same_person is null then
-        perform app.refuse('address_was_member');
-    elsif not new.resident_ids <@ array(select id from residents where facility_id = new.facility_id) then
-        perform app.refuse('not_found');
-    elsif new.role = 'resident' and app.login_of(new.resident_ids[1]) is not null then
-        perform app.refuse('resident_has_login');
-    end if;
+    perform app.refuse_if('address_taken', holder.status <> 'removed');
+    perform app.refuse_if('address_was_member', holder.facility_id = new.facility_id and new.same_person is null);
+    perform app.refuse_if('not_found', not new.resident_ids <@ array(select id from residents where facility_id = new.facility_id));
+    perform app.refuse_if('resident_has_login', new.role = 'resident' and app.login_of(new.resident_ids[1]) is not null);
     return new;
 end $$;
 -- After, so that the row policy refuses first and nobody but an admin learns whether an address is taken.

@@ -25,8 +25,7 @@ begin atomic
 end;
 
 -- For a trigger that only tells of its row. Its argument is the event.
-create function internal.announce() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.announce() returns trigger language plpgsql security definer as $$
 begin
     perform internal.emit(tg_argv[0], tg_table_name, new.facility_id, new.id);
     return null;

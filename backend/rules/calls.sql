@@ -17,13 +17,10 @@ create function internal.check_new_call() returns trigger language plpgsql as $$
 begin
     perform app.check_writable(new.resident_id, app.may_contribute());
     -- The minute now running counts as "at once", since that is how a time is typed.
-    if new.starts_at < now() - interval '1 minute' then
-        perform app.refuse('call_in_past');
-    elsif new.starts_at > now() + interval '1 year' then
-        perform app.refuse('call_too_far_ahead');
-    elsif not new.invitee_ids <@ array(select id from members m where app.member_sees_resident(m, new.resident_id)) then
-        perform app.refuse('call_invitee_unknown');
-    end if;
+    perform app.refuse_if('call_in_past', new.starts_at < now() - interval '1 minute');
+    perform app.refuse_if('call_too_far_ahead', new.starts_at > now() + interval '1 year');
+    perform app.refuse_if('call_invitee_unknown',
+        not new.invitee_ids <@ array(select id from members m where app.member_sees_resident(m, new.resident_id)));
     new.at_once := new.starts_at is null or new.starts_at <= now();
     new.starts_at := greatest(new.starts_at, now());
     new.invitee_ids := array_remove(new.invitee_ids, new.created_by);
@@ -39,8 +36,7 @@ create trigger check_change before update on calls
 create trigger check_ended before update on calls
     for each row when (current_user = 'carehome_member' and old.state = 'ended') execute function internal.refuse('call_ended');
 
-create function internal.call_changed() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.call_changed() returns trigger language plpgsql security definer as $$
 begin
     if new.state in ('ended', 'cancelled') then
         delete from call_seats where call_id = new.id;
@@ -52,8 +48,7 @@ create trigger added after insert on calls for each row execute function interna
 create trigger changed after update on calls
     for each row when (new.state <> old.state) execute function internal.call_changed();
 
-create function internal.cancel_future_calls() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.cancel_future_calls() returns trigger language plpgsql security definer as $$
 begin
     update calls set state = 'cancelled' where resident_id = new.id and state = 'scheduled';
     return null;
@@ -65,8 +60,7 @@ create trigger cancel_future_calls after update of archived_at on residents
 
 -- A member has one seat. Passing its id keeps it; without the id, a new seat replaces it.
 create function app.take_seat(wanted uuid, held uuid, connection uuid, has_camera boolean, has_microphone boolean)
-returns table (seat_id uuid, closes_at timestamptz)
-language plpgsql security definer set search_path = public, pg_temp as $$
+returns table (seat_id uuid, closes_at timestamptz) language plpgsql security definer as $$
 declare
     item calls;
     own call_seats;
@@ -75,19 +69,12 @@ begin
     select * into item from calls where id = wanted and app.may_attend(calls) for no key update;
     select * into own from call_seats where call_id = wanted and member_id = app.member_id();
     closes_at := internal.call_closes_at(item);
-    if item.id is null then
-        perform app.refuse('not_found');
-    elsif item.state = 'cancelled' then
-        perform app.refuse('call_cancelled');
-    elsif item.state = 'ended' or now() >= closes_at then
-        perform app.refuse('call_ended');
-    elsif now() < item.starts_at - interval '10 minutes' then
-        perform app.refuse('call_not_open');
-    elsif own.id <> held and own.session_id <> app.session_id() then
-        perform app.refuse('call_joined_elsewhere');
-    elsif own.id is null and (select count(*) from call_seats where call_id = wanted) >= 8 then
-        perform app.refuse('call_full');
-    end if;
+    perform app.refuse_if('not_found', item.id is null);
+    perform app.refuse_if('call_cancelled', item.state = 'cancelled');
+    perform app.refuse_if('call_ended', item.state = 'ended' or now() >= closes_at);
+    perform app.refuse_if('call_not_open', now() < item.starts_at - interval '10 minutes');
+    perform app.refuse_if('call_joined_elsewhere', own.id <> held and own.session_id <> app.session_id());
+    perform app.refuse_if('call_full', own.id is null and (select count(*) from call_seats where call_id = wanted) >= 8);
 
     seat_id := case when own.id = held then held else gen_random_uuid() end;
     insert into call_seats (id, call_id, member_id, session_id, connection_id, camera, microphone)
@@ -100,8 +87,7 @@ begin
     return next;
 end $$;
 
-create function internal.seat_freed() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.seat_freed() returns trigger language plpgsql security definer as $$
 declare
     facility uuid;
 begin

@@ -6,8 +6,7 @@ grant select, delete, insert (target_type, target_id, client_id, text), update (
 create trigger check_change before update or delete on comments
     for each row when (current_user = 'carehome_member' and not app.is_admin()) execute function internal.refuse('not_allowed');
 
-create function internal.announce_comment() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.announce_comment() returns trigger language plpgsql security definer as $$
 begin
     perform internal.emit(
         'comment.created', 'comments', new.facility_id, new.id,
@@ -16,8 +15,7 @@ begin
 end $$;
 create trigger announce after insert on comments for each row execute function internal.announce_comment();
 
-create function internal.announce_comment_removal() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.announce_comment_removal() returns trigger language plpgsql security definer as $$
 declare
     resident constant uuid := (select resident_id from diary_entries where id = old.target_id);
 begin

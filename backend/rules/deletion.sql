@@ -9,11 +9,8 @@ declare
     subject members;
 begin
     select * into subject from members where id = new.member_id and erased_at is null;
-    if not found then
-        perform app.refuse('not_found');
-    elsif subject.id <> app.member_id() and not (app.is_admin() and subject.status = 'removed') then
-        perform app.refuse('not_allowed');
-    end if;
+    perform app.refuse_if('not_found', not found);
+    perform app.refuse_if('not_allowed', subject.id <> app.member_id() and not (app.is_admin() and subject.status = 'removed'));
     -- Before consent, app.facility_id() is not set.
     new.facility_id := subject.facility_id;
     return new;
@@ -46,8 +43,7 @@ create trigger announce after insert or update of state on deletion_requests
 -- Erasure
 
 -- Invites and codes know an address but no member, so after a change of address an erasure could not find them.
-create function internal.forget_address() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.forget_address() returns trigger language plpgsql security definer as $$
 begin
     delete from invites where email = old.email and used_at is not null;
     delete from sign_in_codes where email = old.email;
@@ -77,8 +73,7 @@ begin atomic
     update calls set invitee_ids = array_remove(invitee_ids, member) where member = any (invitee_ids);
 end;
 
-create function internal.erase_member() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.erase_member() returns trigger language plpgsql security definer as $$
 declare
     member constant uuid := new.member_id;
 begin
@@ -111,9 +106,7 @@ create trigger erase after update of state on deletion_requests
 -- A write that began during its author's erasure waits in its foreign key's check, and must not go in afterwards.
 create function internal.refuse_erased() returns trigger language plpgsql as $$
 begin
-    if exists (select from members where id = app.member_id() and erased_at is not null) then
-        perform app.refuse('signed_out');
-    end if;
+    perform app.refuse_if('signed_out', exists (select from members where id = app.member_id() and erased_at is not null));
     return null;
 end $$;
 create trigger refuse_erased after insert on comments for each row execute function internal.refuse_erased();

@@ -32,12 +32,10 @@ create policy own on diary_reads
     with check (member_id = (select app.member_id()) and exists (select from residents where id = resident_id));
 grant select, insert (resident_id, read_until), update (read_until) on diary_reads to carehome_member;
 
-create function app.log_export(resident uuid, details jsonb) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function app.log_export(resident uuid, details jsonb) returns void language plpgsql security definer as $$
 begin
-    if not exists (select from residents where id = resident and app.sees_resident(facility_id, id)) then
-        perform app.refuse('not_found');
-    end if;
+    perform app.refuse_if('not_found',
+        not exists (select from residents where id = resident and app.sees_resident(facility_id, id)));
     perform internal.audit(app.facility_id(), 'diary_exported', null, resident, details);
 end $$;
 
@@ -79,11 +77,8 @@ declare
     entry diary_entries;
 begin
     select * into entry from diary_entries where id = wanted and app.sees_entry(diary_entries) for no key update;
-    if not found then
-        perform app.refuse('not_found');
-    elsif not app.is_staff() then
-        perform app.refuse('not_allowed');
-    end if;
+    perform app.refuse_if('not_found', not found);
+    perform app.refuse_if('not_allowed', not app.is_staff());
     return entry;
 end $$;
 
@@ -92,19 +87,14 @@ create function internal.entry_to_change(wanted uuid) returns diary_entries lang
 declare
     entry constant diary_entries := internal.entry_for_staff(wanted);
 begin
-    if entry.author_id <> app.member_id() and not app.is_admin() then
-        perform app.refuse('not_allowed');
-    end if;
+    perform app.refuse_if('not_allowed', entry.author_id <> app.member_id() and not app.is_admin());
     return entry;
 end $$;
 
 create function internal.check_changeable(entry diary_entries) returns void language plpgsql as $$
 begin
-    if entry.withdrawn_at is not null then
-        perform app.refuse('entry_withdrawn');
-    elsif not (internal.window_is_open(entry) or app.is_admin()) then
-        perform app.refuse('edit_window_closed');
-    end if;
+    perform app.refuse_if('entry_withdrawn', entry.withdrawn_at is not null);
+    perform app.refuse_if('edit_window_closed', not (internal.window_is_open(entry) or app.is_admin()));
 end $$;
 
 -- A request whose answer was lost comes again, and must succeed without changing anything.
@@ -134,7 +124,7 @@ end;
 create function app.edit_entry(
     wanted uuid, based_on integer, changes jsonb, reason text default null, search text default null,
     photo_pending boolean default null
-) returns diary_entries language plpgsql security definer set search_path = public, pg_temp as $$
+) returns diary_entries language plpgsql security definer as $$
 declare
     entry constant diary_entries := internal.entry_to_change(wanted);
     content constant app.entry_content := app.content_of(to_jsonb(entry) || changes);
@@ -166,17 +156,14 @@ declare
     remains app.entry_content;
 begin
     perform internal.check_changeable(entry);
-    if reason is null then
-        perform app.refuse('reason_required');
-    end if;
+    perform app.refuse_if('reason_required', reason is null);
     perform app.check_writable(entry.resident_id, true);
     remains.category := entry.category;
     remains.staff_only := entry.staff_only;
     perform internal.replace_version(entry, ended_as, reason, remains, null, null);
 end $$;
 
-create function app.withdraw_entry(wanted uuid, reason text) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function app.withdraw_entry(wanted uuid, reason text) returns void language plpgsql security definer as $$
 declare
     entry constant diary_entries := internal.entry_to_change(wanted);
 begin
@@ -188,8 +175,7 @@ end $$;
 -- Refiling
 
 -- Withdraws the entry and answers with its copy on the right resident, which keeps the author and the edit deadline.
-create function app.refile_entry(wanted uuid, resident uuid, reason text) returns diary_entries
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function app.refile_entry(wanted uuid, resident uuid, reason text) returns diary_entries language plpgsql security definer as $$
 declare
     entry constant diary_entries := internal.entry_to_change(wanted);
     filed diary_entries;
@@ -199,9 +185,7 @@ begin
         return filed;
     end if;
     perform internal.check_changeable(entry);
-    if resident = entry.resident_id then
-        perform app.refuse('same_resident');
-    end if;
+    perform app.refuse_if('same_resident', resident = entry.resident_id);
     perform app.check_writable(entry.resident_id, true);
     perform app.check_writable(resident, true);
 
@@ -216,17 +200,14 @@ end $$;
 -- The photo
 
 -- Delivers the photo that this member declared at Save, or gives it up with null. That is no edit, and is never too late.
-create function app.deliver_photo(wanted uuid, photo uuid) returns diary_entries
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function app.deliver_photo(wanted uuid, photo uuid) returns diary_entries language plpgsql security definer as $$
 declare
     entry diary_entries := internal.entry_for_staff(wanted);
 begin
     -- The photo follows an entry that was refiled meanwhile.
     while entry.withdrawn_at is not null loop
         select * into entry from diary_entries where refiled_from = entry.id for no key update;
-        if not found then
-            perform app.refuse('entry_withdrawn');
-        end if;
+        perform app.refuse_if('entry_withdrawn', not found);
     end loop;
 
     if entry.photo_due_from = app.member_id() then
@@ -257,8 +238,7 @@ create policy on_entry on media for select using (
     )
 );
 
-create function internal.attach_entry_photo() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.attach_entry_photo() returns trigger language plpgsql security definer as $$
 begin
     update media set attached = true where key = new.photo_key and not attached;
     return null;
@@ -314,9 +294,7 @@ declare
 begin
     select * into entry from diary_entries where id = new.target_id;
     perform app.check_writable(entry.resident_id, app.may_contribute());
-    if entry.withdrawn_at is not null then
-        perform app.refuse('entry_withdrawn');
-    end if;
+    perform app.refuse_if('entry_withdrawn', entry.withdrawn_at is not null);
     return new;
 end $$;
 create trigger check_on_entry before insert on comments
@@ -325,8 +303,7 @@ create trigger check_on_entry before insert on comments
 
 -- Events
 
-create function internal.announce_entry() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.announce_entry() returns trigger language plpgsql security definer as $$
 begin
     perform internal.emit(
         case when tg_op = 'INSERT' then 'diary.created' when new.withdrawn_at is null then 'diary.updated' else 'diary.withdrawn' end,

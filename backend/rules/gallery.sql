@@ -19,8 +19,7 @@ create policy on_record on media for select using (
 );
 
 -- An item takes its place in the list when it becomes ready, so that a slow upload does not arrive among older ones.
-create function internal.follow_upload() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.follow_upload() returns trigger language plpgsql security definer as $$
 declare
     item uuid;
 begin
@@ -79,8 +78,7 @@ create trigger check_deletion before delete on video_messages
     for each row when (current_user = 'carehome_member') execute function internal.check_item_deletion('sender_id');
 
 -- Those who could see the item until now can be sent no event about it, so the event names its resident.
-create function internal.item_hidden_or_deleted() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.item_hidden_or_deleted() returns trigger language plpgsql security definer as $$
 begin
     if tg_op = 'DELETE' then
         delete from media where key = old.media_key;

@@ -15,8 +15,7 @@ create trigger check_change before update or delete on posts
 create view app.intranets with (security_invoker) as select id from facilities where (select app.is_staff());
 grant select on app.intranets to carehome_member;
 
-create function internal.announce_post() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.announce_post() returns trigger language plpgsql security definer as $$
 begin
     if tg_op = 'INSERT' then
         perform internal.emit('post.created', 'posts', new.facility_id, new.id);
@@ -36,17 +35,14 @@ create policy on_post on comments using (target_type = 'post' and exists (select
 
 create function internal.check_post_comment() returns trigger language plpgsql as $$
 begin
-    if not exists (select from posts where id = new.target_id) then
-        perform app.refuse('not_found');
-    end if;
+    perform app.refuse_if('not_found', not exists (select from posts where id = new.target_id));
     return new;
 end $$;
 create trigger check_on_post before insert on comments
     for each row when (new.target_type = 'post' and current_user = 'carehome_member')
     execute function internal.check_post_comment();
 
-create function internal.delete_post_comments() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.delete_post_comments() returns trigger language plpgsql security definer as $$
 begin
     delete from comments where target_type = 'post' and target_id = old.id;
     return null;

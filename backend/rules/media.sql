@@ -36,8 +36,7 @@ begin
     end if;
 end $$;
 
-create function internal.queue_removal() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.queue_removal() returns trigger language plpgsql security definer as $$
 begin
     insert into media_removals values (old.key) on conflict do nothing;
     return null;
@@ -59,8 +58,7 @@ end $$;
 create trigger check_photo before update of avatar_key on members
     for each row when (current_user = 'carehome_member') execute function internal.check_avatar();
 
-create function internal.replace_avatar() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.replace_avatar() returns trigger language plpgsql security definer as $$
 begin
     update media set attached = true where key = new.avatar_key;
     delete from media where key = old.avatar_key;

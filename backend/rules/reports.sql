@@ -7,15 +7,13 @@ grant select, insert (target_type, target_id, client_id, reason), update (outcom
 -- Each subquery runs under the policies of its own table, so a member reports only what they can see.
 create function internal.check_new_report() returns trigger language plpgsql as $$
 begin
-    if not (case new.target_type
+    perform app.refuse_if('not_found', not (case new.target_type
         when 'diary' then exists (select from diary_entries where id = new.target_id)
         when 'comment' then exists (select from comments where id = new.target_id)
         when 'photo' then exists (select from photos where id = new.target_id and status = 'ready')
         when 'video' then exists (select from video_messages where id = new.target_id and status = 'ready')
         when 'post' then exists (select from posts where id = new.target_id)
-    end) then
-        perform app.refuse('not_found');
-    end if;
+    end));
     return new;
 end $$;
 create trigger check_new before insert on reports
@@ -26,9 +24,7 @@ create trigger check_admin before update on reports
 
 create function internal.resolve_report() returns trigger language plpgsql as $$
 begin
-    if old.state = 'resolved' then
-        perform app.refuse('report_resolved');
-    end if;
+    perform app.refuse_if('report_resolved', old.state = 'resolved');
     new.state := 'resolved';
     new.resolved_by := app.member_id();
     new.resolved_at := now();

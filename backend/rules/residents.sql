@@ -4,8 +4,7 @@ create policy admins_add on residents as restrictive for insert with check ((sel
 create policy admins_change on residents as restrictive for update using (true) with check ((select app.is_admin()));
 grant select, insert (client_id, name, room), update (name, room, archived_at) on residents to carehome_member;
 
-create function internal.resident_changed() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.resident_changed() returns trigger language plpgsql security definer as $$
 begin
     if tg_op = 'UPDATE' and (new.archived_at is null) <> (old.archived_at is null) then
         perform internal.audit(
@@ -25,8 +24,7 @@ create policy managed on resident_links using (facility_id = (select app.facilit
 grant select, delete, insert (member_id, resident_id, relation, health_notes), update (relation, health_notes)
     on resident_links to carehome_member;
 
-create function internal.link_changed() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.link_changed() returns trigger language plpgsql security definer as $$
 declare
     link constant resident_links := coalesce(new, old);
 begin
@@ -52,8 +50,7 @@ create function app.login_of(resident uuid) returns uuid stable language sql
     );
 
 -- Runs at commit, since a change of role and of links is right only as a whole.
-create function internal.check_resident_login() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function internal.check_resident_login() returns trigger language plpgsql security definer as $$
 declare
     member constant uuid := to_jsonb(new) ->> tg_argv[0];
 begin
@@ -61,16 +58,13 @@ begin
         return null;
     end if;
     perform from residents where id in (select resident_id from resident_links where member_id = member) for no key update;
-    if (select count(*) from resident_links where member_id = member) > 1 then
-        perform app.refuse('one_resident_needed');
-    elsif exists (
+    perform app.refuse_if('one_resident_needed', (select count(*) from resident_links where member_id = member) > 1);
+    perform app.refuse_if('resident_has_login', exists (
         select from resident_links own
         join resident_links other on other.resident_id = own.resident_id and other.member_id <> member
         join members m on m.id = other.member_id and m.role = 'resident' and m.status <> 'removed'
         where own.member_id = member
-    ) then
-        perform app.refuse('resident_has_login');
-    end if;
+    ));
     return null;
 end $$;
 create constraint trigger one_login after insert on resident_links
@@ -79,8 +73,7 @@ create constraint trigger one_login after update of role, status on members
     deferrable initially deferred for each row execute function internal.check_resident_login('id');
 
 -- Runs as the owner, because this is the one way in which an employee may add a member. Answers with the code's expiry.
-create function app.create_tablet_code(resident uuid, hash text) returns timestamptz
-language plpgsql security definer set search_path = public, pg_temp as $$
+create function app.create_tablet_code(resident uuid, hash text) returns timestamptz language plpgsql security definer as $$
 declare
     expiry constant timestamptz(3) := now() + interval '10 minutes';
     resident_name text;
@@ -92,12 +85,10 @@ begin
 
     -- A resident who has an account of their own is not to be stood in for.
     login := app.login_of(resident);
-    if exists (select from member_addresses where member_id = login) or exists (
+    perform app.refuse_if('resident_has_address', exists (select from member_addresses where member_id = login) or exists (
         select from invites
         where role = 'resident' and resident = any (resident_ids) and used_at is null and expires_at > now()
-    ) then
-        perform app.refuse('resident_has_address');
-    end if;
+    ));
 
     if login is null then
         insert into members (facility_id, role, display_name)

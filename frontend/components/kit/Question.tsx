@@ -41,20 +41,28 @@ export function ConfirmDialog({ title, message, onConfirm, onClose, children, ..
     );
 }
 
-const schema = z.object({ reason: text(limits.reason) });
-
-interface ReasonDialogProps {
-    title: string;
-    message?: string;
-    label: string;
-    confirmLabel: string;
-    danger?: boolean;
-    onConfirm: (reason: string) => unknown;
-    onClose: () => void;
-    children?: ReactNode;
+interface FormDialogProps extends Omit<ConfirmDialogProps, 'message' | 'onConfirm'> {
+    form: Pick<ReturnType<typeof useForm>, 'dirty' | 'failure' | 'isSubmitting' | 'submit'>;
 }
 
-export function ReasonDialog({ title, message, label, onConfirm, onClose, children, ...buttons }: ReasonDialogProps) {
+export function FormDialog({ title, form, onClose, children, ...buttons }: FormDialogProps) {
+    return (
+        <Dialog title={title} onClose={onClose} persistent={form.dirty}>
+            {children}
+            <ErrorBanner error={form.failure} onRetry={form.submit} />
+            <DialogButtons {...buttons} busy={form.isSubmitting} onConfirm={form.submit} onCancel={onClose} />
+        </Dialog>
+    );
+}
+
+const schema = z.object({ reason: text(limits.reason) });
+
+interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm'> {
+    label: string;
+    onConfirm: (reason: string) => unknown;
+}
+
+export function ReasonDialog({ message, label, onConfirm, onClose, children, ...dialog }: ReasonDialogProps) {
     const form = useForm({
         schema,
         initialValues: { reason: '' },
@@ -64,13 +72,11 @@ export function ReasonDialog({ title, message, label, onConfirm, onClose, childr
         },
     });
     return (
-        <Dialog title={title} onClose={onClose} persistent={form.dirty}>
+        <FormDialog {...dialog} form={form} onClose={onClose}>
             {message && <AppText tone="soft">{message}</AppText>}
             {children}
             <Field label={label} limit={limits.reason} multiline {...form.field('reason')} />
-            <ErrorBanner error={form.failure} />
-            <DialogButtons {...buttons} busy={form.isSubmitting} onConfirm={form.submit} onCancel={onClose} />
-        </Dialog>
+        </FormDialog>
     );
 }
 

@@ -17,7 +17,6 @@ export default {
     kinds: { diary: 'Diary entry', comment: 'Comment', photo: 'Photo', video: 'Video message', post: 'Post' },
     hidden: 'Hidden',
     staffOnly: 'Staff only',
-    showAgain: 'Show again',
     commentOptions: 'Options for this comment',
     actions: { dismissed: 'Dismiss', hidden: 'Hide', shown: 'Show again', deleted: 'Delete' },
     entryActions: { dismissed: 'Dismiss', hidden: 'Make staff only', deleted: 'Withdraw' },

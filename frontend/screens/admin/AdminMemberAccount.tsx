@@ -4,10 +4,8 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../components/kit/Banner';
-import { Dialog, DialogButtons } from '../../components/kit/Dialog';
 import { EmailField } from '../../components/kit/Field';
-import { ConfirmDialog } from '../../components/kit/Question';
+import { ConfirmDialog, FormDialog } from '../../components/kit/Question';
 import { Row, RowGroup } from '../../components/kit/Row';
 import { useConnection } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
@@ -33,7 +31,7 @@ function AddressDialog({ member, onClose }: DialogProps) {
         },
     });
     return (
-        <Dialog title={t('members.changeAddress')} onClose={onClose} persistent={form.dirty}>
+        <FormDialog title={t('members.changeAddress')} form={form} confirmLabel={t('common:save')} onClose={onClose}>
             <EmailField
                 label={t('members.newAddress')}
                 hint={t('members.addressHint')}
@@ -42,14 +40,7 @@ function AddressDialog({ member, onClose }: DialogProps) {
                 onSubmitEditing={form.submit}
                 {...form.field('email')}
             />
-            <ErrorBanner error={form.failure} onRetry={form.submit} />
-            <DialogButtons
-                confirmLabel={t('common:save')}
-                busy={form.isSubmitting}
-                onConfirm={form.submit}
-                onCancel={onClose}
-            />
-        </Dialog>
+        </FormDialog>
     );
 }
 

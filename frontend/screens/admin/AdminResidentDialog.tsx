@@ -1,8 +1,7 @@
 import { newResident, residentEndpoints, type Resident } from '@carehome/contract/residents';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../components/kit/Banner';
-import { Dialog, DialogButtons } from '../../components/kit/Dialog';
 import { Field } from '../../components/kit/Field';
+import { FormDialog } from '../../components/kit/Question';
 import { useForm } from '../../hooks/useForm';
 import { useWrite } from '../../hooks/useWrite';
 
@@ -23,16 +22,14 @@ export function AdminResidentDialog({ resident, onClose }: { resident?: Resident
     });
     const typing = { autoComplete: 'off', autoCorrect: false, onSubmitEditing: form.submit } as const;
     return (
-        <Dialog title={t(resident ? 'residents.edit' : 'residents.add')} onClose={onClose} persistent={form.dirty}>
+        <FormDialog
+            title={t(resident ? 'residents.edit' : 'residents.add')}
+            form={form}
+            confirmLabel={t('common:save')}
+            onClose={onClose}
+        >
             <Field label={t('residents.name')} autoCapitalize="words" autoFocus {...typing} {...form.field('name')} />
             <Field label={t('residents.room')} {...typing} {...form.field('room')} />
-            <ErrorBanner error={form.failure} onRetry={form.submit} />
-            <DialogButtons
-                confirmLabel={t('common:save')}
-                busy={form.isSubmitting}
-                onConfirm={form.submit}
-                onCancel={onClose}
-            />
-        </Dialog>
+        </FormDialog>
     );
 }

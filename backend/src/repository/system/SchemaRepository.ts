@@ -56,7 +56,14 @@ export const dropRules = (db: Transaction) =>
             end loop;
         end $$`);
 
+/** Also pins the search path of each function that runs as the owner, which no rule can then forget. */
 export async function applyRules(db: Transaction, rules: string[], checksum: string): Promise<void> {
     for (const text of rules) await db.script(text);
-    await db.script(`comment on schema internal is '${checksum}'`);
+    await db.script(`
+        do $$ declare lending regprocedure; begin
+            for lending in select oid from pg_proc where prosecdef and pronamespace::regnamespace::text in ('app', 'internal') loop
+                execute format('alter function %s set search_path = public, pg_temp', lending);
+            end loop;
+        end $$;
+        comment on schema internal is '${checksum}'`);
 }
