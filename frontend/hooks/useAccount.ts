@@ -1,6 +1,5 @@
 import type { Me } from '@carehome/contract/me';
 import type { Account } from '../services/account/Account';
-import type { Api } from '../services/api/ApiClient';
 import { useSession } from '../store/sessionStore';
 
 function required<Value>(value: Value | null): Value {
@@ -11,5 +10,3 @@ function required<Value>(value: Value | null): Value {
 export const useAccount = (): Account => required(useSession((session) => session.account));
 
 export const useMe = (): Me => required(useSession((session) => session.me));
-
-export const useApi = (): Api => useAccount().api;

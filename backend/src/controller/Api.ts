@@ -16,7 +16,6 @@ import type { Wiring } from './Route';
 import { wireSocket } from './SocketController';
 import { wireStatus } from './StatusController';
 import { wireTablets } from './TabletController';
-import { wireVideoMessages } from './VideoMessageController';
 
 const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wireSocket,
@@ -29,7 +28,6 @@ const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wireDiaryExport,
     wireMedia,
     wireGallery,
-    wireVideoMessages,
     wireCalls,
     wirePosts,
     wireReports,

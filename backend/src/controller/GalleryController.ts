@@ -1,28 +1,39 @@
-import { galleryEndpoints, type GalleryPhoto } from '@carehome/contract/gallery';
+import { galleryEndpoints } from '@carehome/contract/gallery';
+import { messageEndpoints } from '@carehome/contract/messages';
 import type { Actor } from '../config/database/Database';
-import { deletePhoto, listPhotos, readPhoto, setPhotoHidden, type PhotoRow } from '../repository/GalleryRepository';
+import { markSeen, messages, photos, type MessageRow, type PhotoRow } from '../repository/GalleryRepository';
 import { MediaSigner } from '../security/MediaSigner';
 import { removeQueuedFiles } from '../service/media/MediaSweeper';
 import { done, type Wiring } from './Route';
 
 export function wireGallery({ route, core }: Wiring): void {
     const signer = new MediaSigner(core.signer, core.settings.publicUrl);
-    const linked = (photo: PhotoRow, actor: Actor): GalleryPhoto => ({
-        ...photo,
-        url: signer.linkTo(photo, 'full', actor),
-        thumbnail_url: signer.linkTo(photo, 'thumbnail', actor),
+    const photo = (actor: Actor) => (row: PhotoRow) => ({
+        ...row,
+        url: signer.linkTo(row, 'full', actor),
+        thumbnail_url: signer.linkTo(row, 'thumbnail', actor),
     });
+    const message = (actor: Actor) => (row: MessageRow) => ({ ...row, url: signer.linkTo(row, 'full', actor) });
+    const removeFiles = () => removeQueuedFiles(core).then(done);
 
     route(galleryEndpoints.list, async ({ db, actor, params, query }) => {
-        const page = (await listPhotos(db, params.id, query)).parse();
-        return { ...page, items: page.items.map((photo) => linked(photo, actor)) };
+        const page = (await photos.list(db, params.id, query)).parse();
+        return { ...page, items: page.items.map(photo(actor)) };
     });
-    route(galleryEndpoints.read, async ({ db, actor, params }) => linked(await readPhoto(db, params.id), actor));
-    route(galleryEndpoints.setHidden, async ({ db, actor, params, body }) =>
-        linked(await setPhotoHidden(db, params.id, body.hidden), actor),
+    route(galleryEndpoints.read, ({ db, actor, params }) => photos.read(db, params.id).then(photo(actor)));
+    route(galleryEndpoints.setHidden, ({ db, actor, params, body }) =>
+        photos.setHidden(db, params.id, body.hidden).then(photo(actor)),
     );
-    route(galleryEndpoints.remove, async ({ db, params }) => {
-        await deletePhoto(db, params.id);
-        return removeQueuedFiles(core).then(done);
+    route(galleryEndpoints.remove, ({ db, params }) => photos.remove(db, params.id).then(removeFiles));
+
+    route(messageEndpoints.list, async ({ db, actor, params, query }) => {
+        const page = (await messages.list(db, params.id, query)).parse();
+        return { ...page, items: page.items.map(message(actor)) };
     });
+    route(messageEndpoints.read, ({ db, actor, params }) => messages.read(db, params.id).then(message(actor)));
+    route(messageEndpoints.markSeen, ({ db, actor, params }) => markSeen(db, params.id).then(message(actor)));
+    route(messageEndpoints.setHidden, ({ db, actor, params, body }) =>
+        messages.setHidden(db, params.id, body.hidden).then(message(actor)),
+    );
+    route(messageEndpoints.remove, ({ db, params }) => messages.remove(db, params.id).then(removeFiles));
 }

@@ -19,43 +19,31 @@ const spans = {
 };
 
 export const listCalls = (db: Queryable, residentId: string, query: CallQuery) =>
-    readPage<Call>(
-        db,
-        {
-            select: sql`select ${callColumns} from calls where resident_id = ${residentId} and ${spans[query.when ?? 'all']}`,
-            order: ['starts_at', 'id'],
-            direction: query.when === 'upcoming' ? 'asc' : 'desc',
-            parent: isVisible('residents', residentId),
-        },
-        query,
-    );
+    readPage<Call>(db, query, {
+        select: sql`select ${callColumns} from calls where resident_id = ${residentId} and ${spans[query.when ?? 'all']}`,
+        order: ['starts_at', 'id'],
+        direction: query.when === 'upcoming' ? 'asc' : 'desc',
+        parent: isVisible('residents', residentId),
+    });
 
 export const listOwnCalls = (db: Queryable, page: PageQuery) =>
-    readPage<Call>(
-        db,
-        {
-            select: sql`
-                select ${callColumns} from calls
-                where ${spans.upcoming} and (select app.member_id()) = any (invitee_ids || created_by)`,
-            order: ['starts_at', 'id'],
-            direction: 'asc',
-        },
-        page,
-    );
+    readPage<Call>(db, page, {
+        select: sql`
+            select ${callColumns} from calls
+            where ${spans.upcoming} and (select app.member_id()) = any (invitee_ids || created_by)`,
+        order: ['starts_at', 'id'],
+        direction: 'asc',
+    });
 
 export const listInvitees = (db: Queryable, residentId: string, page: PageQuery) =>
-    readPage<CallInvitee>(
-        db,
-        {
-            select: sql`
-                select id, display_name, role from members
-                where app.member_sees_resident(members, ${residentId}) and id <> (select app.member_id())`,
-            order: ['display_name', 'id'],
-            direction: 'asc',
-            parent: isVisible('residents', residentId),
-        },
-        page,
-    );
+    readPage<CallInvitee>(db, page, {
+        select: sql`
+            select id, display_name, role from members
+            where app.member_sees_resident(members, ${residentId}) and id <> (select app.member_id())`,
+        order: ['display_name', 'id'],
+        direction: 'asc',
+        parent: isVisible('residents', residentId),
+    });
 
 export const createCall = (db: Queryable, residentId: string, call: NewCall) =>
     createOnce<Call>(db, {

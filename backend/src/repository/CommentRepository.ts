@@ -13,16 +13,12 @@ export const commentColumns = sql`
     text, hidden, created_at`;
 
 export const listComments = (db: Queryable, target: CommentTarget, targetId: string, page: PageQuery) =>
-    readPage<Comment>(
-        db,
-        {
-            select: sql`select ${commentColumns} from comments where target_id = ${targetId}`,
-            order: ['created_at', 'id'],
-            direction: 'asc',
-            parent: isVisible(TARGET_TABLES[target], targetId),
-        },
-        page,
-    );
+    readPage<Comment>(db, page, {
+        select: sql`select ${commentColumns} from comments where target_id = ${targetId}`,
+        order: ['created_at', 'id'],
+        direction: 'asc',
+        parent: isVisible(TARGET_TABLES[target], targetId),
+    });
 
 export const createComment = (db: Queryable, target: CommentTarget, targetId: string, comment: NewComment) =>
     createOnce<Comment>(db, {

@@ -23,22 +23,18 @@ export const requestDeletion = (db: Db, memberId?: string) =>
     });
 
 export const listOwnDeletionRequests = (db: Queryable, page: PageQuery) =>
-    readPage<DeletionRequest>(
-        db,
-        { select: requestsWhere(sql`member_id = (select app.member_id())`), order: ORDER, direction: 'desc' },
-        page,
-    );
+    readPage<DeletionRequest>(db, page, {
+        select: requestsWhere(sql`member_id = (select app.member_id())`),
+        order: ORDER,
+        direction: 'desc',
+    });
 
 export const listDeletionRequests = (db: Queryable, { state, ...page }: DeletionQuery) =>
-    readPage<DeletionRequest>(
-        db,
-        {
-            select: requestsWhere(sql`facility_id = (select app.facility_id()) and state = ${state}`),
-            order: ORDER,
-            direction: state === 'pending' ? 'asc' : 'desc',
-        },
-        page,
-    );
+    readPage<DeletionRequest>(db, page, {
+        select: requestsWhere(sql`facility_id = (select app.facility_id()) and state = ${state}`),
+        order: ORDER,
+        direction: state === 'pending' ? 'asc' : 'desc',
+    });
 
 export const previewErasure = (db: Queryable, id: string) =>
     readOne<DeletionPreview>(

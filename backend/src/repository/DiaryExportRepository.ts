@@ -37,28 +37,24 @@ export const readExportHeading = (db: Queryable, residentId: string, query: Expo
  * moderation hid is left out even for an admin, whose printout may be handed on.
  */
 export const listExportedEntries = (db: Queryable, residentId: string, query: ExportQuery, page: PageQuery) =>
-    readPage<ExportedEntry>(
-        db,
-        {
-            select: sql`
-                select ${exportedColumns},
-                    (
-                        select coalesce(json_agg(kept order by version), '[]')
-                        from (select ${versionColumns} from app.diary_history where entry_id = entry.id) kept
-                    ) as versions,
-                    (
-                        select coalesce(json_agg(made order by created_at, id), '[]')
-                        from (select ${commentColumns} from comments where target_id = entry.id and not hidden) made
-                    ) as comments
-                from (
-                    select ${entryColumns} from diary_entries where resident_id = ${residentId} and ${withinDays(query)}
-                ) entry`,
-            order: ['occurred_at', 'id'],
-            direction: 'asc',
-            parent: isVisible('residents', residentId),
-        },
-        page,
-    );
+    readPage<ExportedEntry>(db, page, {
+        select: sql`
+            select ${exportedColumns},
+                (
+                    select coalesce(json_agg(kept order by version), '[]')
+                    from (select ${versionColumns} from app.diary_history where entry_id = entry.id) kept
+                ) as versions,
+                (
+                    select coalesce(json_agg(made order by created_at, id), '[]')
+                    from (select ${commentColumns} from comments where target_id = entry.id and not hidden) made
+                ) as comments
+            from (
+                select ${entryColumns} from diary_entries where resident_id = ${residentId} and ${withinDays(query)}
+            ) entry`,
+        order: ['occurred_at', 'id'],
+        direction: 'asc',
+        parent: isVisible('residents', residentId),
+    });
 
 export async function logExport(db: Queryable, residentId: string, query: ExportQuery): Promise<void> {
     await db.query(sql`select app.log_export(${residentId}, ${JSON.stringify(query)}::text::jsonb)`);

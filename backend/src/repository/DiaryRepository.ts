@@ -41,20 +41,16 @@ const holdsEveryWord = (search: string) => sql`
     0 < all (select strpos(search_text, word) from unnest(${foldForSearch(search).split(' ')}::text[]) word)`;
 
 export const listEntries = (db: Queryable, residentId: string, { q, category, until, ...page }: DiaryQuery) =>
-    readPage<Entry>(
-        db,
-        {
-            select: sql`
-                select ${entryColumns} from diary_entries where resident_id = ${residentId}
-                ${category ? sql`and category = ${category} and ${detailsShown}` : empty}
-                ${until ? sql`and occurred_at < ${endOfDay(until)}` : empty}
-                ${q ? sql`and ${holdsEveryWord(q)}` : empty}`,
-            order: ['occurred_at', 'id'],
-            direction: 'desc',
-            parent: isVisible('residents', residentId),
-        },
-        page,
-    );
+    readPage<Entry>(db, page, {
+        select: sql`
+            select ${entryColumns} from diary_entries where resident_id = ${residentId}
+            ${category ? sql`and category = ${category} and ${detailsShown}` : empty}
+            ${until ? sql`and occurred_at < ${endOfDay(until)}` : empty}
+            ${q ? sql`and ${holdsEveryWord(q)}` : empty}`,
+        order: ['occurred_at', 'id'],
+        direction: 'desc',
+        parent: isVisible('residents', residentId),
+    });
 
 export const readEntry = (db: Queryable, id: string) =>
     readOne<Entry>(db, sql`select ${entryColumns} from diary_entries where id = ${id}`);
@@ -126,7 +122,7 @@ export async function listVersions(db: Queryable, id: string, page: PageQuery) {
     const asker = sql`select app.is_staff() as staff from diary_entries where id = ${id}`;
     if (!(await readOne<{ staff: boolean }>(db, asker)).staff) throw new Refusal('not_allowed');
     const select = sql`select * from app.diary_history where entry_id = ${id}`;
-    return readPage<EntryVersion>(db, { select, order: ['version'], direction: 'asc' }, page);
+    return readPage<EntryVersion>(db, page, { select, order: ['version'], direction: 'asc' });
 }
 
 export async function markRead(db: Queryable, residentId: string, readUntil: string): Promise<void> {
@@ -143,22 +139,18 @@ export async function markRead(db: Queryable, residentId: string, readUntil: str
 
 /** Goes by time of receipt, which is never before the time it happened, so that a late note is not missed. */
 export const listHandover = (db: Queryable, { hours, ...page }: HandoverQuery) =>
-    readPage<HandoverRow>(
-        db,
-        {
-            select: sql`
-                select id, name, room, (
-                    select coalesce(json_agg(recent order by occurred_at desc, id desc), '[]')
-                    from (
-                        select ${entryColumns} from diary_entries
-                        where resident_id = residents.id and created_at > (select now() - make_interval(hours => ${hours}))
-                        -- Keeps the planner from walking the whole diary in order, to spare a sort of these few.
-                        offset 0
-                    ) recent
-                ) as entries
-                from residents where archived_at is null`,
-            order: ['name', 'id'],
-            direction: 'asc',
-        },
-        page,
-    );
+    readPage<HandoverRow>(db, page, {
+        select: sql`
+            select id, name, room, (
+                select coalesce(json_agg(recent order by occurred_at desc, id desc), '[]')
+                from (
+                    select ${entryColumns} from diary_entries
+                    where resident_id = residents.id and created_at > (select now() - make_interval(hours => ${hours}))
+                    -- Keeps the planner from walking the whole diary in order, to spare a sort of these few.
+                    offset 0
+                ) recent
+            ) as entries
+            from residents where archived_at is null`,
+        order: ['name', 'id'],
+        direction: 'asc',
+    });

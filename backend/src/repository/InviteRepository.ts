@@ -7,11 +7,11 @@ import { readOne, readPage } from './Queries';
 export const inviteColumns = sql`id, facility_id, email, role, display_name, resident_ids, created_at, expires_at, used_at`;
 
 export const listInvites = (db: Queryable, page: PageQuery) =>
-    readPage<Invite>(
-        db,
-        { select: sql`select ${inviteColumns} from invites`, order: ['created_at', 'id'], direction: 'desc' },
-        page,
-    );
+    readPage<Invite>(db, page, {
+        select: sql`select ${inviteColumns} from invites`,
+        order: ['created_at', 'id'],
+        direction: 'desc',
+    });
 
 export const saveInvite = (db: Queryable, invite: NewInvite, codeHash: string) =>
     readOne<Invite>(

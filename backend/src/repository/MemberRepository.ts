@@ -18,15 +18,11 @@ export async function giveConsent(db: Queryable, displayName?: string): Promise<
 }
 
 export const listMembers = (db: Queryable, page: PageQuery) =>
-    readPage<Member>(
-        db,
-        {
-            select: sql`select ${memberColumns} from members where facility_id = (select app.facility_id())`,
-            order: ['display_name', 'id'],
-            direction: 'asc',
-        },
-        page,
-    );
+    readPage<Member>(db, page, {
+        select: sql`select ${memberColumns} from members where facility_id = (select app.facility_id())`,
+        order: ['display_name', 'id'],
+        direction: 'asc',
+    });
 
 export const readMember = (db: Queryable, id: string) =>
     readOne<Member>(db, sql`select ${memberColumns} from members where id = ${id}`);

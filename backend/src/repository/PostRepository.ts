@@ -11,11 +11,11 @@ const postColumns = sql`
     (select count(*) from comments where target_id = posts.id) as comment_count`;
 
 export const listPosts = (db: Queryable, page: PageQuery) =>
-    readPage<Post>(
-        db,
-        { select: sql`select ${postColumns} from posts`, order: ['pinned', 'created_at', 'id'], direction: 'desc' },
-        page,
-    );
+    readPage<Post>(db, page, {
+        select: sql`select ${postColumns} from posts`,
+        order: ['pinned', 'created_at', 'id'],
+        direction: 'desc',
+    });
 
 export const readPost = (db: Queryable, id: string) =>
     readOne<Post>(db, sql`select ${postColumns} from posts where id = ${id}`);

@@ -106,7 +106,7 @@ function encodeCursor(item: string, order: string[]): string {
 }
 
 /** One page by keyset: the last page costs what the first does, and rows added meanwhile shift nothing. */
-export async function readPage<Item>(db: Queryable, listing: Listing, page: PageQuery): Promise<JsonText<List<Item>>> {
+export async function readPage<Item>(db: Queryable, page: PageQuery, listing: Listing): Promise<JsonText<List<Item>>> {
     const { select, order, direction, parent = sql`true` } = listing;
     const limit = raw(String(page.limit));
     const afterCursor = page.cursor

@@ -44,17 +44,13 @@ export const createReport = (db: Queryable, { client_id: clientId, reason, ...pl
     });
 
 export const listOpenReports = (db: Queryable, page: PageQuery) =>
-    readPage<QueuedReport>(
-        db,
-        {
-            select: sql`
-                select ${reportColumns}, (select row_to_json(item) from (${reportedItem}) item) as item
-                from reports where state = 'open'`,
-            order: ['created_at', 'id'],
-            direction: 'asc',
-        },
-        page,
-    );
+    readPage<QueuedReport>(db, page, {
+        select: sql`
+            select ${reportColumns}, (select row_to_json(item) from (${reportedItem}) item) as item
+            from reports where state = 'open'`,
+        order: ['created_at', 'id'],
+        direction: 'asc',
+    });
 
 export const readReport = (db: Queryable, id: string) =>
     readOne<Report>(db, sql`select ${reportColumns} from reports where id = ${id}`);

@@ -30,11 +30,11 @@ const residentColumns = sql`
     ) as readers`;
 
 export const listResidents = (db: Queryable, page: PageQuery) =>
-    readPage<Resident>(
-        db,
-        { select: sql`select ${residentColumns} from residents`, order: ['name', 'id'], direction: 'asc' },
-        page,
-    );
+    readPage<Resident>(db, page, {
+        select: sql`select ${residentColumns} from residents`,
+        order: ['name', 'id'],
+        direction: 'asc',
+    });
 
 export const createResident = (db: Queryable, resident: NewResident) =>
     createOnce<Resident>(db, {

@@ -5,17 +5,13 @@ import type { Queryable } from '../config/database/Database';
 import { deleteOne, readOne, readPage } from './Queries';
 
 export const listOwnSessions = (db: Queryable, page: PageQuery) =>
-    readPage<Session>(
-        db,
-        {
-            select: sql`
-                select id, device_name, created_at, last_used_at, id = app.session_id() as current
-                from sessions where member_id = (select app.member_id())`,
-            order: ['created_at', 'id'],
-            direction: 'desc',
-        },
-        page,
-    );
+    readPage<Session>(db, page, {
+        select: sql`
+            select id, device_name, created_at, last_used_at, id = app.session_id() as current
+            from sessions where member_id = (select app.member_id())`,
+        order: ['created_at', 'id'],
+        direction: 'desc',
+    });
 
 export const endSession = (db: Queryable, id: string) => deleteOne(db, 'sessions', id);
 

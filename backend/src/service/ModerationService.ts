@@ -2,10 +2,9 @@ import type { Report, ReportDecision, ReportTarget } from '@carehome/contract/re
 import type { Db, Queryable } from '../config/database/Database';
 import { deleteComment, setCommentHidden } from '../repository/CommentRepository';
 import { changeEntry, readEntry, withdrawEntry } from '../repository/DiaryRepository';
-import { deletePhoto, setPhotoHidden } from '../repository/GalleryRepository';
+import { messages, photos } from '../repository/GalleryRepository';
 import { changePost, deletePost } from '../repository/PostRepository';
 import { closeReports, isItemGone, readReport } from '../repository/ReportRepository';
-import { deleteMessage, setMessageHidden } from '../repository/VideoMessageRepository';
 import { Refusal } from '../security/Refusal';
 
 type Measure = (db: Queryable, id: string, reason: string) => Promise<unknown>;
@@ -18,8 +17,8 @@ async function makeStaffOnly(db: Queryable, id: string, reason: string) {
 const MEASURES: Record<ReportTarget, Record<'hidden' | 'deleted', Measure>> = {
     diary: { hidden: makeStaffOnly, deleted: withdrawEntry },
     comment: { hidden: (db, id) => setCommentHidden(db, id, true), deleted: deleteComment },
-    photo: { hidden: (db, id) => setPhotoHidden(db, id, true), deleted: deletePhoto },
-    video: { hidden: (db, id) => setMessageHidden(db, id, true), deleted: deleteMessage },
+    photo: { hidden: (db, id) => photos.setHidden(db, id, true), deleted: photos.remove },
+    video: { hidden: (db, id) => messages.setHidden(db, id, true), deleted: messages.remove },
     post: { hidden: (db, id) => changePost(db, id, { hidden: true }), deleted: deletePost },
 };
 

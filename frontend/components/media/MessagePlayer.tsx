@@ -5,7 +5,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useApi } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { ownServerUrl } from '../../services/api/ServerAddress';
 import { EmptyState, ErrorState, LoadingState } from '../kit/ScreenState';
@@ -26,7 +26,7 @@ interface Props {
 
 function LinkedPlayer({ id, onWatched }: Props) {
     const { t } = useTranslation(['messages', 'common']);
-    const api = useApi();
+    const { api } = useAccount();
     const { online } = useConnection();
     const [stage, setStage] = useState<Stage>({ name: 'asking', position: 0 });
     const { name, position } = stage;
