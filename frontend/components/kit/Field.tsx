@@ -95,6 +95,11 @@ export function EmailField(props: FieldProps) {
     return <Field inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />;
 }
 
+/** For a code of letters and digits that is copied from elsewhere. */
+export function CodeField(props: FieldProps) {
+    return <Field autoCapitalize="characters" autoComplete="off" autoCorrect={false} enterKeyHint="go" {...props} />;
+}
+
 export function FieldError({ id, message }: { id?: string; message: string }) {
     useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
     return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, ErrorBanner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
-import { Field } from '../../components/kit/Field';
+import { CodeField, Field } from '../../components/kit/Field';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useForm } from '../../hooks/useForm';
 import { deviceName } from '../../services/account/DeviceName';
@@ -52,13 +52,9 @@ export function SignInCodeStep({ email, inviteCode, onBack }: Props) {
                 onSubmitEditing={form.submit}
                 {...form.field('code')}
             />
-            <Field
+            <CodeField
                 label={t('code.invite')}
                 hint={t('code.inviteHint')}
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                enterKeyHint="go"
                 onSubmitEditing={form.submit}
                 {...form.field('invite_code')}
             />

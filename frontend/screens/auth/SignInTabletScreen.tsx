@@ -4,7 +4,7 @@ import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
-import { Field } from '../../components/kit/Field';
+import { CodeField } from '../../components/kit/Field';
 import { useForm } from '../../hooks/useForm';
 import { deviceName } from '../../services/account/DeviceName';
 import { publicApi } from '../../services/api/ApiClient';
@@ -23,15 +23,7 @@ export function SignInTabletScreen() {
     });
     return (
         <AuthFrame icon={Tablet} title={t('signIn.title')} intro={t('signIn.intro')}>
-            <Field
-                label={t('signIn.label')}
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                enterKeyHint="go"
-                onSubmitEditing={form.submit}
-                {...form.field('code')}
-            />
+            <CodeField label={t('signIn.label')} onSubmitEditing={form.submit} {...form.field('code')} />
             <ErrorBanner error={form.failure} onRetry={form.submit} />
             <Button label={t('signIn.submit')} busy={form.isSubmitting} onPress={form.submit} />
             <Button label={t('signIn.back')} variant="quiet" onPress={() => router.dismissTo('/sign-in')} />
