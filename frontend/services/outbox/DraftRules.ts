@@ -20,8 +20,9 @@ export const localPhotoId = ({ photo }: Pick<Note, 'photo'>): string | null =>
 export const samePhoto = (one: TypedNote, other: TypedNote): boolean =>
     one.photo.kind === other.photo.kind && localPhotoId(one) === localPhotoId(other);
 
-export const sameWording = (one: TypedNote, other: TypedNote): boolean =>
-    JSON.stringify(wordingOf(one)) === JSON.stringify(wordingOf(other));
+// A field that an older draft lacks is the same as an empty one.
+const spelled = (note: TypedNote) => JSON.stringify(wordingOf(note), (_field, value) => value ?? undefined);
+export const sameWording = (one: TypedNote, other: TypedNote): boolean => spelled(one) === spelled(other);
 
 export const targetOf = (entry: Entry): Target => ({
     id: entry.id,
