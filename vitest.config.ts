@@ -32,8 +32,8 @@ export default defineConfig({
                     maxWorkers: '100%',
                 },
             ),
-            // These run more rounds here and on PostgreSQL than under `npm test`.
-            project('long', ['{backend,e2e}/**/{OutboxSimulation,Durability,DiaryRules}.test.ts'], {
+            // The files that do more when `inject('long')` is set than they do under `npm test`.
+            project('long', ['{backend,e2e}/**/{OutboxSimulation,Durability,DiaryRules,Backup,ServeCommand}.test.ts'], {
                 provide: { long: true },
             }),
             project(

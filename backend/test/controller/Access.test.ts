@@ -43,9 +43,9 @@ describe('routes', () => {
         expect(served.toSorted()).toEqual(Object.keys(routes).sort());
     });
 
-    async function attempt(route, rule, caller) {
+    async function attempt(route, caller, sample) {
         const [method, pattern] = route.split(' ');
-        const { body, query, client, ...params } = (await rule.request?.(home, home[caller])) ?? {};
+        const { body, query, client, ...params } = sample ?? {};
         const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
         const answer = await (client ?? home[caller])[method.toLowerCase()](
             `${path}?${new URLSearchParams(query)}`,
@@ -64,7 +64,12 @@ describe('routes', () => {
         }
 
         const actual = {};
-        for (const caller of Object.keys(expected)) actual[caller] = await attempt(route, rule, caller);
+        // A refusal uses nothing up, so those who expect one share a sample, unless it depends on the caller.
+        const shared = rule.request?.length < 2 && (await rule.request(home));
+        for (const [caller, outcome] of Object.entries(expected)) {
+            const sample = (outcome !== 'allowed' && shared) || (await rule.request?.(home, home[caller]));
+            actual[caller] = await attempt(route, caller, sample);
+        }
         expect(actual).toEqual(expected);
     });
 });
