@@ -90,6 +90,8 @@ test('a video is raised for those connected and mailed, without content, to the 
     await relative.must.patch('/me/notifications', { video_message: true });
     const sockets = await connect(home, 'residentLogin', 'otherRelative');
 
+    // The mail must not fall due before the unlinking, however long that takes.
+    await holdJobs(server);
     const video = await addVideo(employee, resident);
     await admin.must.patch(`/members/${unlinked.id}`, { links: [] });
     await notifiedOf(sockets.residentLogin, video);
