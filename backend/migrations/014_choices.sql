@@ -22,10 +22,14 @@ begin
         execute format('alter type %I rename to replaced', name);
         execute format('create domain %I as text collate "C" constraint known check (value in (%s))', name, labels);
         for used in
-            select c.oid::regclass as relation, attname from pg_attribute join pg_class c on c.oid = attrelid
+            select c.oid::regclass as relation, attname, reltuples from pg_attribute join pg_class c on c.oid = attrelid
             where atttypid = choice and relkind = 'r'
         loop
             execute format('alter table %s alter %2$I type %3$I using %2$I::text', used.relation, used.attname, name);
+            -- A change of type discards the column's statistics.
+            if used.reltuples > 0 then
+                execute format('analyze %s (%I)', used.relation, used.attname);
+            end if;
         end loop;
         drop type replaced;
     end loop;
