@@ -53,9 +53,7 @@ begin
     -- A note saved before the archiving still goes in, and so does one whose clock cannot tell.
     perform app.check_writable(
         new.resident_id, app.is_staff(), case when new.time_uncertain then '-infinity' else new.saved_at end);
-    if new.photo_key is not null then
-        perform app.check_attachment(new.photo_key, 'diary');
-    end if;
+    perform app.check_attachment(new.photo_key, 'diary');
     return new;
 end $$;
 create trigger check_new before insert on diary_entries

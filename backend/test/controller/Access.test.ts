@@ -52,7 +52,9 @@ describe('routes', () => {
             body,
         );
         if (answer.status >= 300) return answer.status;
-        endpoints.find((endpoint) => `${endpoint.method} ${endpoint.path}` === route)?.response?.parse(answer.body);
+        const schema = endpoints.find((endpoint) => `${endpoint.method} ${endpoint.path}` === route)?.response;
+        // Some schemas replace a word that they do not know, which today's server must never need.
+        if (schema) expect(answer.body).toMatchObject(schema.parse(answer.body));
         return 'allowed';
     }
 

@@ -54,10 +54,13 @@ export class DraftStore {
 
     /** Follows another tab's write. True if it brought something new to send. */
     async follow(key: string): Promise<boolean> {
-        const held = () => this.drafts.held.get(key.slice(this.drafts.prefix.length));
-        const known = held();
-        await this.withRecord(key, (kind, id) => kind.refresh(id));
-        return held() !== undefined && held()?.revision !== known?.revision;
+        let isNew = false;
+        await this.withRecord(key, async (kind, id) => {
+            const known = this.drafts.held.get(id)?.revision;
+            const record = await kind.refresh(id);
+            isNew = record !== null && this.drafts.held.get(id)?.revision !== known;
+        });
+        return isNew;
     }
 
     read(id: string): Promise<Draft | null> {

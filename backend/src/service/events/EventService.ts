@@ -55,8 +55,9 @@ export class EventService extends EventEmitter<{ notice: [Notice]; delivered: [N
 
     private async deliver(notice: Notice): Promise<void> {
         const connected = this.connections.membersIn(notice.facility_id);
+        if (connected.length === 0) return;
         const message = messageOf(notice);
-        if (connected.length === 0 || !(message || typesRaisedBy(notice.type).length > 0)) return;
+        if (!message && typesRaisedBy(notice.type).length === 0) return;
         const readers = await whoCanSee(this.core.database.system, notice.relation, notice.id, connected);
         if (message) for (const memberId of readers) this.connections.sendTo(memberId, message);
         this.emit('delivered', notice, readers);
