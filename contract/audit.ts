@@ -15,9 +15,15 @@ const auditAction = growingChoice([
     'resident_archived',
     'resident_restored',
     'tablet_signed_in',
+    'entry_withdrawn',
+    'entry_refiled',
+    'name_changed',
+    'session_ended',
+    'invite_sent',
+    'access_end_changed',
 ]);
 
-/** The log stores ids; names are looked up when it is read. No actor means the server's operator or an invite. */
+/** The log stores ids; names are looked up when it is read, as they were at the time. No actor means the server, its operator or an invite. */
 export const auditRecord = z.object({
     id,
     action: auditAction,
@@ -28,18 +34,25 @@ export const auditRecord = z.object({
     member_name: z.string().nullable(),
     resident_id: id.nullable(),
     resident_name: z.string().nullable(),
-    /** `from` and `to` for a role or an export's days, `format` for an export, `health_notes` for a link. */
+    /** docs/technical/accounts.md lists them for each action. */
     details: z.record(z.string(), z.unknown()),
 });
 export type AuditRecord = z.infer<typeof auditRecord>;
+
+export const auditQuery = pageQuery.extend({
+    /** What this member did, or what was done about them. */
+    member_id: id.optional(),
+    resident_id: id.optional(),
+});
+export type AuditQuery = z.output<typeof auditQuery>;
 
 export const auditEndpoints = {
     list: {
         method: 'GET',
         path: '/audit-log',
-        summary: 'List exports and changes of access, newest first',
+        summary: 'List exports, refiles and changes of name and access, newest first',
         access: 'admin',
-        query: pageQuery,
+        query: auditQuery,
         response: listOf(auditRecord),
     },
 } as const satisfies Endpoints;

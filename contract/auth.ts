@@ -113,7 +113,7 @@ export const authEndpoints = {
     endSession: {
         method: 'DELETE',
         path: '/sessions/:id',
-        summary: 'End one of your own sessions, or as an admin a resident tablet’s',
+        summary: 'End one of your own sessions, or as an admin any member’s',
         ...aboutOne,
         response: nothing,
     },

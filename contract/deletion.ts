@@ -56,6 +56,8 @@ export const deletionPreview = z.object({
     calls: z.number(),
     /** These stay, and lose their author's name. */
     diary_entries: z.number(),
+    /** Written as staff under entries. These stay too. */
+    diary_comments: z.number(),
     /** Residents' tablets that the member signed in. They stay signed in. */
     tablets: z.number(),
     last_admin: z.boolean(),

@@ -9,6 +9,7 @@ import {
     id,
     instant,
     listOf,
+    newer,
     nothing,
     optionalText,
     pageQuery,
@@ -26,6 +27,8 @@ export const diaryRefusals = {
     photo_not_expected: [409, 'This entry is not waiting for a photo.'],
     reason_required: [400, 'Give a reason for this change.'],
     same_resident: [400, 'Choose a different resident.'],
+    time_impossible: [400, 'It cannot have happened after the entry was received, or over 400 days before.'],
+    not_a_reader: [409, 'This member cannot read this diary now: they are not linked, not active, or staff.'],
     export_too_large: [413, 'These days hold over 20,000 entries. Export a shorter stretch at a time.'],
 } as const satisfies Refusals;
 
@@ -36,8 +39,11 @@ export const entry = entryContent.extend({
     resident_id: id,
     /** These three are null for family once the entry is withdrawn. */
     author_id: id.nullable(),
+    /** As it was when the entry was written. */
     author_name: z.string().nullable(),
     category: category.nullable(),
+    /** For staff, the author's name today, if that is another. */
+    author_name_now: newer(z.string()),
     /** Null once withdrawn. */
     text: z.string().nullable(),
     /** For staff, what a withdrawn entry said. */
@@ -49,6 +55,9 @@ export const entry = entryContent.extend({
     editable_until: instant,
     edited_at: instant.nullable(),
     withdrawn_at: instant.nullable(),
+    /** For staff, the entry that this one is the copy of, and the copy that took this one's place. */
+    refiled_from: newer(id),
+    refiled_to: newer(id),
     version: z.number(),
     comment_count: z.number(),
 });
@@ -81,18 +90,35 @@ export type NewEntry = z.output<typeof newEntry>;
 export const entryChange = typedContent.partial().extend({
     version: z.int32().min(1),
     photo_pending: z.boolean().optional(),
+    /** Corrects when it happened. It is taken as it stands, with no shift for the device's clock. */
+    occurred_at: deviceInstant,
     reason: optionalText(limits.reason),
 });
 export type EntryChange = z.output<typeof entryChange>;
 
 export const entryVersion = entryContent.extend({
+    /** The place in the history. That of a refiled entry begins with its original's versions. */
+    step: z.number(),
+    /** Starts again at 1 on the copy that a refile makes. */
     version: z.number(),
     // A newer server may know other kinds of change.
     change: z.enum(['written', 'edited', 'withdrawn', 'refiled']).catch('edited'),
     changed_by: id,
     changed_by_name: z.string(),
+    changed_by_name_now: z.string().nullable(),
     changed_at: instant,
     reason: z.string().nullable(),
+    occurred_at: instant,
+    /** For a refile, the other diary and the entry in it. */
+    moved: z
+        .object({
+            direction: z.enum(['from', 'to']),
+            entry_id: id,
+            resident_id: id,
+            resident_name: z.string(),
+            room: z.string().nullable(),
+        })
+        .nullable(),
 });
 export type EntryVersion = z.infer<typeof entryVersion>;
 

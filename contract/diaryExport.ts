@@ -7,7 +7,13 @@ import { role } from './roles';
 
 /** Both days are included, in the home's time zone. */
 export const exportQuery = z
-    .object({ from: day, to: day, format: typedChoice(z.enum(['pdf', 'json'])).default('pdf') })
+    .object({
+        from: day,
+        to: day,
+        format: typedChoice(z.enum(['pdf', 'json'])).default('pdf'),
+        /** For admins: holds exactly what this relative, or the resident's own sign-in, may see. */
+        as_member: id.optional(),
+    })
     .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The last day comes before the first.' });
 export type ExportQuery = z.output<typeof exportQuery>;
 
@@ -31,7 +37,11 @@ export const diaryExport = z.object({
     to: day,
     exported_at: instant,
     exported_by: z.object({ id, name: z.string(), role }),
+    /** The member whose view an admin exported. */
+    exported_for: z.object({ id, name: z.string(), role }).nullable(),
     entries: z.array(exportedEntry),
+    /** Entries that happened before these days, and were received, changed or commented on within them. */
+    earlier_entries: z.array(exportedEntry),
 });
 export type DiaryExport = z.infer<typeof diaryExport>;
 

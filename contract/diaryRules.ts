@@ -19,6 +19,10 @@ export function editRight(entry: Entry, member: { id: string; role: Role }, now:
     return open ? 'free' : 'window_closed';
 }
 
+/** When its edit window opened. A refiled entry keeps its original's. */
+export const firstReceipt = (entry: Pick<Entry, 'editable_until'>): number =>
+    Date.parse(entry.editable_until) - 24 * 60 * MINUTE;
+
 export const arrivedLate = (entry: Pick<Entry, 'created_at' | 'occurred_at'>): boolean =>
     Date.parse(entry.created_at) - Date.parse(entry.occurred_at) > LATE_AFTER;
 

@@ -34,6 +34,9 @@ export const typedChoice = <Choice extends z.ZodEnum>(choice: Choice) =>
 export const growingChoice = <Word extends string>(known: readonly Word[]) =>
     z.literal<readonly (Word | 'unknown')[]>([...known, 'unknown']).catch('unknown');
 
+/** In an answer, a field that may be null, and that what an earlier release left on a device lacks. */
+export const newer = <Field extends z.ZodType>(field: Field) => field.nullable().default(null);
+
 export const day = z.iso.date('Give a date such as 2027-01-06.');
 
 // PostgreSQL cannot store NUL, and half a surrogate pair has no UTF-8 form.

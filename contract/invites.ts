@@ -1,6 +1,19 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, clientId, email, id, instant, listOf, nothing, optionalText, pageQuery, typedChoice } from './fields';
+import {
+    byId,
+    clientId,
+    email,
+    id,
+    instant,
+    listOf,
+    newer,
+    nothing,
+    optionalText,
+    pageQuery,
+    typedChoice,
+    typedInstant,
+} from './fields';
 import { limits } from './limits';
 import { role } from './roles';
 
@@ -11,6 +24,9 @@ export const newInvite = z
         role: typedChoice(role),
         resident_ids: z.array(id).max(200).default([]),
         display_name: optionalText(limits.name),
+        /** False withholds these residents' health notes. Left out, this and the next stay as on the invite that it replaces. */
+        health_notes: z.boolean().optional(),
+        access_ends_at: typedInstant.nullish(),
         /** The answer to an `address_was_member` refusal. */
         same_person: z.boolean().optional(),
     })
@@ -27,6 +43,8 @@ export const invite = z.object({
     role,
     display_name: z.string().nullable(),
     resident_ids: z.array(id),
+    health_notes: z.boolean().default(true),
+    access_ends_at: newer(instant),
     created_at: instant,
     expires_at: instant,
     used_at: instant.nullable(),
@@ -36,6 +54,9 @@ export type Invite = z.infer<typeof invite>;
 /** The code is shown only here and in the mail; the server keeps its hash. */
 export const sentInvite = invite.extend({ code: z.string() });
 export type SentInvite = z.infer<typeof sentInvite>;
+
+export const inviteQuery = pageQuery.extend({ email: email.optional() });
+export type InviteQuery = z.output<typeof inviteQuery>;
 
 export const inviteEndpoints = {
     create: {
@@ -52,7 +73,7 @@ export const inviteEndpoints = {
         path: '/invites',
         summary: 'List unused invites, expired ones included',
         access: 'admin',
-        query: pageQuery,
+        query: inviteQuery,
         response: listOf(invite),
     },
     resend: {

@@ -4,7 +4,7 @@ import { aboutOne, id, instant, text } from './fields';
 import { limits } from './limits';
 import { member } from './members';
 
-export const me = member.omit({ links: true }).extend({
+export const me = member.omit({ links: true, health_notes_withheld: true }).extend({
     facility: z.object({ id, name: z.string(), time_zone: z.string() }),
     server_time: instant,
 });

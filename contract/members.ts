@@ -1,13 +1,24 @@
 import * as z from 'zod';
+import { session } from './auth';
 import type { Endpoints } from './endpoint';
 import type { Refusals } from './errors';
-import { byId, email, id, instant, listOf, optionalText, pageQuery, typedChoice } from './fields';
+import { byId, email, id, instant, listOf, newer, optionalText, pageQuery, typedChoice, typedInstant } from './fields';
 import { limits } from './limits';
 import { role } from './roles';
 
 export const memberRefusals = {
-    last_admin: [409, 'A home needs an admin. Make someone else an admin first.'],
+    last_admin: [409, 'A home needs an admin whose access does not end. Make someone else an admin first.'],
     address_taken: [409, 'This address already belongs to a member.'],
+    address_invited: [
+        409,
+        'This address has an open invite, and the invitee would sign in as this member. Revoke that invite first.',
+    ],
+    access_has_ended: [400, 'The time at which access ends has already passed.'],
+    name_taken: [
+        409,
+        'Another member of staff has this name. It needs an initial or a second name to tell the two apart.',
+    ],
+    name_reserved: [400, '“Deleted user” stands for erased members. Choose another name.'],
     address_was_member: [409, 'This address belonged to a removed member. Say whether this is the same person.'],
     cannot_restore: [409, 'This member was erased, or their address now belongs to someone else.'],
     resident_has_login: [409, 'This resident already has a sign-in.'],
@@ -34,11 +45,15 @@ export const member = z.object({
     status: z.enum(['invited', 'active', 'removed']),
     consent_at: instant.nullable(),
     erased_at: instant.nullable(),
+    /** At this time the member is removed. */
+    access_ends_at: newer(instant),
     links: z.array(link),
+    /** The residents whose health notes are withheld from this member, linked or not. */
+    health_notes_withheld: z.array(id).default([]),
 });
 export type Member = z.infer<typeof member>;
 
-/** A field that is left out stays as it was. A new link shares health notes unless it says otherwise. */
+/** A field that is left out stays as it was. A new link shares health notes unless they were withheld on an earlier one. */
 const linkChange = link.partial({ health_notes: true });
 export type LinkChange = z.output<typeof linkChange>;
 
@@ -46,8 +61,16 @@ export type LinkChange = z.output<typeof linkChange>;
 export const memberChange = z.object({
     role: typedChoice(role).optional(),
     links: z.array(linkChange).max(200).optional(),
+    /** Null lifts the end. */
+    access_ends_at: typedInstant.nullish(),
 });
 export type MemberChange = z.output<typeof memberChange>;
+
+export const memberQuery = pageQuery.extend({
+    limit: pageQuery.shape.limit.default(limits.maxPageSize),
+    email: email.optional(),
+});
+export type MemberQuery = z.output<typeof memberQuery>;
 
 export const memberEndpoints = {
     list: {
@@ -55,7 +78,7 @@ export const memberEndpoints = {
         path: '/members',
         summary: 'List the home’s members by name',
         access: 'admin',
-        query: pageQuery.extend({ limit: pageQuery.shape.limit.default(limits.maxPageSize) }),
+        query: memberQuery,
         response: listOf(member),
     },
     read: {
@@ -69,7 +92,7 @@ export const memberEndpoints = {
     change: {
         method: 'PATCH',
         path: '/members/:id',
-        summary: 'Change a member’s role or links, with effect at once',
+        summary: 'Change a member’s role, links or end of access, with effect at once',
         access: 'admin',
         params: byId,
         body: memberChange,
@@ -83,6 +106,15 @@ export const memberEndpoints = {
         params: byId,
         body: z.object({ email }),
         response: member,
+    },
+    listSessions: {
+        method: 'GET',
+        path: '/members/:id/sessions',
+        summary: 'List the devices that a member is signed in on',
+        access: 'admin',
+        params: byId,
+        query: pageQuery,
+        response: listOf(session),
     },
     remove: {
         method: 'DELETE',

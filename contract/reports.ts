@@ -119,7 +119,8 @@ export const commentModerationEndpoints = {
     remove: {
         method: 'DELETE',
         path: '/comments/:id',
-        summary: 'Delete a comment',
+        summary:
+            'Take back your own comment as a relative; as an admin, delete a comment on a post or hide one on an entry',
         ...aboutOne,
         response: nothing,
     },

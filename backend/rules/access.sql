@@ -50,8 +50,12 @@ create function app.sees_resident(
 ) returns boolean immutable language sql
     return facility = home and (staff or resident = any (linked));
 
+-- A timed job removes a member whose access has ended. This holds from the instant itself.
+create function app.has_access(member members) returns boolean stable language sql
+    return member.status <> 'removed' and coalesce(member.access_ends_at > now(), true);
+
 create function app.member_sees_resident(viewer members, resident uuid) returns boolean stable language sql
-    return viewer.status = 'active' and app.sees_resident(
+    return viewer.status = 'active' and app.has_access(viewer) and app.sees_resident(
         (select facility_id from residents where id = resident), resident, viewer.facility_id,
         viewer.role in ('employee', 'admin'), array(select resident_id from resident_links where member_id = viewer.id));
 
@@ -90,22 +94,39 @@ end $$;
 -- Drops to the restricted role as this member until the transaction ends.
 create function internal.become(actor members) returns void language plpgsql as $$
 declare
-    consented constant boolean := actor.status = 'active' and actor.consent_at is not null;
+    present constant boolean := app.has_access(actor);
+    consented constant boolean := present and actor.status = 'active' and actor.consent_at is not null;
     linked text;
     health text;
     -- Assignments skip the executor, which makes them several times cheaper than PERFORM.
     ignored text;
 begin
     if consented and actor.role in ('resident', 'relative') then
-        select array_agg(resident_id), array_agg(resident_id) filter (where health_notes) into linked, health
-        from resident_links where member_id = actor.id;
+        select array_agg(resident_id), array_agg(resident_id) filter (where w.member_id is null) into linked, health
+        from resident_links left join withheld_health_notes w using (member_id, resident_id) where member_id = actor.id;
     end if;
-    ignored := set_config('app.member_id', case when actor.status <> 'removed' then actor.id::text else '' end, true);
+    ignored := set_config('app.member_id', case when present then actor.id::text else '' end, true);
     ignored := set_config('app.facility_id', case when consented then actor.facility_id::text else '' end, true);
     ignored := set_config('app.role', case when consented then actor.role::text else '' end, true);
     ignored := set_config('app.linked_residents', coalesce(linked, ''), true);
     ignored := set_config('app.health_note_residents', coalesce(health, ''), true);
-    ignored := set_config('role', 'carehome_member', true);
+    -- Below a function that runs as the owner the role cannot be set, even to what it is.
+    if current_setting('role') <> 'carehome_member' then
+        ignored := set_config('role', 'carehome_member', true);
+    end if;
+end $$;
+
+-- Lets an admin read what one member of a resident's family reads, and write nothing, until the transaction ends.
+create function app.read_as(member uuid, resident uuid) returns void language plpgsql security definer as $$
+declare
+    viewer members;
+begin
+    perform app.refuse_if('not_found', not exists (select from residents where id = resident and app.sees_resident(facility_id, id)));
+    perform app.refuse_if('not_allowed', not app.is_admin());
+    select * into viewer from members m where id = member and role in ('relative', 'resident') and app.member_sees_resident(m, resident);
+    perform app.refuse_if('not_a_reader', not found);
+    perform internal.become(viewer);
+    perform set_config('transaction_read_only', 'on', true);
 end $$;
 
 -- Opens every request. It reads the session and the role afresh, so a removal or a change takes effect at once.
@@ -115,7 +136,7 @@ declare
     ignored text;
 begin
     select m.* into actor from sessions s join members m on m.id = s.member_id
-    where s.id = session and m.auth_subject = subject and m.status <> 'removed';
+    where s.id = session and m.auth_subject = subject and app.has_access(m);
     if not found then
         perform app.refuse('signed_out');
     elsif access <> 'signed_in' and actor.consent_at is null then

@@ -63,7 +63,7 @@ begin atomic
         union all select id from posts where author_id = member
         union all select id from photos where uploader_id = member
         union all select id from video_messages where sender_id = member);
-    update comments set text = null where author_id = member;
+    update comments set text = null where author_id = member and not app.is_on_record(comments);
     delete from posts where author_id = member;
     -- Their photos and videos go with these rows, and the files are queued for removal.
     delete from media where uploader_id = member and not (purpose = 'diary' and attached);
@@ -80,14 +80,19 @@ begin
     -- Changing a unique column locks the row against foreign keys, so this waits for the member's writes in flight.
     -- The table's own triggers protect the last admin and end the sessions.
     update members
-    set display_name = 'Deleted user', auth_subject = gen_random_uuid(), avatar_key = null, status = 'removed', erased_at = now()
+    set display_name = 'Deleted user', former_names = default, renamed_at = default, auth_subject = gen_random_uuid(),
+        avatar_key = null, status = 'removed', erased_at = now()
     where id = member;
 
+    update audit_log set details = details - '{email, device_name}'::text[]
+    where facility_id = new.facility_id and (
+        member_id = member or details ->> 'email' = (select email from member_addresses where member_id = member));
     delete from invites
     where facility_id = new.facility_id and email = (select email from member_addresses where member_id = member);
     delete from member_addresses where member_id = member;
     update mail_removals set due_at = now() where member_id = member;
     delete from resident_links where member_id = member;
+    delete from withheld_health_notes where member_id = member;
     delete from tablet_codes where member in (member_id, created_by);
     delete from diary_reads where member_id = member;
     delete from notification_mutes where member_id = member;

@@ -1,4 +1,4 @@
--- The care diary: who reads and writes an entry, the four ways to change one, its history, its photo and its comments.
+-- The care diary: who reads and writes an entry, the four ways to change one, its photo and its comments.
 -- Members cannot update or delete an entry. Each change is a function here, which keeps what the entry said before.
 
 -- What an entry says, as in contract/entryContent.ts. Each field is a column of diary_entries and of diary_versions.
@@ -20,10 +20,26 @@ create function app.sees_entry(
         else linked end);
 -- A search reads a whole diary, so the viewer is worked out once per statement, by (select …), and not once per row.
 -- That holds only while both functions are inlined, for which each must use these arguments once.
-create policy visible on diary_entries using (app.sees_entry(
+create policy visible on diary_entries using ((withdrawn_at is null or (select app.is_staff())) and app.sees_entry(
     diary_entries, (select app.facility_id()), (select app.is_staff()), (select app.linked_residents()),
     (select app.health_note_residents())));
 grant select on diary_entries to carehome_member;
+
+-- The same entries, and for family also that one was withdrawn. A policy cannot blank a column, so this view reads with
+-- its owner's rights. As a security barrier it would read a whole diary for each page.
+create view app.diary as
+select
+    id, resident_id, text, staff_only, photo_key, photo_due_from, occurred_at, created_at, first_received_at, withdrawn_at, version,
+    case when whole then category end as category,
+    case when whole then author_id end as author_id,
+    case when whole then client_id end as client_id,
+    case when whole then edited_at end as edited_at,
+    case when whole then refiled_from end as refiled_from,
+    whole and time_uncertain as time_uncertain
+from (select *, withdrawn_at is null or app.is_staff() as whole from diary_entries where app.sees_entry(
+    diary_entries, (select app.facility_id()), (select app.is_staff()), (select app.linked_residents()),
+    (select app.health_note_residents()))) seen;
+grant select on app.diary to carehome_member;
 
 -- How far each member has read.
 alter table diary_reads alter member_id set default app.member_id();
@@ -32,11 +48,12 @@ create policy own on diary_reads
     with check (member_id = (select app.member_id()) and exists (select from residents where id = resident_id));
 grant select, insert (resident_id, read_until), update (read_until) on diary_reads to carehome_member;
 
-create function app.log_export(resident uuid, details jsonb) returns void language plpgsql security definer as $$
+-- "reader" is the member of the family whose view an admin exported.
+create function app.log_export(resident uuid, details jsonb, reader uuid default null) returns void language plpgsql security definer as $$
 begin
     perform app.refuse_if('not_found',
         not exists (select from residents where id = resident and app.sees_resident(facility_id, id)));
-    perform internal.audit(app.facility_id(), 'diary_exported', null, resident, details);
+    perform internal.audit(app.facility_id(), 'diary_exported', reader, resident, details);
 end $$;
 
 -- Writing
@@ -102,7 +119,8 @@ create function internal.last_changed_by_actor(entry diary_entries) returns bool
 
 -- Moves what the entry says into diary_versions, and makes it say something else.
 create function internal.replace_version(
-    entry diary_entries, ended_as text, reason text, content app.entry_content, search text, due_from uuid
+    entry diary_entries, ended_as text, reason text, content app.entry_content, search text, due_from uuid,
+    happened timestamptz
 ) returns diary_entries language sql
 begin atomic
     insert into diary_versions select * from jsonb_populate_record(null::diary_versions, to_jsonb(entry) || jsonb_build_object(
@@ -110,6 +128,7 @@ begin atomic
     update diary_entries set
         (category, text, staff_only, photo_key) = (select (content).*),
         search_text = search, photo_due_from = due_from, version = version + 1,
+        occurred_at = happened, time_uncertain = time_uncertain and happened = occurred_at,
         edited_at = case when ended_as = 'edited' then now() else edited_at end,
         withdrawn_at = case when ended_as <> 'edited' then now() end
     where id = entry.id returning diary_entries;
@@ -117,18 +136,20 @@ end;
 
 -- Editing
 
--- "changes" holds the fields to change, "search" the new text as search compares it, and "photo_pending" whether a photo
--- will follow; what is left out or null stays as it is.
+-- "changes" holds the fields to change, "search" the new text as search compares it, "photo_pending" whether a photo
+-- will follow, and "corrected" when it really happened; what is left out or null stays as it is.
 create function app.edit_entry(
     wanted uuid, based_on integer, changes jsonb, reason text default null, search text default null,
-    photo_pending boolean default null
+    photo_pending boolean default null, corrected timestamptz default null
 ) returns diary_entries language plpgsql security definer as $$
 declare
     entry constant diary_entries := internal.entry_to_change(wanted);
     content constant app.entry_content := app.content_of(to_jsonb(entry) || changes);
     due_from constant uuid := case when photo_pending is null then entry.photo_due_from when photo_pending then app.member_id() end;
-    unchanged constant boolean :=
-        content is not distinct from app.content_of(to_jsonb(entry)) and due_from is not distinct from entry.photo_due_from;
+    happened constant timestamptz(3) := coalesce(corrected, entry.occurred_at);
+    received constant timestamptz := coalesce(entry.first_received_at, entry.created_at);
+    unchanged constant boolean := content is not distinct from app.content_of(to_jsonb(entry))
+        and due_from is not distinct from entry.photo_due_from and happened = entry.occurred_at;
 begin
     if unchanged and based_on = entry.version - 1 and entry.withdrawn_at is null and internal.last_changed_by_actor(entry) then
         return entry;
@@ -142,13 +163,15 @@ begin
         perform app.refuse('reason_required');
     end if;
     perform app.check_writable(entry.resident_id, true);
+    perform app.refuse_if('time_impossible',
+        happened <> entry.occurred_at and happened not between received - interval '400 days' and received);
     perform app.check_attachment(nullif(content.photo_key, entry.photo_key), 'diary');
-    return internal.replace_version(entry, 'edited', reason, content, coalesce(search, entry.search_text), due_from);
+    return internal.replace_version(entry, 'edited', reason, content, coalesce(search, entry.search_text), due_from, happened);
 end $$;
 
 -- Withdrawing
 
--- Family may go on reading the row, so it keeps only the fields that decide who they are.
+-- The row keeps only the fields that decide which of the family learn that there was an entry.
 create function internal.withdraw(entry diary_entries, ended_as text, reason text) returns void language plpgsql as $$
 declare
     remains app.entry_content;
@@ -158,7 +181,7 @@ begin
     perform app.check_writable(entry.resident_id, true);
     remains.category := entry.category;
     remains.staff_only := entry.staff_only;
-    perform internal.replace_version(entry, ended_as, reason, remains, null, null);
+    perform internal.replace_version(entry, ended_as, reason, remains, null, null, entry.occurred_at);
 end $$;
 
 create function app.withdraw_entry(wanted uuid, reason text) returns void language plpgsql security definer as $$
@@ -167,6 +190,8 @@ declare
 begin
     if entry.withdrawn_at is null or not internal.last_changed_by_actor(entry) then
         perform internal.withdraw(entry, 'withdrawn', reason);
+        perform internal.audit(entry.facility_id, 'entry_withdrawn', entry.author_id, entry.resident_id, jsonb_build_object('entry_id', wanted))
+        where app.is_admin();
     end if;
 end $$;
 
@@ -192,6 +217,8 @@ begin
         'refiled_from', entry.id, 'first_received_at', coalesce(entry.first_received_at, entry.created_at)))
     returning * into filed;
     perform internal.withdraw(entry, 'refiled', reason);
+    perform internal.audit(entry.facility_id, 'entry_refiled', entry.author_id, entry.resident_id,
+        jsonb_build_object('entry_id', wanted, 'resident_ids', array[resident]));
     return filed;
 end $$;
 
@@ -244,55 +271,29 @@ end $$;
 create trigger attach_photo after insert or update of photo_key on diary_entries
     for each row when (new.photo_key is not null) execute function internal.attach_entry_photo();
 
--- History
-
-create policy staff on diary_versions using (facility_id = (select app.facility_id()) and (select app.is_staff()));
-grant select on diary_versions to carehome_member;
-
--- Every version of an entry, the current one included, with the change that made it. Staff only.
-create view app.diary_history with (security_invoker) as
-select
-    e.id as entry_id,
-    shown.version,
-    coalesce(made.ended_as, 'written') as change,
-    coalesce(made.ended_by, e.author_id) as changed_by,
-    (select display_name from members where id = coalesce(made.ended_by, e.author_id)) as changed_by_name,
-    coalesce(made.ended_at, e.created_at) as changed_at,
-    made.reason,
-    content.*
-from diary_entries e
-cross join lateral (
-    select version, to_jsonb(v) as said from diary_versions v where entry_id = e.id
-    union all
-    select e.version, case when e.withdrawn_at is null then to_jsonb(e) end
-) shown
-left join lateral (
-    select * from diary_versions where entry_id = e.id and version = shown.version - 1
-    union all
-    select * from diary_versions where entry_id = e.refiled_from and ended_as = 'refiled' and shown.version = 1
-) made on true
--- A withdrawal shows what it took away.
-cross join app.content_of(coalesce(shown.said, to_jsonb(made))) content
-where (select app.is_staff());
-grant select on app.diary_history to carehome_member;
-
 -- Comments
 
--- They are read with their entry, but after its withdrawal only by staff.
+-- They are read with their entry, and by no more people than it had when they were written.
 -- Without the offset, the planner may hash every entry that the member can see instead of looking up one.
 create policy on_entry on comments using (
     target_type = 'diary' and exists (
-        select from diary_entries where id = target_id and (withdrawn_at is null or (select app.is_staff())) offset 0
+        select from diary_entries e where id = target_id and (
+            (select app.is_staff())
+            or not comments.staff_only and (not health_note or e.resident_id = any (app.health_note_residents()))
+        ) offset 0
     )
 );
 
+-- The writer passes the narrowing that they were shown, since the entry may have been shared while they typed.
 create function internal.check_entry_comment() returns trigger language plpgsql as $$
 declare
-    entry diary_entries;
+    entry app.diary;
 begin
-    select * into entry from diary_entries where id = new.target_id;
+    select * into entry from app.diary where id = new.target_id;
     perform app.check_writable(entry.resident_id, app.may_contribute());
     perform app.refuse_if('entry_withdrawn', entry.withdrawn_at is not null);
+    new.staff_only := new.staff_only or entry.staff_only;
+    new.health_note := new.health_note or entry.category = 'health_note';
     return new;
 end $$;
 create trigger check_on_entry before insert on comments
@@ -305,7 +306,7 @@ create function internal.announce_entry() returns trigger language plpgsql secur
 begin
     perform internal.emit(
         case when tg_op = 'INSERT' then 'diary.created' when new.withdrawn_at is null then 'diary.updated' else 'diary.withdrawn' end,
-        'diary_entries', new.facility_id, new.id, new.resident_id);
+        'app.diary', new.facility_id, new.id, new.resident_id);
     -- Those who could read it until now are sent no event about it, yet must drop their copy.
     if not old.staff_only and (new.staff_only or new.category = 'health_note' and old.category <> 'health_note') then
         perform internal.emit('resident.changed', 'residents', new.facility_id, new.resident_id, new.resident_id);

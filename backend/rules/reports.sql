@@ -8,7 +8,7 @@ grant select, insert (target_type, target_id, client_id, reason), update (outcom
 create function internal.check_new_report() returns trigger language plpgsql as $$
 begin
     perform app.refuse_if('not_found', not (case new.target_type
-        when 'diary' then exists (select from diary_entries where id = new.target_id)
+        when 'diary' then exists (select from app.diary where id = new.target_id)
         when 'comment' then exists (select from comments where id = new.target_id)
         when 'photo' then exists (select from photos where id = new.target_id and status = 'ready')
         when 'video' then exists (select from video_messages where id = new.target_id and status = 'ready')

@@ -21,24 +21,33 @@ create trigger changed after insert or update on residents for each row execute 
 alter table resident_links alter facility_id set default app.facility_id();
 create policy visible on resident_links for select using (app.sees_resident(facility_id, resident_id));
 create policy managed on resident_links using (facility_id = (select app.facility_id()) and (select app.is_admin()));
-grant select, delete, insert (member_id, resident_id, relation, health_notes), update (relation, health_notes)
-    on resident_links to carehome_member;
+grant select, delete, insert (member_id, resident_id, relation), update (relation) on resident_links to carehome_member;
 
+alter table withheld_health_notes alter facility_id set default app.facility_id();
+create policy staff on withheld_health_notes for select using (facility_id = (select app.facility_id()) and (select app.is_staff()));
+create policy managed on withheld_health_notes using (facility_id = (select app.facility_id()) and (select app.is_admin()));
+grant select, delete, insert (member_id, resident_id) on withheld_health_notes to carehome_member;
+
+-- Who could read an entry is worked out from these rows of the log. The argument is the action.
 create function internal.link_changed() returns trigger language plpgsql security definer as $$
 declare
-    link constant resident_links := coalesce(new, old);
+    link constant record := coalesce(new, old);
 begin
-    perform internal.audit(
-        link.facility_id,
-        case tg_op when 'INSERT' then 'link_added' when 'UPDATE' then 'link_changed' else 'link_removed' end,
-        link.member_id, link.resident_id, jsonb_build_object('health_notes', link.health_notes));
-    perform internal.emit('access.changed', 'members', link.facility_id, link.member_id);
+    if tg_table_name = 'resident_links'
+        or exists (select from resident_links where member_id = link.member_id and resident_id = link.resident_id)
+    then
+        perform internal.audit(link.facility_id, tg_argv[0], link.member_id, link.resident_id, jsonb_build_object('health_notes',
+            not exists (select from withheld_health_notes where member_id = link.member_id and resident_id = link.resident_id)));
+        perform internal.emit('access.changed', 'members', link.facility_id, link.member_id);
+    end if;
     return null;
 end $$;
-create trigger added_or_removed after insert or delete on resident_links
-    for each row execute function internal.link_changed();
+create trigger added after insert on resident_links for each row execute function internal.link_changed('link_added');
+create trigger removed after delete on resident_links for each row execute function internal.link_changed('link_removed');
 create trigger changed after update on resident_links
-    for each row when (new is distinct from old) execute function internal.link_changed();
+    for each row when (new is distinct from old) execute function internal.link_changed('link_changed');
+create trigger changed after insert or delete on withheld_health_notes
+    for each row execute function internal.link_changed('link_changed');
 
 -- A resident's own sign-in
 

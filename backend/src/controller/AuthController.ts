@@ -1,5 +1,5 @@
 import { authEndpoints } from '@carehome/contract/auth';
-import { endSession, listOwnSessions } from '../repository/SessionRepository';
+import { endSession, listSessions } from '../repository/SessionRepository';
 import { purgeSignInData } from '../repository/system/SignInRepository';
 import { setUpFirstFacility } from '../service/accounts/FacilityService';
 import { refreshSession, requestCode, verifyCode } from '../service/accounts/SignInService';
@@ -11,7 +11,7 @@ export function wireAuth({ route, core, jobs }: Wiring): void {
     route(authEndpoints.verify, ({ body }) => verifyCode(core, body));
     route(authEndpoints.refresh, ({ body }) => refreshSession(core, body.refresh_token));
     route(authEndpoints.signOut, ({ db, actor }) => endSession(db, actor.sessionId).then(done));
-    route(authEndpoints.listSessions, ({ db, query }) => listOwnSessions(db, query));
+    route(authEndpoints.listSessions, ({ db, query }) => listSessions(db, query));
     route(authEndpoints.endSession, ({ db, params }) => endSession(db, params.id).then(done));
 
     jobs.add({ name: 'purge-sign-in-data', everySeconds: 600, run: () => purgeSignInData(core.database.system) });

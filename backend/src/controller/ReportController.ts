@@ -1,5 +1,5 @@
 import { commentModerationEndpoints, reportEndpoints } from '@carehome/contract/reports';
-import { deleteComment, setCommentHidden } from '../repository/CommentRepository';
+import { removeComment, setCommentHidden } from '../repository/CommentRepository';
 import { createReport, listOpenReports } from '../repository/ReportRepository';
 import { removeQueuedFiles } from '../service/media/MediaSweeper';
 import { resolveReport } from '../service/ModerationService';
@@ -14,5 +14,5 @@ export function wireReports({ route, core }: Wiring): void {
         return report;
     });
     route(commentModerationEndpoints.setHidden, ({ db, params, body }) => setCommentHidden(db, params.id, body.hidden));
-    route(commentModerationEndpoints.remove, ({ db, params }) => deleteComment(db, params.id).then(done));
+    route(commentModerationEndpoints.remove, ({ db, params }) => removeComment(db, params.id).then(done));
 }

@@ -43,12 +43,13 @@ export const previewErasure = (db: Queryable, id: string) =>
             select
                 (select count(*) from media where uploader_id = m.id and purpose = 'photo' and attached) as photos,
                 (select count(*) from media where uploader_id = m.id and purpose = 'video' and attached) as videos,
-                (select count(text) from comments where author_id = m.id) as comments,
+                (select count(text) from comments c where author_id = m.id and not app.is_on_record(c)) as comments,
                 (select count(*) from posts where author_id = m.id) as posts,
                 (select count(*) from calls where created_by = m.id and state = 'scheduled') as calls,
                 (select count(*) from diary_entries where author_id = m.id) as diary_entries,
+                (select count(text) from comments c where author_id = m.id and app.is_on_record(c)) as diary_comments,
                 (select count(*) from sessions where created_by = m.id) as tablets,
-                not exists (select from members where role = 'admin' and status = 'active' and id <> m.id) as last_admin
+                not exists (select from members other where app.is_lasting_admin(other) and id <> m.id) as last_admin
             from deletion_requests r join members m on m.id = r.member_id where r.id = ${id}`,
     );
 

@@ -9,29 +9,34 @@ import type {
 } from '@carehome/contract/diary';
 import { timesOfEntry } from '@carehome/contract/diaryRules';
 import { CONTENT_FIELDS, contentOf } from '@carehome/contract/entryContent';
+import type { EntryReaders } from '@carehome/contract/entryReaders';
 import { instant, type PageQuery } from '@carehome/contract/fields';
 import { foldForSearch } from '@carehome/contract/text';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
 import { Refusal } from '../security/Refusal';
+import { authorNames } from './MemberRepository';
 import { createOnce, isVisible, readOne, readPage } from './Queries';
 
-/** Of a withdrawn entry, family learn only that there was one. The row keeps its category, which its policy needs. */
-const detailsShown = sql`(withdrawn_at is null or (select app.is_staff()))`;
-const detail = (value: Sql) => sql`case when ${detailsShown} then ${value} end`;
+const firstReceipt = sql`coalesce(first_received_at, created_at)`;
 
+/** Of `diary_entries`, or of `DIARY`. */
 export const entryColumns = sql`
-    id, case when author_id = (select app.member_id()) then client_id end as client_id, resident_id,
-    ${detail(sql`author_id`)} as author_id,
-    ${detail(sql`(select display_name from members where id = diary_entries.author_id)`)} as author_name,
-    ${detail(sql`category`)} as category, ${raw(CONTENT_FIELDS.filter((field) => field !== 'category').join())},
+    id, case when author_id = (select app.member_id()) then client_id end as client_id, resident_id, author_id,
+    ${authorNames(firstReceipt)}, ${raw(CONTENT_FIELDS.join())},
     case when withdrawn_at is not null then (
         select text from diary_versions where entry_id = diary_entries.id and version = diary_entries.version - 1
     ) end as withdrawn_text,
-    photo_due_from is not null as photo_pending, occurred_at, created_at,
-    time_uncertain and ${detailsShown} as time_uncertain, ${detail(sql`edited_at`)} as edited_at,
-    app.editable_until(created_at, first_received_at) as editable_until, withdrawn_at, version,
-    (select count(*) from comments where target_id = diary_entries.id) as comment_count`;
+    photo_due_from is not null as photo_pending, occurred_at, created_at, time_uncertain, edited_at,
+    app.editable_until(created_at, first_received_at) as editable_until, withdrawn_at,
+    case when (select app.is_staff()) then refiled_from end as refiled_from,
+    case when withdrawn_at is not null and (select app.is_staff()) then (
+        select copy.id from diary_entries copy where copy.refiled_from = diary_entries.id
+    ) end as refiled_to,
+    version, (select count(*) from comments where target_id = diary_entries.id) as comment_count`;
+
+/** The table shows family no withdrawn entry. This shows them that there was one. */
+export const DIARY = sql`app.diary diary_entries`;
 
 /** The instant at which a day ends in the home's time zone. */
 export const endOfDay = (day: string): Sql =>
@@ -43,8 +48,8 @@ const holdsEveryWord = (search: string) => sql`
 export const listEntries = (db: Queryable, residentId: string, { q, category, until, ...page }: DiaryQuery) =>
     readPage<Entry>(db, page, {
         select: sql`
-            select ${entryColumns} from diary_entries where resident_id = ${residentId}
-            ${category ? sql`and category = ${category} and ${detailsShown}` : empty}
+            select ${entryColumns} from ${category || q ? sql`diary_entries` : DIARY} where resident_id = ${residentId}
+            ${category ? sql`and category = ${category}` : empty}
             ${until ? sql`and occurred_at < ${endOfDay(until)}` : empty}
             ${q ? sql`and ${holdsEveryWord(q)}` : empty}`,
         order: ['occurred_at', 'id'],
@@ -53,7 +58,7 @@ export const listEntries = (db: Queryable, residentId: string, { q, category, un
     });
 
 export const readEntry = (db: Queryable, id: string) =>
-    readOne<Entry>(db, sql`select ${entryColumns} from diary_entries where id = ${id}`);
+    readOne<Entry>(db, sql`select ${entryColumns} from ${DIARY} where id = ${id}`);
 
 const isInstant = (time: string) => instant.safeParse(time).success;
 
@@ -95,14 +100,17 @@ export async function createEntry(db: Queryable, residentId: string, entry: NewE
 const entryFrom = (db: Queryable, change: Sql) =>
     readOne<Entry>(db, sql`select ${entryColumns} from ${change} diary_entries`);
 
-export function changeEntry(db: Queryable, id: string, change: EntryChange) {
+export async function changeEntry(db: Queryable, id: string, change: EntryChange) {
+    const corrected = (await withOffset(db, change.occurred_at)) ?? null;
+    if (corrected && !isInstant(corrected))
+        throw Refusal.ofFields({ occurred_at: 'Give a date and time such as 2027-01-06T09:30.' });
     const pending = change.photo_key ? false : (change.photo_pending ?? null);
     // A declared photo takes the place of the one before it.
     const changes = JSON.stringify(contentOf(pending ? { ...change, photo_key: null } : change));
     const search = change.text ? foldForSearch(change.text) : null;
     return entryFrom(
         db,
-        sql`app.edit_entry(${id}, ${change.version}, ${changes}::text::jsonb, ${change.reason ?? null}, ${search}, ${pending})`,
+        sql`app.edit_entry(${id}, ${change.version}, ${changes}::text::jsonb, ${change.reason ?? null}, ${search}, ${pending}, ${corrected})`,
     );
 }
 
@@ -119,11 +127,14 @@ export const attachPhoto = (db: Queryable, id: string, photoKey: string | null) 
     entryFrom(db, sql`app.deliver_photo(${id}, ${photoKey})`);
 
 export async function listVersions(db: Queryable, id: string, page: PageQuery) {
-    const asker = sql`select app.is_staff() as staff from diary_entries where id = ${id}`;
+    const asker = sql`select app.is_staff() as staff from app.diary where id = ${id}`;
     if (!(await readOne<{ staff: boolean }>(db, asker)).staff) throw new Refusal('not_allowed');
     const select = sql`select * from app.diary_history where entry_id = ${id}`;
-    return readPage<EntryVersion>(db, page, { select, order: ['version'], direction: 'asc' });
+    return readPage<EntryVersion>(db, page, { select, order: ['step'], direction: 'asc' });
 }
+
+export const listReaders = async (db: Queryable, id: string) =>
+    (await readOne<{ readers: EntryReaders }>(db, sql`select app.readers_of(${id}) as readers`)).readers;
 
 export async function markRead(db: Queryable, residentId: string, readUntil: string): Promise<void> {
     await readOne(

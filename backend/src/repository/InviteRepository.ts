@@ -1,14 +1,13 @@
-import type { PageQuery } from '@carehome/contract/fields';
-import type { Invite, NewInvite } from '@carehome/contract/invites';
-import sql from 'sql-template-tag';
+import type { Invite, InviteQuery, NewInvite } from '@carehome/contract/invites';
+import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
 import { readOne, readPage } from './Queries';
 
-export const inviteColumns = sql`id, facility_id, email, role, display_name, resident_ids, created_at, expires_at, used_at`;
+export const inviteColumns = sql`id, facility_id, email, role, display_name, resident_ids, health_notes, access_ends_at, created_at, expires_at, used_at`;
 
-export const listInvites = (db: Queryable, page: PageQuery) =>
+export const listInvites = (db: Queryable, { email, ...page }: InviteQuery) =>
     readPage<Invite>(db, page, {
-        select: sql`select ${inviteColumns} from invites`,
+        select: sql`select ${inviteColumns} from invites ${email ? sql`where email = ${email}` : empty}`,
         order: ['created_at', 'id'],
         direction: 'desc',
     });
@@ -17,11 +16,14 @@ export const saveInvite = (db: Queryable, invite: NewInvite, codeHash: string) =
     readOne<Invite>(
         db,
         sql`
-            insert into invites (email, role, display_name, resident_ids, same_person, code_hash)
+            insert into invites (email, role, display_name, resident_ids, health_notes, access_ends_at, same_person, code_hash)
             values (${invite.email}, ${invite.role}, ${invite.display_name ?? null}, ${invite.resident_ids}::uuid[],
-                ${invite.same_person ?? null}, ${codeHash})
+                ${invite.health_notes ?? true}, ${invite.access_ends_at ?? null}, ${invite.same_person ?? null}, ${codeHash})
             on conflict (email, facility_id) where used_at is null do update
             set role = excluded.role, display_name = excluded.display_name, resident_ids = excluded.resident_ids,
+                health_notes = coalesce(${invite.health_notes ?? null}, invites.health_notes),
+                access_ends_at = case when ${invite.access_ends_at === undefined} and invites.access_ends_at > now()
+                    then invites.access_ends_at else excluded.access_ends_at end,
                 same_person = excluded.same_person, code_hash = excluded.code_hash, expires_at = default
             returning ${inviteColumns}`,
     );

@@ -1,25 +1,37 @@
-import type { PageQuery } from '@carehome/contract/fields';
-import type { LinkChange, Member, MemberChange } from '@carehome/contract/members';
-import sql, { type Sql } from 'sql-template-tag';
+import type { LinkChange, Member, MemberChange, MemberQuery } from '@carehome/contract/members';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Db, Queryable } from '../config/database/Database';
 import { assignments, readOne, readPage } from './Queries';
 
 export const profileColumns = sql`
     id, facility_id, role, display_name, (select email from member_addresses where member_id = members.id) as email,
-    avatar_key, status, consent_at, erased_at`;
+    avatar_key, status, consent_at, erased_at, access_ends_at`;
+
+/** For a row with an `author_id`: the name as it was at `moment`, and for staff today's if that is another. */
+export const authorNames = (moment: Sql) => sql`
+    (select app.name_at(m, ${moment}) from members m where m.id = author_id) as author_name,
+    case when (select app.is_staff()) then (
+        select app.name_since(m, ${moment}) from members m where m.id = author_id
+    ) end as author_name_now`;
+
+/** For staff, of the link `l`. */
+export const sharesHealthNotes = sql`
+    not exists (select from withheld_health_notes where member_id = l.member_id and resident_id = l.resident_id)`;
 
 const memberColumns = sql`${profileColumns}, (
     select coalesce(json_agg(link), '[]')
-    from (select resident_id, relation, health_notes from resident_links where member_id = members.id) link
-) as links`;
+    from (select resident_id, relation, ${sharesHealthNotes} as health_notes from resident_links l where member_id = members.id) link
+) as links, array(select resident_id from withheld_health_notes where member_id = members.id) as health_notes_withheld`;
 
 export async function giveConsent(db: Queryable, displayName?: string): Promise<void> {
     await db.query(sql`select app.consent(${displayName ?? null})`);
 }
 
-export const listMembers = (db: Queryable, page: PageQuery) =>
+export const listMembers = (db: Queryable, { email, ...page }: MemberQuery) =>
     readPage<Member>(db, page, {
-        select: sql`select ${memberColumns} from members where facility_id = (select app.facility_id())`,
+        select: sql`
+            select ${memberColumns} from members where facility_id = (select app.facility_id())
+            ${email ? sql`and id = (select member_id from member_addresses where email = ${email})` : empty}`,
         order: ['display_name', 'id'],
         direction: 'asc',
     });
@@ -38,24 +50,37 @@ async function replaceLinks(db: Queryable, memberId: string, links: LinkChange[]
         sql`delete from resident_links where member_id = ${memberId} and resident_id <> all (${residentIds}::uuid[])`,
     );
     for (const { resident_id, relation, health_notes } of links) {
-        const named = assignments({ relation, health_notes: health_notes ?? sql`resident_links.health_notes` });
+        // The switch comes first, so that the log has a new link with it.
+        if (health_notes)
+            await db.query(
+                sql`delete from withheld_health_notes where member_id = ${memberId} and resident_id = ${resident_id}`,
+            );
+        if (health_notes === false)
+            await db.query(sql`
+                insert into withheld_health_notes (member_id, resident_id) values (${memberId}, ${resident_id})
+                on conflict do nothing`);
         await db.query(sql`
-            insert into resident_links (member_id, resident_id, relation, health_notes)
-            values (${memberId}, ${resident_id}, ${relation ?? null}, ${health_notes ?? true})
-            on conflict (member_id, resident_id) do update set ${named}`);
+            insert into resident_links (member_id, resident_id, relation) values (${memberId}, ${resident_id}, ${relation ?? null})
+            on conflict (member_id, resident_id) do ${relation === undefined ? sql`nothing` : sql`update set relation = excluded.relation`}`);
     }
 }
 
-export const changeMember = (db: Db, id: string, { role, links }: MemberChange) =>
+export const changeMember = (db: Db, id: string, { role, links, access_ends_at }: MemberChange) =>
     db.transaction(async (transaction) => {
         if (links) await replaceLinks(transaction, id, links);
-        return updateMember(transaction, id, sql`role = coalesce(${role ?? null}, role)`);
+        return updateMember(transaction, id, assignments({ role: role ?? sql`role`, access_ends_at }));
     });
 
 export const removeMember = (db: Queryable, id: string) => updateMember(db, id, sql`status = 'removed'`);
 
 export const restoreMember = (db: Queryable, id: string) =>
-    updateMember(db, id, sql`status = case when consent_at is null then 'invited' else 'active' end::member_status`);
+    updateMember(
+        db,
+        id,
+        sql`
+            status = case when consent_at is null then 'invited' else 'active' end::member_status,
+            access_ends_at = case when access_ends_at > now() then access_ends_at end`,
+    );
 
 /** Answers with the member as they were. */
 export const replaceAddress = (db: Db, id: string, email: string) =>

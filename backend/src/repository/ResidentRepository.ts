@@ -2,6 +2,7 @@ import type { PageQuery } from '@carehome/contract/fields';
 import { MAX_UNREAD, type NewResident, type Resident, type ResidentChange } from '@carehome/contract/residents';
 import sql, { raw } from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
+import { sharesHealthNotes } from './MemberRepository';
 import { assignments, createOnce, readOne, readPage } from './Queries';
 
 // Nothing from before a member joined counts as new.
@@ -22,7 +23,7 @@ const residentColumns = sql`
     ) as unread_count,
     (
         select coalesce(json_agg(reader order by display_name), '[]') from (
-            select m.id, m.display_name, m.role, l.health_notes
+            select m.id, m.display_name, m.role, ${sharesHealthNotes} as health_notes
             from resident_links l join members m on m.id = l.member_id
             where l.resident_id = residents.id and m.role in ('relative', 'resident') and m.status <> 'removed'
                 and (select app.is_staff())

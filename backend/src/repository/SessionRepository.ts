@@ -2,15 +2,17 @@ import type { Session } from '@carehome/contract/auth';
 import type { PageQuery } from '@carehome/contract/fields';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
-import { deleteOne, readOne, readPage } from './Queries';
+import { deleteOne, isVisible, readOne, readPage } from './Queries';
 
-export const listOwnSessions = (db: Queryable, page: PageQuery) =>
+/** The asker's own, unless an admin names a member. */
+export const listSessions = (db: Queryable, page: PageQuery, memberId?: string) =>
     readPage<Session>(db, page, {
         select: sql`
             select id, device_name, created_at, last_used_at, id = app.session_id() as current
-            from sessions where member_id = (select app.member_id())`,
+            from sessions where member_id = (select coalesce(${memberId ?? null}, app.member_id()))`,
         order: ['created_at', 'id'],
         direction: 'desc',
+        parent: memberId ? isVisible('members', memberId) : undefined,
     });
 
 export const endSession = (db: Queryable, id: string) => deleteOne(db, 'sessions', id);

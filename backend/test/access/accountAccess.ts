@@ -1,5 +1,5 @@
 import { addMember, newAddress, signIn } from '../support/TestHome';
-import { ADMIN, byRole, HOME, MEMBERS, onlyInHome, READERS } from './callers';
+import { ADMIN, byRole, HOME, MEMBERS, onlyInHome, READERS, STAFF } from './callers';
 
 const newInvite = () => ({ email: newAddress(), role: 'employee' });
 const anInvite = async ({ admin }) => ({ id: (await admin.must.post('/invites', newInvite())).id });
@@ -24,7 +24,7 @@ export const routes = {
     'GET /me': { allowed: MEMBERS, beforeConsent: true },
     'POST /me/consent': { allowed: MEMBERS, beforeConsent: 'not tried, since it would end that state' },
     'GET /me/sessions': { allowed: MEMBERS },
-    'DELETE /sessions/:id': { allowed: [], request: aSession },
+    'DELETE /sessions/:id': { allowed: ADMIN, request: aSession },
     'GET /status': byRole(ADMIN),
     'GET /audit-log': byRole(ADMIN),
 
@@ -38,6 +38,7 @@ export const routes = {
         ...onlyInHome(ADMIN),
         request: async (home) => ({ ...(await aMember(home)), body: { email: newAddress() } }),
     },
+    'GET /members/:id/sessions': { ...onlyInHome(ADMIN), request: ({ relative }) => ({ id: relative.id }) },
     'DELETE /members/:id': { ...onlyInHome(ADMIN), request: aMember },
     'POST /members/:id/restore': { ...onlyInHome(ADMIN), request: ({ relative }) => ({ id: relative.id }) },
 
@@ -69,6 +70,8 @@ export const tables = {
             [`update members set role = 'admin'`]: ADMIN,
             [`update members set display_name = 'Robin'`]: ['relative'],
             'update members set consent_at = null': [],
+            [`update members set access_ends_at = '2100-01-01'`]: ADMIN,
+            [`update members set former_names = '{Forged}'`]: [],
         },
     },
     member_addresses: {
@@ -84,15 +87,28 @@ export const tables = {
     resident_links: {
         readers: READERS,
         row: ({ relative }) => ({ member_id: relative.id }),
-        changes: { 'update resident_links set health_notes = true': ADMIN, 'delete from resident_links': ADMIN },
+        changes: { [`update resident_links set relation = 'Son'`]: ADMIN, 'delete from resident_links': ADMIN },
         inserts: ({ otherRelative, resident }) => ({
             values: { member_id: otherRelative.id, resident_id: resident.id },
             by: ADMIN,
         }),
     },
+    withheld_health_notes: {
+        readers: STAFF,
+        async row({ server, admin, resident }) {
+            const { id } = await addMember(server, admin, 'relative');
+            await admin.must.patch(`/members/${id}`, { links: [{ resident_id: resident.id, health_notes: false }] });
+            return { member_id: id };
+        },
+        changes: { 'delete from withheld_health_notes': ADMIN },
+        inserts: ({ relative, resident }) => ({
+            values: { member_id: relative.id, resident_id: resident.id },
+            by: ADMIN,
+        }),
+    },
     invites: { readers: ADMIN, row: anInvite, changes: { 'delete from invites': ADMIN } },
     sessions: {
-        readers: ['employee'],
+        readers: [...ADMIN, 'employee'],
         row: ({ employee }) => ({ member_id: employee.id }),
         changes: { 'update sessions set generation = 0': [] },
     },

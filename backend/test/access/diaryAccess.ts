@@ -1,5 +1,5 @@
 import { writeEntry } from '../support/TestHome';
-import { ADMIN, byRole, CONTRIBUTORS, READERS, STAFF } from './callers';
+import { ADMIN, byRole, CONTRIBUTORS, onlyInHome, READERS, STAFF } from './callers';
 
 const EDITORS = [...ADMIN, 'employee'];
 
@@ -40,6 +40,8 @@ export const routes = {
         request: (home) => onEntry({ reason: 'Wrong resident', resident_id: home.otherResident.id })(home),
     },
     'GET /diary/:id/versions': { allowed: STAFF, forbidden: READERS, request: onEntry() },
+    'GET /diary/:id/readers': { ...onlyInHome(ADMIN), request: onEntry() },
+    'GET /diary/:id/readers/pdf': { ...onlyInHome(ADMIN), request: onEntry() },
     'GET /diary/:id/comments': { allowed: READERS, request: onEntry() },
     'POST /diary/:id/comments': { allowed: CONTRIBUTORS, forbidden: READERS, request: onEntry({ text: 'Thank you' }) },
     'GET /handover': byRole(STAFF),
@@ -74,6 +76,10 @@ export const tables = {
             by: STAFF,
         }),
     },
+    'app.diary': {
+        readers: READERS,
+        row: async ({ employee, resident }) => ({ id: (await writeEntry(employee, resident)).id }),
+    },
     diary_versions: {
         readers: STAFF,
         row: anEditedEntry,
@@ -93,7 +99,12 @@ export const tables = {
             const entry = await writeEntry(employee, resident);
             return { id: (await relative.must.post(`/diary/${entry.id}/comments`, { text: 'Thank you' })).id };
         },
-        changes: { [`update comments set text = 'Rewritten'`]: [] },
+        changes: {
+            [`update comments set text = 'Rewritten'`]: [],
+            'update comments set text = null': ['relative'],
+            'update comments set staff_only = false': [],
+            'delete from comments': [],
+        },
         inserts: async ({ employee, resident }) => ({
             values: { target_type: 'diary', target_id: (await writeEntry(employee, resident)).id, text: 'Hello' },
             by: CONTRIBUTORS,
@@ -109,5 +120,7 @@ export const functions = {
     withdraw_entry: { by: EDITORS, args: async (home) => [await anEntry(home), 'Mistake'] },
     refile_entry: { by: EDITORS, args: async (home) => [await anEntry(home), home.otherResident.id, 'Mistake'] },
     deliver_photo: { by: ['employee'], args: async (home) => [await anEntry(home, { photo_pending: true }), null] },
+    readers_of: { by: ADMIN, args: async (home) => [await anEntry(home)] },
+    read_as: { by: ADMIN, args: ({ relative, resident }) => [relative.id, resident.id] },
     log_export: { by: READERS, args: ({ resident }) => [resident.id, '{}'] },
 };

@@ -30,7 +30,7 @@ export const routes = {
     'POST /posts/:id/comments': { allowed: STAFF, request: onPost({ text: 'Noted' }) },
 
     'PATCH /comments/:id': { allowed: ADMIN, forbidden: READERS, request: onComment({ hidden: true }) },
-    'DELETE /comments/:id': { allowed: ADMIN, forbidden: READERS, request: onComment() },
+    'DELETE /comments/:id': { allowed: [...ADMIN, 'relative'], forbidden: READERS, request: onComment() },
     'POST /reports': { allowed: READERS, request: async (home) => ({ body: await aReport(home) }) },
     'GET /reports': byRole(ADMIN),
     'PATCH /reports/:id': {

@@ -89,7 +89,10 @@ describe('in plain SQL', () => {
             from pg_class where relkind in ('r', 'p', 'v', 'm')
                 and relnamespace::regnamespace::text not in ('pg_catalog', 'information_schema')`);
         expect(relations.map(({ name }) => name).sort()).toEqual(Object.keys(tables).sort());
-        expect(relations.filter(({ guarded, truncatable }) => !guarded || truncatable)).toEqual([]);
+        // That view applies the diary's rule itself, so that it can blank a withdrawn entry's columns.
+        expect(relations.filter(({ guarded, truncatable }) => !guarded || truncatable)).toMatchObject([
+            { name: 'app.diary', truncatable: false },
+        ]);
         expect(relations.filter(({ name, granted }) => granted && tables[name] === 'owner only')).toEqual([]);
     });
 
@@ -150,12 +153,15 @@ describe('in plain SQL', () => {
             expect(await whoCan(`select internal.${call}`), call).toEqual([]);
     });
 
-    test('the diary’s policy is inlined, and reads no setting for each row', async () => {
-        const plan = await server.sqlAs(home.relative, 'explain select from diary_entries');
-        const lines = plan.map((row) => row['QUERY PLAN']).join('\n');
-        expect(lines).toContain('staff_only');
-        expect(lines).not.toMatch(/sees_|current_setting/);
-    });
+    test.each(['diary_entries', 'app.diary'])(
+        'the rule of %s is inlined, and reads no setting for each row',
+        async (relation) => {
+            const plan = await server.sqlAs(home.relative, `explain select from ${relation}`);
+            const lines = plan.map((row) => row['QUERY PLAN']).join('\n');
+            expect(lines).toContain('staff_only');
+            expect(lines).not.toMatch(/sees_|current_setting/);
+        },
+    );
 
     // The policies stop a query that forgets a filter. They do not stop injected SQL, which could set app.role itself.
     test('the restricted role sees nothing until a member is set', async () => {

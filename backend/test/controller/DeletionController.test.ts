@@ -138,7 +138,7 @@ test('erasing a relative leaves their name, addresses and files nowhere, and tel
     bystander.close();
 });
 
-test('a carer’s entries stay as written, with their photos and under the name "Deleted user"', async () => {
+test('a carer’s entries and her comments on entries stay as written, with their photos and under the name "Deleted user"', async () => {
     const { member, traces } = await busyMember('employee', 'Osric Thistlewood');
     const [shown, unused] = [await upload(member), await upload(member)];
     const entry = await writeEntry(member, home.resident, { text: 'Walked with Osric Thistlewood.', photo_key: shown });
@@ -150,7 +150,7 @@ test('a carer’s entries stay as written, with their photos and under the name 
     });
 
     await decide(request, { state: 'done' });
-    expect(await placesOf([...traces, unused])).toEqual(['diary_entries']);
+    expect(await placesOf([...traces, unused])).toEqual(['comments', 'diary_entries']);
     expect(await home.relative.must.get(`/diary/${entry.id}`)).toMatchObject({
         author_name: 'Deleted user',
         text: entry.text,

@@ -217,6 +217,7 @@ describe('correcting', () => {
         expect(await texts(home.otherRelative, home.otherResident, 'q=barber')).toEqual(['Went to the barber']);
         expect((await home.relative.must.get(`/diary/${entry.id}`)).text).toBeNull();
         expect((await home.admin.must.get(`/diary/${copy.id}/versions`)).items).toMatchObject([
+            { change: 'written', changed_by: home.employee.id },
             { change: 'refiled', changed_by: home.admin.id },
         ]);
     });

@@ -41,7 +41,9 @@ test('staff get versions and withdrawals, and family only what is shared with th
     await write('Blood pressure', { category: 'health_note' });
     await writeEntry(employee, home.otherResident, { text: 'Next door' });
     const distant = await addMember(server, home.admin, 'relative', { residents: [resident] });
-    await server.sql('update resident_links set health_notes = false where member_id = $1', [distant.id]);
+    await home.admin.must.patch(`/members/${distant.id}`, {
+        links: [{ resident_id: home.resident.id, health_notes: false }],
+    });
 
     const shared = ['Later wording', 'Lovely news'];
     const forStaff = [

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, inject, test } from 'vitest';
+import { AudienceWatch } from '../support/AudienceWatch';
 import { DiaryModel } from '../support/DiaryModel';
-import { ageEntry, createHome } from '../support/TestHome';
+import { ageEntry, createHome, openSession } from '../support/TestHome';
 import { startServer } from '../support/TestServer';
 
 const ROLES = {
@@ -28,7 +29,11 @@ const step = fc.record({
         'write',
         'edit',
         'edit',
+        'edit',
         'withdraw',
+        'refile',
+        'comment',
+        'access',
         'comment',
         'comment',
         'age',
@@ -41,15 +46,21 @@ const step = fc.record({
     who: fc.constantFrom(...Object.keys(ROLES), 'admin', 'employee', 'employee'),
     pick: fc.nat(1000),
     category: fc.constantFrom('meal', 'health_note'),
-    staffOnly: fc.nat(3).map((draw) => draw === 0),
+    staffOnly: fc.nat(2).map((draw) => draw === 0),
     withReason: fc.boolean(),
     stale: fc.nat(4).map((draw) => draw === 0),
-    link: fc.constantFrom('none', 'full', 'full', 'no health notes'),
+    link: fc.constantFrom('none', 'full', 'no health notes', 'silent', 'silent'),
 });
+
+const FAMILY = ['relative', 'otherRelative', 'residentLogin'];
 
 async function freshWorld() {
     const model = new DiaryModel();
-    const residents = [];
+    const watch = new AudienceWatch(
+        server,
+        homes.flatMap((home) => FAMILY.map((who) => home[who])),
+    );
+    const world = { model, watch, residents: [], unsure: new Set() };
     for (const home of homes) {
         for (const [who, role] of Object.entries(ROLES)) model.addMember(home[who].id, home.id, role);
         const pair = [
@@ -57,16 +68,31 @@ async function freshWorld() {
             await home.admin.must.post('/residents', { name: 'Two' }),
         ];
         for (const { id } of pair) model.addResident(id, home.id);
-        residents.push(pair.map(({ id }) => id));
+        world.residents.push(pair.map(({ id }) => id));
         for (const who of ['relative', 'residentLogin'])
-            await setLinks(model, home, home[who], [{ resident_id: pair[0].id, health_notes: true }]);
+            await setLinks(world, home, home[who], [{ resident_id: pair[0].id, health_notes: true }]);
     }
-    return { model, residents };
+    return world;
 }
 
-async function setLinks(model, home, member, links) {
+async function setLinks({ model, watch }, home, member, links) {
     await home.admin.must.patch(`/members/${member.id}`, { links });
     model.setLinks(member.id, links);
+    return watch.admit(member, links);
+}
+
+async function setAccessEnded({ model, watch, unsure }, home, member, ended) {
+    model.setAccessEnded(member.id, ended);
+    if (ended) {
+        // Until the timed job logs the removal, they count as having had what arrives.
+        unsure.add(member.id);
+        return void (await home.admin.must.patch(`/members/${member.id}`, {
+            access_ends_at: new Date(Date.now() - 1000),
+        }));
+    }
+    await home.admin.must.post(`/members/${member.id}/restore`);
+    member.tokens = await openSession(server, member);
+    return watch.admit(member);
 }
 
 const outcome = ({ status, body }) => (status < 300 ? 'ok' : body.code);
@@ -82,30 +108,54 @@ async function compareReading(model, member, residentId) {
             comment_count,
         }))
         .sort((a, b) => a.id.localeCompare(b.id));
-    expect(shown ?? outcome(answer)).toEqual(model.list(member.id, residentId));
+    expect(shown ?? outcome(answer)).toEqual(model.as(member.id, () => model.list(member.id, residentId)));
 
     const found = await member.get(`/residents/${residentId}/diary?limit=200&q=NOTE`);
     expect(found.body.items?.length).toBe(shown?.filter(({ text }) => text).length);
 }
 
-async function play({ model, residents }, move, serial, seen) {
+/** "Who had it" lists everyone who ever could read an entry, and nobody else unless there is doubt. */
+async function compareReaders({ model, watch, unsure }, home) {
+    for (const entry of model.entriesIn(home.id)) {
+        const listed = (await home.admin.must.get(`/diary/${entry.id}/readers`)).items.map(
+            ({ member_id }) => member_id,
+        );
+        for (const { id, name } of FAMILY.map((who) => home[who])) {
+            const couldRead = watch.everRead.has(`${id} ${entry.id}`);
+            if (couldRead || !(unsure.has(id) || unsure.has(entry.id)))
+                expect(listed.includes(id), `${name} had "${entry.text}"`).toBe(couldRead);
+        }
+    }
+}
+
+/** Answers with whom the step named as new readers, of which texts. */
+async function play(world, move, serial, seen) {
+    const { model, watch, residents } = world;
     const home = homes[move.facility];
     const member = homes[move.abroad ? 1 - move.facility : move.facility][move.who];
     const residentId = residents[move.facility][move.pick % 3 === 0 ? 1 : 0];
     const entries = model.entriesIn(home.id);
-    const entry = entries[move.pick % entries.length];
+    // The latest few, so that several steps meet on one entry.
+    const entry = entries.at(-1 - (move.pick % Math.min(4, entries.length)));
     const content = { text: `note ${serial}`, category: move.category, staff_only: move.staffOnly };
-    const check = (answer, expected) => {
+    function agrees(answer, action) {
+        const expected = model.as(member.id, action);
         seen.add(`${move.action} ${expected}`);
         expect(outcome(answer)).toBe(expected);
-    };
+        return expected === 'ok';
+    }
 
     if (move.action === 'write') {
         const answer = await member.post(`/residents/${residentId}/diary`, content);
-        check(answer, model.write(member.id, residentId, answer.body.id, content));
+        if (agrees(answer, () => model.write(member.id, residentId, answer.body.id, content)))
+            return watch.tell(content.text, { ...content, ...answer.body, residentId });
     } else if (move.action === 'link') {
-        const links = move.link === 'none' ? [] : [{ resident_id: residentId, health_notes: move.link === 'full' }];
-        await setLinks(model, home, move.pick % 2 ? home.relative : home.otherRelative, links);
+        const health_notes = { full: true, 'no health notes': false }[move.link];
+        const links = move.link === 'none' ? [] : [{ resident_id: residentId, health_notes }];
+        return setLinks(world, home, move.pick % 2 ? home.relative : home.otherRelative, links);
+    } else if (move.action === 'access') {
+        const temporary = move.pick % 2 ? home.relative : home.colleague;
+        return setAccessEnded(world, home, temporary, !model.members.get(temporary.id).ended && move.withReason);
     } else if (move.action === 'read' || !entry) {
         await compareReading(model, member, residentId);
     } else if (move.action === 'edit') {
@@ -114,34 +164,49 @@ async function play({ model, residents }, move, serial, seen) {
             version: entry.version + (move.stale ? 1 : 0),
             reason: move.withReason ? 'Typo' : undefined,
         };
-        check(await member.patch(`/diary/${entry.id}`, change), model.edit(member.id, entry, change));
+        if (agrees(await member.patch(`/diary/${entry.id}`, change), () => model.edit(member.id, entry, change)))
+            return watch.tell(entry.text, entry);
     } else if (move.action === 'withdraw') {
-        check(
-            await member.post(`/diary/${entry.id}/withdraw`, { reason: 'Mistake' }),
+        agrees(await member.post(`/diary/${entry.id}/withdraw`, { reason: 'Mistake' }), () =>
             model.withdraw(member.id, entry),
         );
+    } else if (move.action === 'refile') {
+        const answer = await member.post(`/diary/${entry.id}/refile`, { resident_id: residentId, reason: 'Mistake' });
+        const moves = !entry.withdrawnBy;
+        if (agrees(answer, () => model.refile(member.id, entry, residentId, answer.body.id)) && moves)
+            return watch.tell(entry.text, { ...answer.body, residentId });
     } else if (move.action === 'comment') {
-        check(await member.post(`/diary/${entry.id}/comments`, { text: 'Hello' }), model.comment(member.id, entry));
+        const text = `comment ${serial}`;
+        if (agrees(await member.post(`/diary/${entry.id}/comments`, { text }), () => model.comment(member.id, entry)))
+            return watch.tell(text, entry);
     } else {
         await ageEntry(server, entry, '24 hours 1 second');
+        world.unsure.add(entry.id);
         entry.windowClosed = true;
     }
 }
 
 test(
-    'random use by all roles in two facilities agrees with a simple model of the rules',
+    'random use by all roles in two facilities agrees with a simple model, and widens no audience unnamed',
     { timeout: 240_000 },
     async () => {
         const seen = new Set();
+        let run = 0;
         const agrees = fc.asyncProperty(
             fc.array(fc.noBias(step), { minLength: 150, maxLength: 150 }),
             async (moves) => {
                 const world = await freshWorld();
-                for (const [serial, move] of moves.entries()) await play(world, move, serial, seen);
+                run++;
+                for (const [serial, move] of moves.entries())
+                    await world.watch.check(move.action, await play(world, move, `${run}.${serial}`, seen));
+                for (const home of homes) await compareReaders(world, home);
                 for (const member of homes.flatMap((home) => Object.keys(ROLES).map((who) => home[who]))) {
                     for (const residentId of world.residents.flat())
                         await compareReading(world.model, member, residentId);
                 }
+                for (const home of homes)
+                    for (const member of [home.relative, home.colleague])
+                        await setAccessEnded(world, home, member, false);
             },
         );
         await fc.assert(agrees, { seed: 24, numRuns: inject('long') ? 6 : 2, endOnFailure: true });
@@ -159,6 +224,8 @@ test(
                 'edit ok',
                 'withdraw ok',
                 'comment ok',
+                'refile ok',
+                'write signed_out',
                 ...refusedEdits.map((code) => `edit ${code}`),
             ]),
         );

@@ -44,12 +44,12 @@ test.each(['withdraw', 'refile'])('%s leaves family nothing of the content, and 
     const body = { reason: 'Mistake', resident_id: home.otherResident.id };
     const answer = await home.employee.must.post(`/diary/${entry.id}/${action}`, body);
 
-    const [row] = await server.sqlAs(home.relative, 'select * from diary_entries where id = $1', [entry.id]);
-    // These two decide who may see that there was an entry.
-    expect([...CONTENT_FIELDS, 'search_text'].filter((field) => row[field] !== null)).toEqual([
-        'category',
-        'staff_only',
-    ]);
+    const select = (from) => server.sqlAs(home.relative, `select * from ${from} where id = $1`, [entry.id]);
+    expect(await select('diary_entries')).toEqual([]);
+    const [row] = await select('app.diary');
+    const told = Object.keys(row).filter((column) => row[column] !== null && row[column] !== false);
+    expect(told).toEqual(['id', 'resident_id', 'occurred_at', 'created_at', 'withdrawn_at', 'version']);
+    expect(Object.keys(row)).toEqual(expect.arrayContaining(CONTENT_FIELDS));
     expect(await versionsOf(entry)).toMatchObject([content, content]);
     if (action === 'refile') expect(answer).toMatchObject({ ...content, resident_id: home.otherResident.id });
 });

@@ -10,12 +10,12 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test('a new name shows on what the member wrote before, and a blank one is refused', async () => {
+test('a new name shows on what the member writes from then on, and a blank one is refused', async () => {
     const { employee, relative, resident } = home;
-    const entry = await writeEntry(employee, resident);
     expect((await employee.must.patch('/me', { display_name: '  Zoë 李 ', role: 'admin' })).role).toBe('employee');
     expect((await employee.patch('/me', { display_name: ' ' })).body.fields).toHaveProperty('display_name');
     expect((await employee.must.patch('/me', {})).display_name).toBe('Zoë 李');
+    const entry = await writeEntry(employee, resident);
     expect((await relative.must.get(`/diary/${entry.id}`)).author_name).toBe('Zoë 李');
 });
 

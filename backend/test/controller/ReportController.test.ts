@@ -26,6 +26,7 @@ const kinds = [
         make: async () => writeComment(home.employee, await anEntry(), 'Rude'),
         list: (item) => `/diary/${item.target_id}/comments`,
         shows: { ...ofResident, text: 'Rude', page_type: 'diary' },
+        onlyHidden: true,
         event: 'resident.changed',
     },
     {
@@ -66,7 +67,7 @@ const kinds = [
     },
 ];
 
-describe.each(kinds)('$name', ({ type, reader, make, list, shows, event }) => {
+describe.each(kinds)('$name', ({ type, reader, make, list, shows, onlyHidden, event }) => {
     const listedFor = async (member, item) =>
         (await member.must.get(list(item))).items.find(({ id }) => id === item.id);
 
@@ -95,16 +96,21 @@ describe.each(kinds)('$name', ({ type, reader, make, list, shows, event }) => {
         await expect(report(home[reader], type, item)).rejects.toThrow('404');
     });
 
-    test('once deleted, is gone for everyone, with its files', async () => {
-        const item = await make();
-        const socket = await home[reader].openSocket();
-        await decide(await report(home[reader], type, item), 'deleted');
-        await socket.heard({ type: event });
-        socket.close();
+    test(
+        onlyHidden ? 'is hidden where it would be deleted' : 'once deleted, is gone for everyone, with its files',
+        async () => {
+            const item = await make();
+            const socket = await home[reader].openSocket();
+            const made = await report(home[reader], type, item);
+            for (const { body } of [await decide(made, 'deleted'), await decide(made, 'deleted')])
+                expect(body.outcome).toBe(onlyHidden ? 'hidden' : 'deleted');
+            await socket.heard({ type: event });
+            socket.close();
 
-        expect(await listedFor(home.admin, item)).toBeUndefined();
-        if (item.media_key) expect(filesOf(server, item.media_key)).toEqual([]);
-    });
+            expect(await listedFor(home.admin, item)).toEqual(onlyHidden && { ...item, hidden: true });
+            if (item.media_key) expect(filesOf(server, item.media_key)).toEqual([]);
+        },
+    );
 
     test('cannot be reported by a member who does not see it', async () => {
         await expect(report(home.otherRelative, type, await make())).rejects.toThrow('404');

@@ -22,9 +22,10 @@ beforeAll(async () => {
         withoutConsent: await addMember(server, admin, 'relative', { residents, consent: false }),
         stranger: (await createFacility(server)).admin,
     };
-    await server.sql('update resident_links set health_notes = false where member_id = $1', [
-        members.withoutHealthNotes.id,
-    ]);
+    await server.sql(
+        'insert into withheld_health_notes select facility_id, member_id, resident_id from resident_links where member_id = $1',
+        [members.withoutHealthNotes.id],
+    );
 });
 afterAll(() => server.stop());
 

@@ -21,8 +21,9 @@ test('a character that the font lacks is printed as its code point, and the docu
         exported_at: at,
         exported_by: { name: 'Ada', role: 'admin' },
         entries: [{ ...entry, versions: [], comments: [] }],
+        earlier_entries: [],
     };
-    const printed = pdfText(await new DiaryPdf(diary, () => null).print());
+    const printed = pdfText(await new DiaryPdf(diary, () => Buffer.alloc(0)).print());
     expect(printed).toContain('Care diary: [U+660E]');
     expect(printed).toContain('Said [U+4F60][U+597D]');
     expect(printed).toContain('shown by its Unicode number');

@@ -5,7 +5,13 @@ export class DiaryModel {
     entries = [];
 
     addMember(id, facility, role) {
-        this.members.set(id, { facility, role, staff: role === 'admin' || role === 'employee', links: [] });
+        this.members.set(id, {
+            facility,
+            role,
+            staff: role === 'admin' || role === 'employee',
+            links: [],
+            withheld: new Set(),
+        });
     }
 
     addResident(id, facility) {
@@ -13,29 +19,35 @@ export class DiaryModel {
     }
 
     setLinks(memberId, links) {
-        this.members.get(memberId).links = links;
+        const member = this.members.get(memberId);
+        member.links = links.map((link) => link.resident_id);
+        for (const { resident_id, health_notes } of links) {
+            if (health_notes !== undefined) member.withheld[health_notes ? 'delete' : 'add'](resident_id);
+        }
+    }
+
+    setAccessEnded(memberId, ended) {
+        this.members.get(memberId).ended = ended;
+    }
+
+    /** What any request of this member comes to. */
+    as(memberId, action) {
+        return this.members.get(memberId).ended ? 'signed_out' : action();
     }
 
     entriesIn(facility) {
         return this.entries.filter((entry) => this.facilityOf.get(entry.residentId) === facility);
     }
 
-    linkOf(memberId, residentId) {
-        return this.members.get(memberId).links.find((link) => link.resident_id === residentId);
-    }
-
     seesResident(memberId, residentId) {
-        const { facility, staff } = this.members.get(memberId);
-        return facility === this.facilityOf.get(residentId) && (staff || Boolean(this.linkOf(memberId, residentId)));
+        const { facility, staff, links } = this.members.get(memberId);
+        return facility === this.facilityOf.get(residentId) && (staff || links.includes(residentId));
     }
 
     seesEntry(memberId, entry) {
         if (!this.seesResident(memberId, entry.residentId)) return false;
-        if (this.members.get(memberId).staff) return true;
-        return (
-            !entry.staff_only &&
-            (entry.category !== 'health_note' || this.linkOf(memberId, entry.residentId).health_notes)
-        );
+        const { staff, withheld } = this.members.get(memberId);
+        return staff || (!entry.staff_only && (entry.category !== 'health_note' || !withheld.has(entry.residentId)));
     }
 
     list(memberId, residentId) {
@@ -48,7 +60,10 @@ export class DiaryModel {
                 version,
                 text: withdrawnBy ? null : text,
                 withdrawn_text: withdrawnBy && staff ? text : null,
-                comment_count: withdrawnBy && !staff ? 0 : comments,
+                comment_count:
+                    withdrawnBy && !staff
+                        ? 0
+                        : comments.filter((comment) => this.seesEntry(memberId, { residentId, ...comment })).length,
             }))
             .sort((a, b) => a.id.localeCompare(b.id));
     }
@@ -56,7 +71,7 @@ export class DiaryModel {
     write(memberId, residentId, id, content) {
         if (!this.seesResident(memberId, residentId)) return 'not_found';
         if (!this.members.get(memberId).staff) return 'not_allowed';
-        this.entries.push({ ...content, id, residentId, authorId: memberId, version: 1, comments: 0 });
+        this.entries.push({ ...content, id, residentId, authorId: memberId, version: 1, comments: [] });
         return 'ok';
     }
 
@@ -85,11 +100,21 @@ export class DiaryModel {
         return 'ok';
     }
 
+    refile(memberId, entry, residentId, id) {
+        if (entry.withdrawnBy === memberId && entry.refiledTo === residentId) return 'ok';
+        const refusal = this.refusalToChange(memberId, entry);
+        if (refusal) return refusal;
+        if (residentId === entry.residentId) return 'same_resident';
+        this.entries.push({ ...entry, id, residentId, version: 1, comments: [] });
+        Object.assign(entry, { withdrawnBy: memberId, refiledTo: residentId, version: entry.version + 1 });
+        return 'ok';
+    }
+
     comment(memberId, entry) {
         if (!this.seesEntry(memberId, entry)) return 'not_found';
         if (this.members.get(memberId).role === 'resident') return 'not_allowed';
         if (entry.withdrawnBy) return 'entry_withdrawn';
-        entry.comments++;
+        entry.comments.push({ staff_only: entry.staff_only, category: entry.category });
         return 'ok';
     }
 }

@@ -133,6 +133,7 @@ export const writeEntry = (author, resident, fields = {}) =>
 /** Makes an entry as old as a PostgreSQL interval, such as '25 hours'. */
 export const ageEntry = (server, entry, age) =>
     server.sql(
-        `update diary_entries set created_at = now() - $2::text::interval, occurred_at = now() - $2::text::interval where id = $1`,
+        `update diary_entries set created_at = now() - $2::text::interval, occurred_at = now() - $2::text::interval,
+            first_received_at = first_received_at - $2::text::interval where id = $1`,
         [entry.id, age],
     );

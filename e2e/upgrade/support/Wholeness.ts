@@ -5,6 +5,8 @@ import { createClient, send } from '../../../backend/test/support/TestClient';
 
 /** Columns that today's tables lack. Each must have been null in every row. */
 const DROPPED = { diary_entries: ['based_on_version', 'change_reason', 'refile_to'] };
+/** Columns whose values today's tables keep elsewhere. The answers show that they are whole. */
+const MOVED = { resident_links: ['health_notes'] };
 /** What differs from one start or one request to the next. */
 const PASSING = ['seen_at', 'server_time', 'exported_at', 'expires_at'];
 
@@ -12,6 +14,12 @@ const MEMBERS = ['admin', 'employee', 'relative', 'otherRelative', 'residentLogi
 const LISTS =
     `/me /me/notifications /me/sessions /me/deletion-requests /residents /members /invites /tablets /calls /posts
     /reports /deletion-requests /handover`.split(/\s+/);
+
+/** A refiled entry's history now begins with its original's versions, before the one that it used to begin with. */
+function steady(key, value) {
+    if (PASSING.includes(key) || key.endsWith('url')) return undefined;
+    return value?.[0]?.change ? value.slice(value.findLastIndex(({ version }) => version === 1)) : value;
+}
 
 /** What each member is answered, with the token that they had before the upgrade. A file stands as its hash. */
 async function answersOf(server, home) {
@@ -27,7 +35,6 @@ async function answersOf(server, home) {
         ...media.map(({ key }) => `/media/${key}/links`),
         `/residents/${home.resident.id}/diary/export?from=2000-01-01&to=2100-01-01&format=json`,
     ];
-    const steady = (key, value) => (PASSING.includes(key) || key.endsWith('url') ? undefined : value);
     const answers = {};
     for (const name of MEMBERS) {
         for (const path of paths) {
@@ -59,7 +66,9 @@ export async function expectWhole(server, home, before) {
     for (const [table, rows] of before.rows) {
         const dropped = DROPPED[table] ?? [];
         for (const column of dropped) expect(rows.filter((row) => row[column] !== null)).toEqual([]);
-        const kept = Object.keys(rows[0] ?? {}).filter((column) => column !== 'seen_at' && !dropped.includes(column));
+        const kept = Object.keys(rows[0] ?? {}).filter(
+            (column) => !['seen_at', ...dropped, ...(MOVED[table] ?? [])].includes(column),
+        );
         const lines = (of) => of.map((row) => JSON.stringify(kept.map((column) => row[column])));
         const lost = lines(rows).filter((line) => !lines(now[table] ?? []).includes(line));
         expect(lost, `rows lost from ${table}`).toEqual([]);

@@ -38,6 +38,6 @@ export const saveAdminInvite = (
             insert into invites (facility_id, email, role, display_name, same_person, code_hash)
             values (${facilityId}, ${email}, 'admin', ${name ?? null}, false, ${codeHash})
             on conflict (email, facility_id) where used_at is null
-                do update set role = 'admin', resident_ids = '{}', code_hash = excluded.code_hash, expires_at = default
+                do update set role = 'admin', resident_ids = '{}', access_ends_at = null, code_hash = excluded.code_hash, expires_at = default
             returning ${inviteColumns}`,
     );

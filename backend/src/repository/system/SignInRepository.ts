@@ -6,7 +6,7 @@ const SESSION_IS_STALE = sql`last_used_at < now() - interval '1440 hours'`;
 
 const currentMember = (email: string) => sql`
     select m.id from member_addresses a join members m on m.id = a.member_id
-    where a.email = ${email} and m.status <> 'removed'`;
+    where a.email = ${email} and app.has_access(m)`;
 
 const openInvites = (email: string) => sql`
     select id from invites where email = ${email} and used_at is null and expires_at > now()`;
@@ -63,6 +63,7 @@ export async function advanceSession(
         sql`
             update sessions set generation = ${generation}, last_used_at = now()
             where id = ${sessionId} and generation <= ${generation} and not ${SESSION_IS_STALE}
+                and (select app.has_access(m) from members m where id = member_id)
             returning ${actorColumns}`,
     );
     if (!actor) await system.query(sql`delete from sessions where id = ${sessionId}`);

@@ -3,23 +3,11 @@ import type { DiaryExport, ExportedEntry } from '@carehome/contract/diaryExport'
 import { arrivedLate } from '@carehome/contract/diaryRules';
 import type { Category, ContentField } from '@carehome/contract/entryContent';
 import { isStaff } from '@carehome/contract/roles';
-import { PdfSheets, type TextStyle } from './PdfSheets';
+import { PdfSheets } from './PdfSheets';
+import { bothNames, INDENT, joined, styles, timeFormats } from './PdfWording';
 
-/** Gives a photo's thumbnail as a JPEG, or null if its file is gone. */
-type ThumbnailReader = (mediaKey: string) => Buffer | null;
-
-const SOFT = '#414b5a';
-const INDENT = 18;
-
-const styles = {
-    title: { size: 18, bold: true },
-    note: { size: 9, colour: SOFT },
-    day: { size: 12, bold: true, spaceAbove: 16, roomNeeded: 80 },
-    entry: { size: 10, bold: true, spaceAbove: 9, roomNeeded: 44 },
-    text: { size: 10.5 },
-    aside: { size: 9, colour: SOFT, indent: INDENT, spaceAbove: 4, roomNeeded: 28 },
-    asideText: { size: 9.5, indent: INDENT },
-} satisfies Record<string, TextStyle>;
+/** Gives a photo's thumbnail as a JPEG. */
+type ThumbnailReader = (mediaKey: string) => Buffer;
 
 const CATEGORIES: Record<Category, string> = {
     mood: 'Mood',
@@ -40,38 +28,24 @@ const labelsOf = ({ category, staff_only }: Content) =>
         photo_key: null,
     }) satisfies Record<ContentField, string | false | null>;
 
-const CHANGES: Record<EntryVersion['change'], string> = {
-    written: 'written',
-    edited: 'edited',
-    withdrawn: 'withdrawn',
-    refiled: 'moved from or to another resident',
-};
-
-const joined = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
-
-function formatter(timeZone: string, options: Intl.DateTimeFormatOptions): (instant: string) => string {
-    const format = new Intl.DateTimeFormat('en-GB', { timeZone, ...options });
-    return (instant) => format.format(new Date(instant));
+function changeOf({ change, moved }: EntryVersion): string {
+    if (!moved) return change;
+    return `moved ${moved.direction} the diary of ${moved.resident_name}${moved.room ? ` (room ${moved.room})` : ''}`;
 }
 
-const formatDay = formatter('UTC', { dateStyle: 'long' });
+const counted = ({ length }: unknown[]) => `${length} ${length === 1 ? 'entry' : 'entries'}`;
 
-/** The printed diary. Every time names its zone, so that the hour that repeats each autumn can be told apart. */
+const formatDay = timeFormats('UTC').date;
+
 export class DiaryPdf {
     private readonly sheets: PdfSheets;
-    private readonly dayOf;
-    private readonly clockOf;
-    private readonly momentOf;
+    private readonly time;
 
     constructor(
         private readonly diary: DiaryExport,
         private readonly readThumbnail: ThumbnailReader,
     ) {
-        const zone = diary.facility.time_zone;
-        const clock = { hour: '2-digit', minute: '2-digit', timeZoneName: 'short' } as const;
-        this.dayOf = formatter(zone, { dateStyle: 'full' });
-        this.clockOf = formatter(zone, clock);
-        this.momentOf = formatter(zone, { day: 'numeric', month: 'short', year: 'numeric', ...clock });
+        this.time = timeFormats(diary.facility.time_zone);
         this.sheets = new PdfSheets(`Care diary: ${diary.resident.name}`);
     }
 
@@ -79,20 +53,19 @@ export class DiaryPdf {
         const { diary, sheets } = this;
         const period = `${formatDay(diary.from)} to ${formatDay(diary.to)}`;
         this.writeHeading(period);
+        this.writeDays(diary.entries);
 
-        let currentDay = '';
-        for (const entry of diary.entries) {
-            const day = this.dayOf(entry.occurred_at);
-            if (day !== currentDay) {
-                sheets.write(day, styles.day);
-                sheets.rule();
-                currentDay = day;
-            }
-            this.writeEntry(entry);
+        const earlier = diary.earlier_entries;
+        if (earlier.length > 0) {
+            sheets.write('Earlier entries that arrived, changed or got a comment in these days', styles.part);
+            this.writeDays(earlier);
         }
 
-        const count = `${diary.entries.length} ${diary.entries.length === 1 ? 'entry' : 'entries'}`;
-        sheets.write(`End of the export: ${count} in these days.`, { ...styles.note, spaceAbove: 18 });
+        const besides = earlier.length > 0 ? `, and ${counted(earlier)} from before them` : '';
+        sheets.write(`End of the export: ${counted(diary.entries)} in these days${besides}.`, {
+            ...styles.note,
+            spaceAbove: 18,
+        });
         if (sheets.lackedCharacters) {
             sheets.write(
                 'A character that this document’s font cannot print is shown by its Unicode number, in the form ' +
@@ -104,17 +77,31 @@ export class DiaryPdf {
     }
 
     private writeHeading(period: string): void {
-        const { facility, resident, exported_at, exported_by } = this.diary;
-        const scope = isStaff(exported_by.role)
-            ? 'Staff copy, with staff-only entries, earlier versions and withdrawn text.'
-            : 'This copy holds the entries that are shared with its reader.';
+        const { facility, resident, exported_at, exported_by, exported_for } = this.diary;
+        const scope =
+            isStaff(exported_by.role) && !exported_for
+                ? 'Staff copy, with staff-only entries, earlier versions and withdrawn text.'
+                : `This copy holds the entries that are shared with ${exported_for?.name ?? 'its reader'}.`;
         this.sheets.write(`Care diary: ${resident.name}`, styles.title);
         this.sheets.write(joined(facility.name, resident.room && `Room ${resident.room}`, period), styles.text);
         this.sheets.write(
-            `Exported by ${exported_by.name} on ${this.momentOf(exported_at)}. ` +
+            `Exported by ${exported_by.name} on ${this.time.moment(exported_at)}. ` +
                 `Times are in ${facility.time_zone}.\n${scope}`,
             { ...styles.note, spaceAbove: 4 },
         );
+    }
+
+    private writeDays(entries: ExportedEntry[]): void {
+        let currentDay = '';
+        for (const entry of entries) {
+            const day = this.time.day(entry.occurred_at);
+            if (day !== currentDay) {
+                this.sheets.write(day, styles.day);
+                this.sheets.rule();
+                currentDay = day;
+            }
+            this.writeEntry(entry);
+        }
     }
 
     private writeEntry(entry: ExportedEntry): void {
@@ -122,9 +109,9 @@ export class DiaryPdf {
         const { category, ...labels } = labelsOf(entry);
         sheets.write(
             joined(
-                this.clockOf(entry.occurred_at),
+                this.time.clock(entry.occurred_at),
                 category,
-                entry.author_name,
+                entry.author_name && bothNames(entry.author_name, entry.author_name_now),
                 ...Object.values(labels),
                 entry.withdrawn_at && 'WITHDRAWN',
             ),
@@ -132,9 +119,9 @@ export class DiaryPdf {
         );
         const remarks = joined(
             entry.time_uncertain && 'Time uncertain: this is when the entry was received',
-            arrivedLate(entry) && `Received ${this.momentOf(entry.created_at)}`,
-            entry.edited_at && `Edited ${this.momentOf(entry.edited_at)}`,
-            entry.withdrawn_at && `This entry was withdrawn on ${this.momentOf(entry.withdrawn_at)}`,
+            arrivedLate(entry) && `Received ${this.time.moment(entry.created_at)}`,
+            entry.edited_at && `Edited ${this.time.moment(entry.edited_at)}`,
+            entry.withdrawn_at && `This entry was withdrawn on ${this.time.moment(entry.withdrawn_at)}`,
             entry.photo_pending && 'Its photo has not arrived',
         );
         if (remarks) sheets.write(remarks, styles.note);
@@ -143,21 +130,24 @@ export class DiaryPdf {
 
         if (entry.versions.some((version) => version.change !== 'written')) this.writeVersions(entry);
         for (const comment of entry.comments) {
-            const author = comment.author_name ?? 'a former contact';
-            sheets.write(`Comment by ${author}, ${this.momentOf(comment.created_at)}`, styles.aside);
+            const author = bothNames(comment.author_name ?? 'a former contact', comment.author_name_now);
+            const byline = `Comment by ${author}, ${this.time.moment(comment.created_at)}`;
+            sheets.write(joined(byline, comment.staff_only && 'Staff only'), styles.aside);
             sheets.write(comment.text ?? 'This comment was deleted.', styles.asideText);
         }
     }
 
-    private writeVersions({ versions, photo_key }: ExportedEntry): void {
+    private writeVersions({ versions, photo_key, occurred_at }: ExportedEntry): void {
+        const timeChanged = versions.some((version) => Date.parse(version.occurred_at) !== Date.parse(occurred_at));
         const printedPhotos = new Set([photo_key]);
         versions.forEach((version, index) => {
             this.sheets.write(
                 joined(
-                    `Version ${version.version}, ${CHANGES[version.change]} by ${version.changed_by_name}`,
-                    this.momentOf(version.changed_at),
+                    `Version ${version.step}, ${changeOf(version)} by ${bothNames(version.changed_by_name, version.changed_by_name_now)}`,
+                    this.time.moment(version.changed_at),
                     ...Object.values(labelsOf(version)),
                     version.photo_key && 'With photo',
+                    timeChanged && `Happened ${this.time.moment(version.occurred_at)}`,
                 ),
                 styles.aside,
             );
@@ -169,8 +159,10 @@ export class DiaryPdf {
     }
 
     private writePhoto(mediaKey: string, indent: number): void {
-        const jpeg = this.readThumbnail(mediaKey);
-        if (jpeg) this.sheets.picture(jpeg, indent);
-        else this.sheets.write('The photo’s file is missing from the server.', { ...styles.note, indent });
+        try {
+            this.sheets.picture(this.readThumbnail(mediaKey), indent);
+        } catch {
+            this.sheets.write('The photo’s file is missing from the server, or damaged.', { ...styles.note, indent });
+        }
     }
 }
