@@ -1,17 +1,10 @@
 import { expect, test } from 'vitest';
 import { newAddress, writeEntry } from '../../backend/test/support/TestHome';
+import { confirm, press } from '../support/dialogs';
 import { useSite } from '../support/Site';
 import { openTab } from '../support/tabs';
 
 const site = useSite();
-
-const press = (page, name) => page.getByRole('button', { name }).last().click();
-const dialogGone = (page) => page.getByRole('dialog').waitFor({ state: 'detached' });
-
-async function confirm(page, name) {
-    await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-    await dialogGone(page);
-}
 
 test('a resident is added once though the reply is lost, then edited, archived and restored', async () => {
     const home = await site.createHome();
@@ -82,7 +75,8 @@ test('links, the health-note switch, address, removal and restoring all reach th
     await press(page, 'Ada Admin');
     await page.getByRole('radio', { name: 'Employee' }).click();
     await press(page, 'Save changes');
-    await page.getByText('A home needs an admin.').waitFor();
+    await confirm(page, 'Change role');
+    await page.getByText('A home needs an admin').waitFor();
     await press(page, 'Back');
     await confirm(page, 'Leave');
     await page.getByRole('searchbox').waitFor();

@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { writeEntry } from '../../backend/test/support/TestHome';
 import { serviceWorkerReady, storedCache } from '../support/device';
 import { button, shown } from '../support/diary';
@@ -10,7 +10,7 @@ const NOOR = '913570';
 const site = useSite();
 let home;
 
-beforeAll(async () => {
+beforeEach(async () => {
     home = await site.createHome();
     await writeEntry(home.employee, home.resident, { text: 'Slept well' });
 });
@@ -99,4 +99,61 @@ test('typing keeps the app open, five idle minutes lock it, and the half-typed n
     await tapPin(app, CARA);
     await button(app, 'Add entry').click();
     await expect.poll(() => note.inputValue()).toBe('Half a note');
+});
+
+describe('a carer who loses access while the phone lies locked', () => {
+    const admin = () => home.admin.must;
+    const remove = () => admin().delete(`/members/${home.employee.id}`);
+
+    async function openLocked() {
+        const app = await openShared();
+        await button(app, 'Lock and switch person').click();
+        await button(app, 'Cara Carer').waitFor();
+        return app;
+    }
+
+    async function expectGone(app) {
+        await button(app, 'Cara Carer').waitFor({ state: 'detached', timeout: 60_000 });
+        await expect.poll(() => storedCache(app)).toBe('');
+    }
+
+    test.each([
+        ['a removal', remove],
+        [
+            'an ended session',
+            async () =>
+                admin().delete(`/sessions/${(await admin().get(`/members/${home.employee.id}/sessions`)).items[0].id}`),
+        ],
+        ['a change to a relative', () => admin().patch(`/members/${home.employee.id}`, { role: 'relative' })],
+    ])('is gone from it, with her cache, within a minute of %s', async (_cause, cause) => {
+        const app = await openLocked();
+        await cause();
+        await expectGone(app);
+    });
+
+    test('sees no flash of the diary if she enters her PIN at once', async () => {
+        const app = await openLocked();
+        await button(app, 'Cara Carer').click();
+        for (const digit of CARA.slice(0, -1)) await button(app, digit).click();
+        await app.page
+            .evaluate(`new MutationObserver(() => (window.flashed ||= /Slept well|Edith/.test(document.body.textContent)))
+            .observe(document.body, { childList: true, subtree: true })`);
+        await remove();
+        await app.page.keyboard.type(CARA.slice(-1));
+
+        await shown(app, 'You were signed out').waitFor();
+        expect(await app.page.evaluate('window.flashed')).toBe(false);
+        expect(await app.page.getByText('Cara Carer').count()).toBe(0);
+    });
+
+    test('is gone when her access ends, even offline', async () => {
+        await admin().patch(`/members/${home.employee.id}`, { access_ends_at: new Date(Date.now() + 3_600_000) });
+        const app = await openLocked();
+        await app.context.clock.install();
+        await app.page.reload();
+        await button(app, 'Cara Carer').waitFor();
+        await app.setOffline(true);
+        await app.context.clock.fastForward('01:00:30');
+        await expectGone(app);
+    });
 });

@@ -53,7 +53,10 @@ test('the editor names its readers, refuses a bad note beside its field, and tak
     await noteField(app).fill('🙂'.repeat(2001));
     await shown(app, 'Use at most 2000 characters.').waitFor();
     await noteField(app).fill('🙂'.repeat(2000));
-    await shown(app, 'Staff, Edith Example and Robin Example will be able to read this.').waitFor();
+    await shown(
+        app,
+        'Off. Staff, Edith Example and Robin Example will be able to read this, and so will family who join later.',
+    ).waitFor();
     await app.page.getByRole('switch', { name: /Staff only/ }).click();
     await shown(app, 'Only staff will be able to read this.').waitFor();
 

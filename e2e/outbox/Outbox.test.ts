@@ -1,12 +1,12 @@
 import { wording } from '@carehome/contract/entryContent';
 import { randomUUID } from 'node:crypto';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { contentSamples, sampleAt } from '../../backend/test/support/ContentSamples';
 import { jpegFile } from '../../backend/test/support/MediaFiles';
-import { createHome, writeEntry } from '../../backend/test/support/TestHome';
+import { ageEntry, createHome, writeEntry } from '../../backend/test/support/TestHome';
 import { startServer } from '../../backend/test/support/TestServer';
 import { ApiError } from '../../frontend/services/api/ApiError';
-import { targetOf, UNCHANGED } from '../../frontend/services/outbox/DraftRules';
+import { rebased, targetOf, UNCHANGED } from '../../frontend/services/outbox/DraftRules';
 import { serverTimeOf } from '../../frontend/services/outbox/DraftTime';
 import { DraftChangedError, Outbox } from '../../frontend/services/outbox/Outbox';
 import { MemoryDevice, never } from './support/MemoryDevice';
@@ -99,7 +99,11 @@ test.each(wording.keyof().options)('a new note carries its %s, and a change of t
     const samples = await contentSamples(home.employee);
     const first = wording.parse(sampleAt(samples, 0));
     async function save(content, target) {
-        const note = { ...targetOf({ id: '', version: 1, ...content }).note, photo: UNCHANGED };
+        const note = {
+            ...targetOf({ id: '', version: 1, occurred_at: new Date().toISOString(), ...content }).note,
+            photo: UNCHANGED,
+            occurredAt: null,
+        };
         await outbox.save({
             slot: resident.id,
             basis: { residentId: resident.id, draft: null, target },
@@ -264,6 +268,96 @@ test('a change to a queued note never overwrites an admin’s edit or another ta
 
     await expect.poll(() => phone.outbox.contents.drafts[0].refusal?.code).toBe('version_conflict');
     expect(await phone.texts()).toEqual(['Admin’s']);
+});
+
+test('a conflict over a note in doubt does not count the admin’s narrowing as its author’s change', async () => {
+    const phone = await openPhone();
+    phone.network = losesReplyTo('POST');
+    const draft = await phone.save('First');
+    await expect.poll(phone.texts).toEqual(['First']);
+    const narrowed = await home.admin.must.patch(`/diary/${(await phone.entries())[0].id}`, {
+        version: 1,
+        staff_only: true,
+        reason: 'Private',
+    });
+    await phone.save('Second', { draft });
+    phone.network = works;
+
+    await expect.poll(() => phone.outbox.contents.drafts[0].refusal?.code).toBe('version_conflict');
+    const [{ note, target }] = phone.outbox.contents.drafts;
+    expect(rebased(note, target.note, targetOf(narrowed).note)).toMatchObject({ text: 'Second', staffOnly: true });
+});
+
+describe('when its entry is refiled', () => {
+    const byAdmin = (entry, fields) =>
+        home.admin.must.patch(`/diary/${entry.id}`, { version: entry.version, reason: 'Checked', ...fields });
+    const current = ({ id }) => home.admin.must.get(`/diary/${id}`);
+    const firstDraft = (phone) => () => phone.outbox.contents.drafts[0];
+
+    async function refile(entry) {
+        const { id } = await home.admin.must.post('/residents', { name: 'Right Person' });
+        return home.admin.must.post(`/diary/${entry.id}/refile`, { resident_id: id, reason: 'Wrong' });
+    }
+
+    async function queuedChange(fields?) {
+        const phone = await openPhone();
+        const entry = await writeEntry(home.employee, phone.resident, fields);
+        phone.network = offline;
+        await phone.save('Ate half.', { target: targetOf(entry) });
+        return { phone, entry };
+    }
+
+    test('a queued change follows it, however often', async () => {
+        const { phone, entry } = await queuedChange();
+        const copy = await refile(await refile(entry));
+        phone.network = works;
+
+        await phone.drained();
+        expect(await current(copy)).toMatchObject({ text: 'Ate half.', version: 2 });
+        expect(await phone.texts()).toEqual([null]);
+    });
+
+    test.each([
+        ['was edited before', {}, async (entry) => refile(await byAdmin(entry, { text: 'Admin’s' }))],
+        ['was edited after', {}, async (entry) => byAdmin(await refile(entry), { text: 'Admin’s' })],
+        ['would be shared with a family that she was not told of', { staff_only: true }, refile],
+    ])('a change waits for its author on the right resident if the entry %s', async (_case, fields, meanwhile) => {
+        const { phone, entry } = await queuedChange(fields);
+        const copy = await meanwhile(entry);
+        phone.network = works;
+
+        await expect
+            .poll(firstDraft(phone))
+            .toMatchObject({ residentId: copy.resident_id, refusal: { code: 'version_conflict' } });
+        expect(await current(copy)).toEqual(copy);
+    });
+
+    test('a change that came too late becomes a new entry where the old one is now, and as narrow', async () => {
+        const { phone, entry } = await queuedChange();
+        await ageEntry(server, entry, '25 hours');
+        phone.network = works;
+        await expect.poll(firstDraft(phone)).toMatchObject({ refusal: { code: 'edit_window_closed' } });
+        const copy = await byAdmin(await refile(entry), { staff_only: true });
+
+        await phone.outbox.saveAsNewEntry(firstDraft(phone)());
+        await phone.drained();
+        const { items } = await home.admin.must.get(`/residents/${copy.resident_id}/diary`);
+        expect(items).toMatchObject([{ text: 'Ate half.', staff_only: true }, { id: copy.id }]);
+        expect(await phone.texts()).toEqual([null]);
+    });
+
+    test('a note that was discarded in doubt is withdrawn there', async () => {
+        const phone = await openPhone();
+        phone.network = losesReplyTo('POST');
+        const draft = await phone.save('Never mind');
+        await expect.poll(phone.texts).toEqual(['Never mind']);
+        const copy = await refile((await phone.entries())[0]);
+        await phone.outbox.discard(draft, 'Discarded');
+        phone.network = works;
+
+        await phone.drained();
+        expect(await current(copy)).toMatchObject({ text: null });
+    });
 });
 
 test('an unreadable draft is reported, kept, and costs no other', async () => {

@@ -21,6 +21,7 @@ export const SCREENS: Record<string, { for: string[]; item?: string; suffix?: st
     '/residents': { for: ROLES },
     '/entry/[id]': { for: ROLES, item: 'entry' },
     '/entry/[id]/versions': { for: STAFF, item: 'entry' },
+    '/entry/[id]/readers': { for: ADMIN, item: 'entry' },
     '/write': { for: STAFF, suffix: '?resident=[resident]' },
     '/unsent': { for: ROLES },
     '/handover': { for: STAFF },

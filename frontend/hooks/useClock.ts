@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { formatMoment } from '../services/text/TimeFormat';
+import { formatMoment, type Instant } from '../services/text/TimeFormat';
 import { useAccount, useMe } from './useAccount';
 
 /** The server's clock in milliseconds, renewed often enough for deadlines and for "Today" to turn into "Yesterday". */
@@ -14,7 +14,7 @@ export function useServerNow(everyMs = 15_000): number {
 }
 
 /** Formats an instant on the home's clock, such as "Today, 14:05". */
-export function useMoment(): (instant: string) => string {
+export function useMoment(): (instant: Instant) => string {
     const account = useAccount();
     const zone = useMe().facility.time_zone;
     return (instant) => formatMoment(instant, zone, account.serverNow());

@@ -1,4 +1,4 @@
-import type { CommentEndpoints } from '@carehome/contract/comments';
+import type { CommentEndpoints, NewComment } from '@carehome/contract/comments';
 import { limits } from '@carehome/contract/limits';
 import { useAccount } from './useAccount';
 import { useList } from './useList';
@@ -11,5 +11,5 @@ export const useComments = (endpoints: CommentEndpoints, id: string) =>
 export function useAddComment(endpoints: CommentEndpoints, id: string) {
     const account = useAccount();
     const { send } = useWrite(endpoints.create, { onDone: () => account.invalidate(endpoints.list, { id }) });
-    return (text: string) => send({ params: { id }, body: { text } });
+    return (body: NewComment) => send({ params: { id }, body });
 }

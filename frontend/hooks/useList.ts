@@ -24,7 +24,7 @@ export interface ListResult<Item> {
 export function useList<E extends Endpoint>(
     endpoint: E,
     sent?: Input<E>,
-    { persist = false, enabled = true }: ReadOptions = {},
+    { persist = false, enabled = true, fresh }: ReadOptions = {},
 ): ListResult<ItemOf<E>> {
     const account = useAccount();
     const parts = (sent ?? {}) as RequestParts;
@@ -38,6 +38,7 @@ export function useList<E extends Endpoint>(
             initialPageParam: null as string | null,
             getNextPageParam: (page) => page.next_cursor,
             enabled,
+            refetchOnMount: fresh ? 'always' : true,
         },
         account.queries,
     );

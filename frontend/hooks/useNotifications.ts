@@ -5,8 +5,8 @@ import {
     notificationPath,
     notificationRules,
 } from '@carehome/contract/notifications';
-import { usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { useFocusEffect, usePathname } from 'expo-router';
+import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import {
     askPermission,
@@ -51,6 +51,16 @@ function useCallReminders(): void {
     useEffect(() => {
         if (granted && known) inBackground(scheduleCallReminders(account, wanted ? items : []));
     }, [account, granted, known, wanted, items]);
+}
+
+/** Holds notices back while this screen is in front. */
+export function useQuiet(): void {
+    useFocusEffect(
+        useCallback(() => {
+            useNotificationStore.setState({ quiet: true });
+            return () => useNotificationStore.setState({ quiet: false });
+        }, []),
+    );
 }
 
 /** Raises the signed-in member's notifications, except for what they are looking at. */

@@ -8,6 +8,8 @@ interface Notifications {
     permission: NotificationPermission | null;
     /** Those that the system would not show, newest last. */
     notices: AppNotification[];
+    /** A note is being written, so notices wait: one about another resident could pass for the note's subject. */
+    quiet: boolean;
 }
 
-export const useNotificationStore = create<Notifications>(() => ({ permission: null, notices: [] }));
+export const useNotificationStore = create<Notifications>(() => ({ permission: null, notices: [], quiet: false }));

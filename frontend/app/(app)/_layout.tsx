@@ -1,5 +1,7 @@
+import { OverlayContext } from '../../components/kit/Screen';
 import { useDeletionsLive } from '../../hooks/useDeletion';
 import { useDiaryLive } from '../../hooks/useDiary';
+import { useNotificationsLive } from '../../hooks/useNotifications';
 import { usePostsLive } from '../../hooks/usePosts';
 import { CallRinger } from '../../screens/calls/CallRinger';
 import { NotificationNotice } from '../../screens/notifications/NotificationNotice';
@@ -7,16 +9,20 @@ import { ConnectionBanner } from '../../screens/shell/ConnectionBanner';
 import { SessionGuard } from '../../screens/shell/SessionGuard';
 import { ShellStack } from '../../screens/shell/ShellStack';
 
+const notices = <NotificationNotice />;
+
 function SignedIn() {
     useDiaryLive();
     usePostsLive();
     useDeletionsLive();
+    useNotificationsLive();
     return (
         <>
             <ConnectionBanner />
-            <ShellStack />
+            <OverlayContext value={notices}>
+                <ShellStack />
+            </OverlayContext>
             <CallRinger />
-            <NotificationNotice />
         </>
     );
 }

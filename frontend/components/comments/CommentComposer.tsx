@@ -2,12 +2,14 @@ import { newComment } from '@carehome/contract/comments';
 import { limits } from '@carehome/contract/limits';
 import { countCharacters } from '@carehome/contract/text';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAddComment } from '../../hooks/useComments';
 import { useConnection } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
+import type { Narrowing } from '../../services/text/ReaderText';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { AppText } from '../kit/AppText';
@@ -19,8 +21,29 @@ import type { CommentsProps } from './CommentThread';
 
 const COUNT_FROM = limits.commentText - 100;
 
+interface Props extends CommentsProps {
+    /** Of the entry, as it is now. */
+    narrowing?: Narrowing;
+    describeReaders(narrowing: Narrowing): string;
+    onSent?(): void;
+}
+
+const OPEN: Narrowing = { staff_only: false, health_note: false };
+
+/** Words that were begun for a few stay with those few, even if the entry is shared before they are sent. */
+function useNarrowest(now: Narrowing, typing: boolean): Narrowing {
+    const [held, setHeld] = useState(now);
+    const kept = typing ? held : OPEN;
+    const narrowest = {
+        staff_only: now.staff_only || kept.staff_only,
+        health_note: now.health_note || kept.health_note,
+    };
+    if (narrowest.staff_only !== held.staff_only || narrowest.health_note !== held.health_note) setHeld(narrowest);
+    return narrowest;
+}
+
 /** The text stays in the field until the server has it. */
-export function CommentComposer({ endpoints, targetId, onSent }: CommentsProps & { onSent?(): void }) {
+export function CommentComposer({ endpoints, targetId, narrowing = OPEN, describeReaders, onSent }: Props) {
     const { t } = useTranslation(['diary', 'common']);
     const { colors, scheme } = useTheme();
     const styles = useStyles();
@@ -30,24 +53,22 @@ export function CommentComposer({ endpoints, targetId, onSent }: CommentsProps &
         schema: newComment,
         initialValues: { text: '' },
         async onSubmit({ text }) {
-            await addComment(text);
+            await addComment({ text, ...told });
             form.resetForm();
             onSent?.();
         },
     });
     const { error, ...input } = form.field('text');
     const count = countCharacters(input.value);
+    const told: Narrowing = useNarrowest(narrowing, count > 0);
 
     return (
         <>
             <LeaveGuard when={count > 0} />
-            {online ? (
-                <ErrorBanner error={form.failure} onRetry={form.submit} />
-            ) : (
-                <AppText variant="caption" tone="soft">
-                    {t('comments.offline')}
-                </AppText>
-            )}
+            {online && <ErrorBanner error={form.failure} onRetry={form.submit} />}
+            <AppText variant="caption" tone="soft">
+                {online ? describeReaders(told) : t('comments.offline')}
+            </AppText>
             <View style={styles.line}>
                 <TextInput
                     {...input}

@@ -1,10 +1,12 @@
 import type { Comment, CommentEndpoints } from '@carehome/contract/comments';
 import { isStaff } from '@carehome/contract/roles';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMe } from '../../hooks/useAccount';
 import { useMoment } from '../../hooks/useClock';
 import { useComments } from '../../hooks/useComments';
+import { bothNames } from '../../services/text/ReaderText';
 import { radius, space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { AppText } from '../kit/AppText';
@@ -48,7 +50,9 @@ function CommentBubble({ comment }: { comment: Comment }) {
     const styles = useStyles();
     const moment = useMoment();
     const own = comment.author_id === useMe().id;
-    const name = own ? t('comments.you') : (comment.author_name ?? t('comments.formerMember'));
+    const name = own
+        ? t('comments.you')
+        : bothNames(comment.author_name ?? t('comments.formerMember'), comment.author_name_now);
     const fromStaff = !own && comment.author_role !== null && isStaff(comment.author_role);
 
     return (
@@ -56,6 +60,7 @@ function CommentBubble({ comment }: { comment: Comment }) {
             <AppText variant="caption" tone="action" bold>
                 {fromStaff ? t('comments.byStaff', { name }) : name}
             </AppText>
+            {comment.staff_only && <Badge label={t('entry.staffOnly')} icon={EyeOff} />}
             {comment.hidden && <Badge label={t('moderation:hidden')} tone="caution" />}
             <AppText selectable tone={comment.text === null ? 'soft' : 'text'}>
                 {comment.text ?? t('comments.erased')}

@@ -18,6 +18,9 @@ export interface ScreenBodyProps {
     children: ReactNode;
 }
 
+/** What floats over the top of every screen's body, clear of its title. */
+export const OverlayContext = createContext<ReactNode>(null);
+
 const ClearanceContext = createContext<number>(space.xl);
 
 /** The content style of whatever scrolls on a screen: the column, its gutters and room for a floating action. */
@@ -41,11 +44,13 @@ function ScrollingColumn({ children }: { children: ReactNode }) {
 
 export function ScreenBody({ scroll = true, footer, floating, children }: ScreenBodyProps) {
     const styles = useStyles();
+    const overlay = useContext(OverlayContext);
     return (
         <ClearanceContext value={floating ? FLOATING_HEIGHT + 2 * space.xl : space.xl}>
             <View style={styles.body}>
                 {scroll ? <ScrollingColumn>{children}</ScrollingColumn> : children}
                 {floating && <View style={styles.floating}>{floating}</View>}
+                {overlay}
             </View>
             {footer && (
                 <View style={styles.footer}>

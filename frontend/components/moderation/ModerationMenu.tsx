@@ -26,7 +26,8 @@ interface Props {
     targetType: ReportTarget;
     item: { id: string; author_id: string; hidden: boolean };
     setHidden: (hidden: boolean) => Promise<unknown>;
-    remove: () => Promise<unknown>;
+    /** Left out for what may only be hidden. */
+    remove?: () => Promise<unknown>;
     firstAction?: AdminAction;
 }
 
@@ -51,7 +52,7 @@ export function ModerationMenu({ label, targetType, item, setHidden, remove, fir
         item.hidden
             ? { ...texts('shown'), icon: Eye, run: () => setHidden(false) }
             : { ...texts('hidden'), icon: EyeOff, run: () => setHidden(true) },
-        { ...texts('deleted'), icon: Trash, danger: true, run: remove },
+        ...(remove ? [{ ...texts('deleted'), icon: Trash, danger: true, run: remove }] : []),
     ];
     const rows: MenuAction[] = actions.map((action) => ({ ...action, onPress: () => setOpen(action) }));
     if (!own) rows.push({ label: t('report.action'), icon: Flag, onPress: () => setOpen('report') });

@@ -21,6 +21,8 @@ export default {
     chooseDay: 'Choose a day',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
+    moment: { day: 'Day', time: 'Time', set: 'Set time', unreadable: 'Enter a time such as 14:30.' },
+    bothNames: '{{then}} (now {{now}})',
     timeHint: 'For example 14:30',
     roles: { resident: 'Resident', relative: 'Relative', employee: 'Employee', admin: 'Admin' },
     tabs: {

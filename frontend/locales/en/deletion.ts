@@ -10,7 +10,7 @@ export default {
         stays: 'What stays',
         record: {
             label: 'The care record',
-            detail: 'Residents’ names and what staff wrote in the diary. Your name as an author becomes “Deleted user”.',
+            detail: 'Residents’ names and what staff wrote in the diary, their comments included. Your name as an author becomes “Deleted user”.',
         },
         ask: 'Request deletion',
         askTitle: 'Ask the home to delete your data?',
@@ -66,6 +66,8 @@ export default {
         record: 'The care record, as staff wrote it',
         diary_entries_one: '1 diary entry, whose author becomes “Deleted user”',
         diary_entries_other: '{{count}} diary entries, whose author becomes “Deleted user”',
+        diary_comments_one: '1 comment that they wrote as staff under an entry',
+        diary_comments_other: '{{count}} comments that they wrote as staff under entries',
         tablets_one: '1 resident tablet that they signed in. Review it on the Admin tab.',
         tablets_other: '{{count}} resident tablets that they signed in. Review them on the Admin tab.',
         lastAdmin: 'A home needs an admin. Make someone else an admin before you delete this one.',

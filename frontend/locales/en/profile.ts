@@ -22,7 +22,7 @@ export default {
         endOn: 'End session on {{device}}',
         endTitle: 'End the session on {{device}}?',
         endMessage:
-            'That device is signed out at once. Any notes it has not sent wait there until you sign in on it again.',
+            'That device is signed out at once. Any notes it has not sent wait there until their author signs in on it again.',
     },
     signOut: {
         label: 'Sign out',

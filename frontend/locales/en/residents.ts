@@ -2,6 +2,7 @@ export default {
     title: 'Choose a resident',
     search: 'Search name or room',
     archived: 'Archived',
+    withRoom: '{{name}} ({{room}})',
     change: 'Change resident',
     othersWithNews_one: '1 other has new entries',
     othersWithNews_other: '{{count}} others have new entries',

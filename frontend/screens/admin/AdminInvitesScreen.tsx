@@ -2,8 +2,6 @@ import { inviteEndpoints, type Invite, type SentInvite } from '@carehome/contrac
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../components/kit/AppText';
 import { Badge } from '../../components/kit/Badge';
 import { ErrorBanner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
@@ -17,38 +15,26 @@ import { useAccount, useMe } from '../../hooks/useAccount';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConnection } from '../../hooks/useConnection';
 import { useList } from '../../hooks/useList';
-import { useResidents } from '../../hooks/useResidents';
 import { useWrite } from '../../hooks/useWrite';
-import { residentNames } from '../../services/text/ResidentText';
 import { dayKey, formatDay } from '../../services/text/TimeFormat';
 import { AdminInviteAction } from './AdminInviteAction';
 import { AdminInviteCodeDialog } from './AdminInviteCodeDialog';
+import { AdminInviteSummary } from './AdminInviteSummary';
 
 const refreshes = { invalidates: [inviteEndpoints.list] };
 
 function InviteCard({ invite, onResent }: { invite: Invite; onResent: (invite: SentInvite) => void }) {
-    const { t } = useTranslation(['admin', 'common']);
+    const { t } = useTranslation('admin');
     const zone = useMe().facility.time_zone;
     const expired = Date.parse(invite.expires_at) <= useAccount().serverNow();
-    const { residents } = useResidents();
     const { online } = useConnection();
     const { id, email } = invite;
     const resend = useWrite(inviteEndpoints.resend, refreshes);
     const revoke = useWrite(inviteEndpoints.revoke, refreshes);
     const resending = useAttempt(async () => onResent(await resend.send({ params: { id } })));
-    const detail = [
-        invite.display_name,
-        t(`common:roles.${invite.role}`),
-        residentNames(residents, invite.resident_ids),
-    ];
     return (
         <Card>
-            <View>
-                <AppText bold>{email}</AppText>
-                <AppText variant="caption" tone="soft">
-                    {detail.filter(Boolean).join(' · ')}
-                </AppText>
-            </View>
+            <AdminInviteSummary invite={invite} />
             <Cluster>
                 <Badge
                     tone={expired ? 'caution' : 'neutral'}

@@ -1,61 +1,91 @@
-import { auditEndpoints, type AuditRecord } from '@carehome/contract/audit';
-import { day } from '@carehome/contract/fields';
-import { role } from '@carehome/contract/roles';
+import { auditEndpoints } from '@carehome/contract/audit';
+import { memberEndpoints } from '@carehome/contract/members';
+import { useLocalSearchParams } from 'expo-router';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/kit/AppText';
-import { Card } from '../../components/kit/Card';
+import { Chip } from '../../components/kit/Chip';
+import { Cluster } from '../../components/kit/Cluster';
 import { PagedList } from '../../components/kit/PagedList';
 import { Screen } from '../../components/kit/Screen';
 import { EmptyState } from '../../components/kit/ScreenState';
-import { useMe } from '../../hooks/useAccount';
-import { useList } from '../../hooks/useList';
-import { formatDay, formatMoment } from '../../services/text/TimeFormat';
-import { space } from '../../styles/scales';
+import { PersonDialog, type PersonChoice } from '../../components/people/PersonDialog';
+import { useList, useWholeList } from '../../hooks/useList';
+import { useResidents } from '../../hooks/useResidents';
+import { residentDetail } from '../../services/text/ResidentText';
+import { AdminLogCard } from './AdminLogCard';
+import { memberStanding } from './AdminMemberText';
 
-function LogCard({ record }: { record: AuditRecord }) {
-    const { t } = useTranslation(['admin', 'common']);
-    const moment = formatMoment(record.created_at, useMe().facility.time_zone);
-    const { from, to, format, health_notes } = record.details;
+interface FilterProps {
+    kind: 'member' | 'resident';
+    people: PersonChoice[];
+    value: string | undefined;
+    onChange(id: string | undefined): void;
+}
 
-    function nameOf(value: unknown): string {
-        const asRole = role.safeParse(value).data;
-        const asDay = day.safeParse(value).data;
-        if (asRole) return t(`common:roles.${asRole}`);
-        return asDay ? formatDay(asDay) : String(value);
+function LogFilter({ kind, people, value, onChange }: FilterProps) {
+    const { t } = useTranslation('admin');
+    const [choosing, setChoosing] = useState(false);
+    const label = t(`log.filter.${kind}`);
+    if (value) {
+        const name = people.find(({ id }) => id === value)?.name ?? label;
+        return <Chip label={t('log.filter.only', { name })} icon={X} selected onPress={() => onChange(undefined)} />;
     }
 
-    const details = [
-        from && to && t('log.fromTo', { from: nameOf(from), to: nameOf(to) }),
-        format && String(format).toUpperCase(),
-        health_notes !== undefined && t(health_notes ? 'log.healthShown' : 'log.healthWithheld'),
-    ].filter(Boolean);
+    function choose(id: string) {
+        setChoosing(false);
+        onChange(id);
+    }
 
     return (
-        <Card style={{ gap: space.xs }}>
-            <AppText bold>
-                {t(`log.actions.${record.action}`, {
-                    member: record.member_name ?? t('log.someone'),
-                    resident: record.resident_name ?? t('log.someone'),
-                })}
-            </AppText>
-            {details.length > 0 && <AppText>{details.join(' · ')}</AppText>}
-            <AppText variant="caption" tone="soft">
-                {record.actor_name ? t('log.by', { moment, actor: record.actor_name }) : moment}
-            </AppText>
-        </Card>
+        <>
+            <Chip label={label} icon={ListFilter} onPress={() => setChoosing(true)} />
+            {choosing && (
+                <PersonDialog
+                    title={label}
+                    searchLabel={t('log.filter.search')}
+                    people={people}
+                    onChoose={choose}
+                    onClose={() => setChoosing(false)}
+                />
+            )}
+        </>
     );
 }
 
 export function AdminLogScreen() {
     const { t } = useTranslation('admin');
-    const list = useList(auditEndpoints.list, { query: {} }, { persist: true });
+    const [memberId, setMemberId] = useState(useLocalSearchParams<{ member?: string }>().member);
+    const [residentId, setResidentId] = useState<string>();
+    const filtering = Boolean(memberId ?? residentId);
+    const list = useList(
+        auditEndpoints.list,
+        { query: { member_id: memberId, resident_id: residentId } },
+        { persist: !filtering, fresh: true },
+    );
+    const members = useWholeList(useList(memberEndpoints.list, { query: {} }, { persist: true })).items.map(
+        (member) => ({
+            id: member.id,
+            name: member.display_name,
+            detail: memberStanding(member),
+        }),
+    );
+    const residents = useResidents().residents.map((resident) => ({ ...resident, detail: residentDetail(resident) }));
+
     return (
         <Screen title={t('log.title')} scroll={false}>
             <PagedList
                 list={list}
+                header={
+                    <Cluster>
+                        <LogFilter kind="member" people={members} value={memberId} onChange={setMemberId} />
+                        <LogFilter kind="resident" people={residents} value={residentId} onChange={setResidentId} />
+                    </Cluster>
+                }
                 empty={<EmptyState icon={ScrollText} title={t('log.none')} message={t('log.noneMessage')} />}
-                renderItem={({ item }) => <LogCard record={item} />}
+                renderItem={({ item }) => <AdminLogCard record={item} />}
             />
         </Screen>
     );

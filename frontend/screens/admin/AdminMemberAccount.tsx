@@ -1,5 +1,7 @@
 import { memberEndpoints, type Member } from '@carehome/contract/members';
+import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
@@ -76,6 +78,11 @@ export function AdminMemberAccount({ member }: { member: Member }) {
                 )}
                 {!removed && <Row icon={AtSign} label={t('members.changeAddress')} {...opens('address')} />}
                 {!removed && <Row icon={UserRoundX} tone="alert" label={t('members.remove')} {...opens('remove')} />}
+                <Row
+                    icon={ScrollText}
+                    label={t('log.title')}
+                    onPress={() => router.push({ pathname: '/admin/log', params: { member: member.id } })}
+                />
                 {removed && <AdminDeletionRecordRow member={member} />}
             </RowGroup>
             {open === 'address' && <AddressDialog member={member} onClose={close} />}

@@ -6,6 +6,7 @@ import { MemberCard } from '../../components/people/MemberCard';
 import { useItem } from '../../hooks/useItem';
 import { AdminMemberAccess } from './AdminMemberAccess';
 import { AdminMemberAccount } from './AdminMemberAccount';
+import { AdminMemberDevices } from './AdminMemberDevices';
 import { memberStanding } from './AdminMemberText';
 
 export function AdminMemberScreen({ id }: { id: string }) {
@@ -15,7 +16,7 @@ export function AdminMemberScreen({ id }: { id: string }) {
         loading,
         error,
         refresh,
-    } = useItem(memberEndpoints.read, { params: { id } }, { persist: false });
+    } = useItem(memberEndpoints.read, { params: { id } }, { fresh: true });
     if (!member) {
         return (
             <Screen title={t('members.one')}>
@@ -23,13 +24,14 @@ export function AdminMemberScreen({ id }: { id: string }) {
             </Screen>
         );
     }
-    // Saving replaces every link, so the form starts again from any change that another admin makes.
-    const access = JSON.stringify([member.role, member.links]);
+    // The form starts again from any change that another admin makes.
+    const access = JSON.stringify([member.role, member.links, member.health_notes_withheld, member.access_ends_at]);
     return (
         <Screen title={t('members.one')}>
             <MemberCard member={member} detail={memberStanding(member)} />
             {member.status !== 'removed' && <AdminMemberAccess key={access} member={member} />}
             {!member.erased_at && <AdminMemberAccount member={member} />}
+            {member.status !== 'removed' && <AdminMemberDevices memberId={member.id} />}
         </Screen>
     );
 }

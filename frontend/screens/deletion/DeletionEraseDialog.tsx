@@ -58,7 +58,7 @@ export function DeletionEraseDialog({ request, onClose }: { request: DeletionReq
     const counts = (...kinds: Counted[]) =>
         kinds.filter((kind) => preview[kind] > 0).map((kind) => t(`erase.${kind}`, { count: preview[kind] }));
     const going = [t('erase.account'), ...counts('photos', 'videos', 'comments', 'posts', 'calls')];
-    const staying = [t('erase.record'), ...counts('diary_entries', 'tablets')];
+    const staying = [t('erase.record'), ...counts('diary_entries', 'diary_comments', 'tablets')];
     return (
         <ConfirmDialog
             title={title}

@@ -25,8 +25,13 @@ export function LockScreen() {
     async function tryPin({ id, name }: Person, pin: string) {
         const { unlocked, triesLeft } = await unlock(id, pin);
         if (unlocked) return;
-        if (triesLeft > 0) return t('locked.wrongPin', { count: triesLeft });
-        setLockedOut(name);
+        if (triesLeft) return t('locked.wrongPin', { count: triesLeft });
+        if (triesLeft === 0) setLockedOut(name);
+    }
+
+    function choose(id: string) {
+        setLockedOut(null);
+        setChosenId(id);
     }
 
     if (status === 'signed_out' && !chosenId) return <Redirect href="/sign-in" />;
@@ -51,9 +56,10 @@ export function LockScreen() {
     return (
         <Screen title={t('locked.title')} back={false}>
             {lockedOut && <Banner tone="alert" message={t('locked.lockedOut', { name: lockedOut })} />}
+            {chosenId && !lockedOut && <Banner tone="alert" message={t('ended')} />}
             {people.length > 0 && <AppText tone="soft">{t('locked.hint')}</AppText>}
             {people.map(({ id, name }) => (
-                <PersonRow key={id} name={name} onPress={() => setChosenId(id)} />
+                <PersonRow key={id} name={name} onPress={() => choose(id)} />
             ))}
             <Button variant="secondary" icon={Mail} label={t('locked.someoneElse')} onPress={signInByMail} />
             {sealedDrafts > 0 && <Banner tone="caution" message={t('sealedDrafts', { count: sealedDrafts })} />}

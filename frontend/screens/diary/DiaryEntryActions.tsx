@@ -6,13 +6,14 @@ import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Cluster } from '../../components/kit/Cluster';
 import { ReasonDialog } from '../../components/kit/Question';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { useWrite } from '../../hooks/useWrite';
 import { storeEntry } from '../../services/cache/DiaryCache';
@@ -21,6 +22,7 @@ import { DiaryRefileDialog } from './DiaryRefileDialog';
 export function DiaryEntryActions({ entry, right }: { entry: Entry; right: EditRight }) {
     const { t } = useTranslation(['diary', 'common']);
     const account = useAccount();
+    const { role } = useMe();
     const { online } = useConnection();
     const [asking, setAsking] = useState<'withdraw' | 'refile' | null>(null);
     const close = () => setAsking(null);
@@ -55,6 +57,14 @@ export function DiaryEntryActions({ entry, right }: { entry: Entry; right: EditR
                     </>
                 )}
                 <Button {...look} label={t('versions.title')} icon={History} onPress={showHistory} />
+                {role === 'admin' && entry.version > 1 && (
+                    <Button
+                        {...look}
+                        label={t('had.title')}
+                        icon={Users}
+                        onPress={() => router.push(`/entry/${entry.id}/readers`)}
+                    />
+                )}
             </Cluster>
             {asking === 'withdraw' && (
                 <ReasonDialog

@@ -10,6 +10,7 @@ import { Card } from '../../components/kit/Card';
 import { Icon } from '../../components/kit/Icon';
 import { Touchable } from '../../components/kit/Touchable';
 import { useMe } from '../../hooks/useAccount';
+import { bothNames } from '../../services/text/ReaderText';
 import { space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { DiaryEntryHeading, DiaryEntryNotes, DiaryEntryText, DiaryThumbnail } from './DiaryEntryParts';
@@ -48,7 +49,7 @@ export const DiaryEntryCard = memo(function DiaryEntryCard({ entry, editable, is
                 <DiaryEntryNotes entry={entry} editable={editable} />
                 <View style={styles.cardFoot}>
                     <AppText variant="caption" tone="soft" style={styles.fill}>
-                        {entry.author_name}
+                        {entry.author_name && bothNames(entry.author_name, entry.author_name_now)}
                     </AppText>
                     <Touchable onPress={open} style={styles.commentButton}>
                         <Icon icon={MessageCircle} tone="action" size={20} />

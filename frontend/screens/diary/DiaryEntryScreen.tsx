@@ -19,10 +19,12 @@ import { useMe } from '../../hooks/useAccount';
 import { useServerNow } from '../../hooks/useClock';
 import { useEntry } from '../../hooks/useDiary';
 import { useResident } from '../../hooks/useResidents';
+import { bothNames, narrowingOf, whoReads, type Narrowing } from '../../services/text/ReaderText';
 import { radius, space } from '../../styles/scales';
 import { DiaryAuthorAvatar } from './DiaryAuthorAvatar';
 import { DiaryEntryActions } from './DiaryEntryActions';
 import { DiaryEntryHeading, DiaryEntryNotes, DiaryEntryText } from './DiaryEntryParts';
+import { DiaryMoveLink } from './DiaryMoveLink';
 
 /** Time for a new comment to be drawn before scrolling to it. */
 const LAYOUT_MS = 100;
@@ -51,6 +53,8 @@ function OpenEntry({ entry }: { entry: Entry }) {
     const right = resident?.archived ? 'none' : editRight(entry, me, now);
     const mayComment = mayContribute(me.role) && !entry.withdrawn_at && !resident?.archived;
     const comments = { endpoints: diaryCommentEndpoints, targetId: entry.id };
+    const describeReaders = (narrowing: Narrowing) =>
+        isStaff(me.role) ? whoReads(resident, narrowing) : t('readers.forFamily');
     const content = useScrollContent();
     const scroll = useRef<ScrollView>(null);
     const showOwnComment = () => setTimeout(() => scroll.current?.scrollToEnd(), LAYOUT_MS);
@@ -64,7 +68,16 @@ function OpenEntry({ entry }: { entry: Entry }) {
                 !entry.withdrawn_at && <ReportButton targetType="diary" targetId={entry.id} />
             }
             scroll={false}
-            footer={mayComment && <CommentComposer {...comments} onSent={showOwnComment} />}
+            footer={
+                mayComment && (
+                    <CommentComposer
+                        {...comments}
+                        narrowing={narrowingOf(entry)}
+                        describeReaders={describeReaders}
+                        onSent={showOwnComment}
+                    />
+                )
+            }
         >
             <ScrollView
                 ref={scroll}
@@ -88,12 +101,14 @@ function OpenEntry({ entry }: { entry: Entry }) {
                         <View style={styles.line}>
                             <DiaryAuthorAvatar id={entry.author_id} name={entry.author_name} size={36} />
                             <AppText variant="label" style={styles.fill}>
-                                {entry.author_name}
+                                {bothNames(entry.author_name, entry.author_name_now)}
                             </AppText>
                         </View>
                     )}
                     <DiaryEntryNotes entry={entry} editable={right === 'free'} />
                 </Card>
+                {entry.refiled_from && <DiaryMoveLink direction="from" id={entry.refiled_from} />}
+                {entry.refiled_to && <DiaryMoveLink direction="to" id={entry.refiled_to} />}
                 {isStaff(me.role) && <DiaryEntryActions entry={entry} right={right} />}
                 {(isStaff(me.role) || !entry.withdrawn_at) && <CommentThread {...comments} />}
             </ScrollView>

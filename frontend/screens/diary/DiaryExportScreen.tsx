@@ -1,9 +1,9 @@
 import { diaryExportEndpoints, exportQuery } from '@carehome/contract/diaryExport';
+import type { Resident } from '@carehome/contract/residents';
 import { isStaff } from '@carehome/contract/roles';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/kit/AppText';
 import { Banner, ErrorBanner } from '../../components/kit/Banner';
@@ -14,51 +14,51 @@ import { Screen } from '../../components/kit/Screen';
 import { WithResident } from '../../components/shell/WithResident';
 import { useAccount, useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
+import { useDownload } from '../../hooks/useDownload';
 import { useForm } from '../../hooks/useForm';
 import { useCurrentResident } from '../../hooks/useResidents';
-import { fileSaver } from '../../services/media/FileSaver';
 import { addDays, dayKey } from '../../services/text/TimeFormat';
 
 const PERIOD_DAYS = [7, 30, 365];
 const FORMATS = ['pdf', 'json'] as const;
-const EXPORT_TIMEOUT_MS = 5 * 60_000;
 
 export function DiaryExportScreen() {
     const { t } = useTranslation('diary');
     const { resident } = useCurrentResident();
-    useEffect(() => fileSaver.clear, []);
 
     return (
         <Screen title={t('export.title')} subtitle={resident?.name}>
-            <WithResident>{({ id }) => <ExportForm key={id} residentId={id} />}</WithResident>
+            <WithResident>{(chosen) => <ExportForm key={chosen.id} resident={chosen} />}</WithResident>
         </Screen>
     );
 }
 
-function ExportForm({ residentId }: { residentId: string }) {
+function ExportForm({ resident }: { resident: Resident }) {
     const { t } = useTranslation('diary');
     const account = useAccount();
     const me = useMe();
     const { online } = useConnection();
-    const [savedName, setSavedName] = useState<string | null>(null);
+    const { download, savedName } = useDownload(diaryExportEndpoints.download);
     const today = dayKey(account.serverNow(), me.facility.time_zone);
     const lastDays = (days: number) => ({ from: addDays(today, 1 - days), to: today });
 
     const form = useForm({
         schema: exportQuery,
-        initialValues: { ...lastDays(30), format: 'pdf' as (typeof FORMATS)[number] },
+        initialValues: {
+            ...lastDays(30),
+            format: 'pdf' as (typeof FORMATS)[number],
+            as_member: undefined as string | undefined,
+        },
         async onSubmit(query) {
-            setSavedName(null);
-            const sent = { params: { id: residentId }, query };
-            const file = await account.api.download(diaryExportEndpoints.download, sent, {
-                timeout: EXPORT_TIMEOUT_MS,
-            });
-            const name = file.fileName ?? `diary.${query.format}`;
-            await fileSaver.save(name, file.bytes, file.contentType);
-            setSavedName(name);
+            await download({ params: { id: resident.id }, query });
         },
     });
-    const { from, to, format } = form.values;
+    const { from, to, format, as_member } = form.values;
+    const reader = resident.readers.find(({ id }) => id === as_member);
+    const copies = [
+        { value: undefined, label: t('export.forStaff') },
+        ...resident.readers.map(({ id, display_name }) => ({ value: id, label: display_name })),
+    ];
 
     return (
         <>
@@ -66,7 +66,7 @@ function ExportForm({ residentId }: { residentId: string }) {
                 label={t('export.period')}
                 options={PERIOD_DAYS.map((value) => ({ value, label: t('export.days', { count: value }) }))}
                 value={PERIOD_DAYS.find((days) => to === today && from === lastDays(days).from)}
-                onChange={(days) => form.setValues({ ...lastDays(days), format })}
+                onChange={(days) => form.setValues({ ...form.values, ...lastDays(days) })}
             />
             {(['from', 'to'] as const).map((name) => (
                 <DayField
@@ -84,10 +84,21 @@ function ExportForm({ residentId }: { residentId: string }) {
                 value={format}
                 onChange={(value) => form.set('format', value)}
             />
-            {isStaff(me.role) ? (
+            {me.role === 'admin' && (resident.readers.length > 0 || as_member) && (
+                <ChoiceChips
+                    label={t('export.for')}
+                    options={copies}
+                    value={as_member}
+                    onChange={(id) => form.set('as_member', id)}
+                    error={form.errorOf('as_member')}
+                />
+            )}
+            {isStaff(me.role) && !as_member ? (
                 <Banner tone="caution" icon={EyeOff} message={t('export.staff')} />
             ) : (
-                <AppText tone="soft">{t('export.family')}</AppText>
+                <AppText tone="soft">
+                    {reader ? t('export.asMember', { name: reader.display_name }) : t('export.family')}
+                </AppText>
             )}
             <ErrorBanner error={form.failure} onRetry={form.submit} />
             <Button

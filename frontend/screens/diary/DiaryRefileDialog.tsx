@@ -1,27 +1,23 @@
 import { diaryEndpoints, type Entry } from '@carehome/contract/diary';
-import type { Resident } from '@carehome/contract/residents';
-import { foldForSearch } from '@carehome/contract/text';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/kit/AppText';
-import { Dialog } from '../../components/kit/Dialog';
 import { ReasonDialog } from '../../components/kit/Question';
-import { SearchPill } from '../../components/kit/SearchPill';
-import { PersonRow } from '../../components/people/PersonRow';
+import { PersonDialog } from '../../components/people/PersonDialog';
 import { useAccount } from '../../hooks/useAccount';
 import { useResidents } from '../../hooks/useResidents';
 import { useWrite } from '../../hooks/useWrite';
 import { reloadEntry, storeEntry } from '../../services/cache/DiaryCache';
 import { inBackground } from '../../services/runtime/Background';
-import { roomName } from '../../services/text/ResidentText';
+import { narrowingOf, whoReads } from '../../services/text/ReaderText';
+import { residentDetail, residentWithRoom } from '../../services/text/ResidentText';
 
 export function DiaryRefileDialog({ entry, onClose }: { entry: Entry; onClose(): void }) {
     const { t } = useTranslation(['diary', 'common']);
     const account = useAccount();
     const { residents } = useResidents();
-    const [search, setSearch] = useState('');
-    const [chosen, setChosen] = useState<Resident | null>(null);
+    const [chosenId, setChosenId] = useState<string | null>(null);
+    const chosen = residents.find(({ id }) => id === chosenId);
     const refile = useWrite(diaryEndpoints.refile, {
         onDone(copy) {
             storeEntry(account, copy);
@@ -33,8 +29,8 @@ export function DiaryRefileDialog({ entry, onClose }: { entry: Entry; onClose():
     if (chosen) {
         return (
             <ReasonDialog
-                title={t('refile.confirmTitle', { name: chosen.name })}
-                message={t('refile.message', { name: chosen.name })}
+                title={t('refile.confirmTitle', { resident: residentWithRoom(chosen) })}
+                message={t('refile.message', { readers: whoReads(chosen, narrowingOf(entry)) })}
                 label={t('withdraw.reason')}
                 confirmLabel={t('refile.confirm')}
                 onConfirm={(reason) =>
@@ -45,21 +41,16 @@ export function DiaryRefileDialog({ entry, onClose }: { entry: Entry; onClose():
         );
     }
 
-    const choices = residents
+    const people = residents
         .filter(({ id, archived }) => id !== entry.resident_id && !archived)
-        .filter(({ name, room }) => foldForSearch(`${name} ${room ?? ''}`).includes(foldForSearch(search)));
+        .map((resident) => ({ ...resident, detail: residentDetail(resident) }));
     return (
-        <Dialog title={t('refile.title')} onClose={onClose}>
-            <SearchPill label={t('refile.search')} value={search} onChangeText={setSearch} />
-            {choices.map((resident) => (
-                <PersonRow
-                    key={resident.id}
-                    name={resident.name}
-                    detail={resident.room ? roomName(resident.room) : undefined}
-                    onPress={() => setChosen(resident)}
-                />
-            ))}
-            {choices.length === 0 && <AppText tone="soft">{t('refile.nobody')}</AppText>}
-        </Dialog>
+        <PersonDialog
+            title={t('refile.title')}
+            searchLabel={t('refile.search')}
+            people={people}
+            onChoose={setChosenId}
+            onClose={onClose}
+        />
     );
 }

@@ -2,17 +2,21 @@ import { diaryEndpoints, type EntryVersion } from '@carehome/contract/diary';
 import { CONTENT_FIELDS, type ContentField } from '@carehome/contract/entryContent';
 import { limits } from '@carehome/contract/limits';
 import { diffArrays } from 'diff';
+import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { AppText } from '../../components/kit/AppText';
+import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { PagedList } from '../../components/kit/PagedList';
 import { Screen } from '../../components/kit/Screen';
 import { EmptyState } from '../../components/kit/ScreenState';
 import { useMoment } from '../../hooks/useClock';
 import { useList } from '../../hooks/useList';
+import { bothNames } from '../../services/text/ReaderText';
+import { residentWithRoom } from '../../services/text/ResidentText';
 import { space } from '../../styles/scales';
 import { themedStyles } from '../../styles/themedStyles';
 import { DiaryBadges } from './DiaryBadges';
@@ -26,7 +30,7 @@ export function DiaryVersionsScreen({ id }: { id: string }) {
         <Screen title={t('versions.title')} scroll={false}>
             <PagedList
                 list={list}
-                keyExtractor={({ version }) => String(version)}
+                keyExtractor={({ step }) => String(step)}
                 renderItem={({ item, index }) => <VersionCard version={item} earlier={list.items[index - 1]} />}
                 empty={<EmptyState icon={History} title={t('versions.empty')} />}
             />
@@ -38,16 +42,21 @@ function VersionCard({ version, earlier }: { version: EntryVersion; earlier?: En
     const { t } = useTranslation('diary');
     const styles = useStyles();
     const moment = useMoment();
-    const changes = earlier && version.change === 'edited' ? describeChanges(earlier, version, t) : [];
+    const changes = earlier && version.change === 'edited' ? describeChanges(earlier, version, t, moment) : [];
+    const { moved } = version;
+    const name = bothNames(version.changed_by_name, version.changed_by_name_now);
+    const resident = moved && residentWithRoom({ name: moved.resident_name, room: moved.room });
 
     return (
         <Card>
             <View>
                 <AppText bold tone={version.change === 'withdrawn' ? 'alert' : 'text'}>
-                    {t(`versions.${version.change}`, { name: version.changed_by_name })}
+                    {moved && resident
+                        ? t(`versions.moved.${moved.direction}`, { name, resident })
+                        : t(`versions.${version.change}`, { name })}
                 </AppText>
                 <AppText variant="caption" tone="soft">
-                    {t('versions.number', { version: version.version })} · {moment(version.changed_at)}
+                    {t('versions.number', { version: version.step })} · {moment(version.changed_at)}
                 </AppText>
             </View>
             {version.reason && (
@@ -69,11 +78,24 @@ function VersionCard({ version, earlier }: { version: EntryVersion; earlier?: En
             {version.photo_key && version.photo_key !== earlier?.photo_key && (
                 <DiaryThumbnail mediaKey={version.photo_key} />
             )}
+            {moved && (
+                <Button
+                    label={t(`versions.open.${moved.direction}`)}
+                    variant="secondary"
+                    compact
+                    onPress={() => router.push(`/entry/${moved.entry_id}`)}
+                />
+            )}
         </Card>
     );
 }
 
-function describeChanges(before: EntryVersion, after: EntryVersion, t: TFunction<'diary'>): string[] {
+function describeChanges(
+    before: EntryVersion,
+    after: EntryVersion,
+    t: TFunction<'diary'>,
+    moment: (instant: string) => string,
+): string[] {
     const newPhoto = before.photo_key ? 'versions.photoReplaced' : 'versions.photoAdded';
     const changes: Record<ContentField, string | []> = {
         category: t('versions.category', {
@@ -85,7 +107,11 @@ function describeChanges(before: EntryVersion, after: EntryVersion, t: TFunction
         // Both texts are shown in full.
         text: [],
     };
-    return CONTENT_FIELDS.filter((field) => before[field] !== after[field]).flatMap((field) => changes[field]);
+    const described = CONTENT_FIELDS.filter((field) => before[field] !== after[field]).flatMap(
+        (field) => changes[field],
+    );
+    if (before.occurred_at === after.occurred_at) return described;
+    return [...described, t('versions.time', { from: moment(before.occurred_at), to: moment(after.occurred_at) })];
 }
 
 const words = (text: string) => text.match(/\s+|[.,;:!?]|[^\s.,;:!?]+/g) ?? [];

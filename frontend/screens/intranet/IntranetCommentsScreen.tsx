@@ -1,5 +1,6 @@
 import { postCommentEndpoints } from '@carehome/contract/posts';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { CommentComposer } from '../../components/comments/CommentComposer';
 import { CommentThread } from '../../components/comments/CommentThread';
@@ -7,6 +8,7 @@ import { Screen, useScrollContent } from '../../components/kit/Screen';
 import { IntranetWithPost } from './IntranetWithPost';
 
 export function IntranetCommentsScreen({ id }: { id: string }) {
+    const { t } = useTranslation('diary');
     const content = useScrollContent();
     const scroll = useRef<ScrollView>(null);
     const comments = { endpoints: postCommentEndpoints, targetId: id };
@@ -15,7 +17,17 @@ export function IntranetCommentsScreen({ id }: { id: string }) {
     return (
         <IntranetWithPost id={id}>
             {({ title }) => (
-                <Screen title={title} scroll={false} footer={<CommentComposer {...comments} onSent={showOwnComment} />}>
+                <Screen
+                    title={title}
+                    scroll={false}
+                    footer={
+                        <CommentComposer
+                            {...comments}
+                            describeReaders={() => t('readers.staff')}
+                            onSent={showOwnComment}
+                        />
+                    }
+                >
                     <ScrollView
                         ref={scroll}
                         tabIndex={0}

@@ -1,4 +1,4 @@
-import type { QueuedReport, ReportOutcome } from '@carehome/contract/reports';
+import { reportOutcome, type QueuedReport, type ReportOutcome } from '@carehome/contract/reports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +21,10 @@ export function ModerationCard({ first, reports }: { first: QueuedReport; report
     const { online } = useConnection();
     const [asking, setAsking] = useState<ReportOutcome | null>(null);
     const { item, target_type: kind } = first;
-    const outcomes: ReportOutcome[] = item ? ['dismissed', 'hidden', 'deleted'] : ['dismissed'];
+    const onlyHidden = kind === 'comment' && item?.page_type === 'diary';
+    const outcomes = reportOutcome.options.filter(
+        (outcome) => outcome === 'dismissed' || (item && (outcome === 'hidden' || !onlyHidden)),
+    );
 
     return (
         <Card testID="report">

@@ -1,11 +1,11 @@
 import type { AppNotification } from '@carehome/contract/notifications';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, AppState, View } from 'react-native';
 import { IconButton } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Row';
-import { useNotificationsLive } from '../../hooks/useNotifications';
 import { useResident } from '../../hooks/useResidents';
 import { dismissNotice, openNotification, titleOf } from '../../services/notifications/NotificationService';
 import { useNotificationStore } from '../../store/notificationStore';
@@ -51,11 +51,11 @@ function Notice({ notice }: { notice: AppNotification }) {
     );
 }
 
-/** Shows, one at a time, the notifications that the system would not. It floats, so nothing moves under a finger. */
+/** Shows, one at a time, the notifications that the system would not. It floats below the title, so nothing moves under a finger. */
 export function NotificationNotice() {
-    useNotificationsLive();
     const styles = useStyles();
-    const notice = useNotificationStore(({ notices }) => notices.at(-1));
+    const inFront = useIsFocused();
+    const notice = useNotificationStore(({ notices, quiet }) => (inFront && !quiet ? notices.at(-1) : undefined));
     return (
         <View aria-live="polite" style={styles.layer}>
             {notice && <Notice notice={notice} />}
@@ -66,7 +66,7 @@ export function NotificationNotice() {
 const useStyles = themedStyles(({ colors }) => ({
     layer: {
         position: 'absolute',
-        top: space.sm,
+        top: space.xs,
         left: space.sm,
         right: space.sm,
         alignItems: 'center',

@@ -1,5 +1,6 @@
 import { authEndpoints, type Tokens } from '@carehome/contract/auth';
 import { meEndpoints, type Me } from '@carehome/contract/me';
+import { isStaff } from '@carehome/contract/roles';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useResidentStore } from '../../store/residentStore';
 import { useSession, type Session } from '../../store/sessionStore';
@@ -52,8 +53,19 @@ export class AccountService {
         return useSession.getState().account;
     }
 
+    /** In use or locked. */
+    signedIn(): Me[] {
+        return this.roster.users.filter((user) => user.standing === 'open').map((user) => user.me);
+    }
+
+    of(id: string): Account {
+        const account = this.known.get(id) ?? new Account(id, () => this.markEnded(id));
+        this.known.set(id, account);
+        return account;
+    }
+
     senders(): Account[] {
-        return this.roster.users.filter((user) => user.standing !== 'ended').map((user) => this.account(user.me.id));
+        return this.roster.users.filter((user) => user.standing !== 'ended').map((user) => this.of(user.me.id));
     }
 
     /** While `count` is above zero, a signed-out member's session stays open and an ended one's drafts are counted. */
@@ -64,7 +76,7 @@ export class AccountService {
     async signIn(tokens: Tokens): Promise<void> {
         const given = async () => tokens.access_token;
         const me = await createApi({ accessToken: given, renew: given }).call(meEndpoints.read);
-        const account = this.account(me.id);
+        const account = this.of(me.id);
         await withMutex(`session-${me.id}`, async () => {
             const hasOlderSession = this.senders().includes(account) && !(await account.tokens.holds(tokens));
             if (hasOlderSession) await Promise.allSettled([account.api.call(authEndpoints.signOut)]);
@@ -110,12 +122,16 @@ export class AccountService {
 
     setMe(me: Me): Promise<void> {
         const clockOffset = offsetOf(me);
-        return this.changeUser(me.id, (user) => Object.assign(user, { me, clockOffset }));
+        return this.changeUser(me.id, (user, roster) => {
+            // Nothing looks through a locked member's cache for what only staff may read.
+            const demoted = isStaff(user.me.role) && !isStaff(me.role);
+            Object.assign(user, { me, clockOffset });
+            if (demoted && user.standing === 'open' && roster.activeId !== me.id) closeUser(roster, user, 'draining');
+        });
     }
 
-    /** Also how the device learns that a locked member was removed. */
     async refreshMembers(): Promise<void> {
-        const reads = openIds(this.roster).map((id) => this.account(id).api.call(meEndpoints.read));
+        const reads = openIds(this.roster).map((id) => this.of(id).api.call(meEndpoints.read));
         for (const read of reads) inBackground(read.then((me) => this.setMe(me)));
         await Promise.allSettled(reads);
     }
@@ -131,7 +147,7 @@ export class AccountService {
         let sealedDrafts = 0;
         for (const { me, standing } of this.roster.users) {
             if (standing === 'open') continue;
-            const account = this.account(me.id);
+            const account = this.of(me.id);
             const unsent = await this.unsentOf(account);
             if (unsent === 0) inBackground(this.release(account));
             else if (standing === 'ended') sealedDrafts += unsent;
@@ -160,12 +176,6 @@ export class AccountService {
         // A crash may have come between a sign-out and its wipe.
         await dropCachesExcept(openIds(this.roster));
         await Promise.all([this.settle(), this.refreshMembers()]);
-    }
-
-    private account(id: string): Account {
-        const account = this.known.get(id) ?? new Account(id, () => this.markEnded(id));
-        this.known.set(id, account);
-        return account;
     }
 
     private async markEnded(id: string): Promise<void> {
@@ -209,7 +219,7 @@ export class AccountService {
         const before = this.active();
         this.roster = roster;
 
-        for (const { me, clockOffset } of roster.users) this.account(me.id).clockOffset = clockOffset;
+        for (const { me, clockOffset } of roster.users) this.of(me.id).clockOffset = clockOffset;
         for (const account of this.known.values()) {
             account.cache.accepting = open.includes(account.id);
             if (moved) account.tokens.reread();
@@ -217,7 +227,7 @@ export class AccountService {
         await this.show(roster);
 
         if (closed.length > 0) await dropCachesExcept(open);
-        for (const account of closed.map((id) => this.account(id))) {
+        for (const account of closed.map((id) => this.of(id))) {
             account.data.clear();
             this.wiped.emit(account, 'signed_out');
         }
@@ -227,7 +237,7 @@ export class AccountService {
     private async show(roster: Roster): Promise<void> {
         const user = userOf(roster, roster.activeId);
         const inUse = user && (!roster.shared || user.pin) ? user : undefined;
-        const account = inUse ? this.account(inUse.me.id) : null;
+        const account = inUse ? this.of(inUse.me.id) : null;
         const people = roster.users.filter(({ pin }) => pin).map(({ me }) => ({ id: me.id, name: me.display_name }));
 
         if (inUse && account && account !== this.active()) {

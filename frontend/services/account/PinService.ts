@@ -3,6 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { randomUUID } from 'expo-crypto';
 import { inBackground } from '../runtime/Background';
+import { confirmAccess } from './AccessWatch';
 import { accounts } from './AccountService';
 import { closeUser, userOf } from './Roster';
 
@@ -27,9 +28,13 @@ export function choosePin(pin: string): Promise<void> {
     });
 }
 
-/** Needs no network. The last wrong try signs that member out; their queued notes are still sent. */
-export async function unlock(memberId: string, pin: string): Promise<{ unlocked: boolean; triesLeft: number }> {
-    const outcome = { unlocked: false, triesLeft: 0 };
+/**
+ * Needs no network. The last wrong try signs that member out; their queued notes are still sent.
+ * `triesLeft` is null for a member who is no longer signed in here.
+ */
+export async function unlock(memberId: string, pin: string): Promise<{ unlocked: boolean; triesLeft: number | null }> {
+    const outcome = { unlocked: false, triesLeft: null as number | null };
+    await confirmAccess(memberId);
     // The try is stored before it is judged, so that neither a full disk nor closing the app gives a free one.
     await accounts.changeUser(memberId, (user) => user.pin && user.pin.tries++);
     await accounts.changeUser(memberId, (user, roster) => {

@@ -48,21 +48,28 @@ export function changeHeldEntry(
     account.updateItems(diaryEndpoints.list, { id: residentId }, apply);
     account.updateItems(diaryEndpoints.read, { id }, apply);
     account.updateItems(diaryEndpoints.handover, undefined, (row) =>
-        row.id === residentId ? { ...row, entries: row.entries.flatMap((held) => apply(held) ?? []) } : row,
+        row.id === residentId
+            ? { ...row, entries: row.entries.flatMap((held) => apply(held) ?? []).sort(newestFirst) }
+            : row,
     );
 }
 
 /** Puts the server's word on one entry into every list that should show it, with no request however long they are. */
 export function storeEntry(account: Account, arrived: Entry): void {
     let entry = arrived;
-    changeHeldEntry(account, entry.id, entry.resident_id, (held) => (entry = later(held, entry)));
+    let retimed = false;
+    changeHeldEntry(account, entry.id, entry.resident_id, (held) => {
+        entry = later(held, entry);
+        retimed ||= Date.parse(held.occurred_at) !== Date.parse(entry.occurred_at);
+        return entry;
+    });
 
     const zone = useSession.getState().me?.facility.time_zone ?? 'UTC';
     const queryKey = [diaryEndpoints.list.path, { id: entry.resident_id }];
     for (const query of account.queries.getQueryCache().findAll({ queryKey })) {
         const list = query.state.data as EntryPages | undefined;
         const place = matchesFilter(entry, keyOf(query)[2], zone) ? withEntry : withoutEntry;
-        if (list) query.setState({ data: place(list, entry) });
+        if (list) query.setState({ data: place(retimed ? withoutEntry(list, entry) : list, entry) });
     }
 
     if (account.serverNow() - Date.parse(entry.created_at) > SHORTEST_HANDOVER_MS) return;

@@ -6,6 +6,7 @@ import {
     type AppNotification,
 } from '@carehome/contract/notifications';
 import { router } from 'expo-router';
+import { AppState } from 'react-native';
 import * as z from 'zod';
 import { i18n } from '../../locales/i18n';
 import { useNotificationStore } from '../../store/notificationStore';
@@ -53,7 +54,9 @@ export async function askPermission(): Promise<void> {
 
 /** Through the system where it allows that, and otherwise as a notice inside the app. */
 export async function raiseNotification(account: Account, raised: AppNotification): Promise<void> {
-    if ((await checkPermission()) === 'granted') {
+    // The system would put its banner over the editor's title.
+    const waits = useNotificationStore.getState().quiet && AppState.currentState === 'active';
+    if ((await checkPermission()) === 'granted' && !waits) {
         // The device's own reminder of this call may have come first.
         if (raised.type === 'call_reminder' && (await tray.isShowing(keyOf(raised)))) return;
         if (await tray.show(trayItem(account, raised))) return;

@@ -16,6 +16,8 @@ export const noteFormat = wording.omit({ staff_only: true }).extend({
     reason: z.string().nullable(),
     /** On the believed clock; null is the moment of Save. */
     happenedAt: z.number().nullable(),
+    /** When an entry that the server has happened, on the server's clock. Without it, a change leaves that time alone. */
+    occurredAt: z.number().nullish(),
     photo,
 });
 export type Note = z.infer<typeof noteFormat>;
@@ -39,6 +41,8 @@ export const draftFormat = z.object({
     note: noteFormat,
     /** Null until the server has confirmed that the entry exists. */
     target: target.nullable(),
+    /** The entry that this new one is written in place of, until the server has said where that is filed by now. */
+    insteadOf: target.nullish(),
     /** A request with no answer yet, which may have reached the server. Stored before it leaves. */
     attempt: z.object({ revision: z.number(), note: noteFormat }).nullable(),
     textSent: z.boolean(),

@@ -22,7 +22,20 @@ export const samePhoto = (one: TypedNote, other: TypedNote): boolean =>
 
 // A field that an older draft lacks is the same as an empty one.
 const spelled = (note: TypedNote) => JSON.stringify(wordingOf(note), (_field, value) => value ?? undefined);
-export const sameWording = (one: TypedNote, other: TypedNote): boolean => spelled(one) === spelled(other);
+export const sameWording = (one: TypedNote, other: TypedNote): boolean =>
+    spelled(one) === spelled(other) && (!one.occurredAt || !other.occurredAt || one.occurredAt === other.occurredAt);
+
+const MERGED_FIELDS = noteFormat.omit({ reason: true, photo: true }).keyof().options;
+
+/** Carries what `mine` changed of `from` over to `onto`. Every other field says what `onto` says. */
+export function rebased<Mine extends TypedNote>(mine: Mine, from: TypedNote, onto: TypedNote): Mine {
+    const untouched = MERGED_FIELDS.filter((field) => (mine[field] ?? null) === (from[field] ?? null));
+    return { ...mine, ...Object.fromEntries(untouched.map((field) => [field, onto[field]])) };
+}
+
+const isHealthNote = ({ category }: Note) => category === 'health_note';
+const isWider = (note: Note, than: Note) =>
+    (than.staffOnly && !note.staffOnly) || (isHealthNote(than) && !isHealthNote(note));
 
 export const targetOf = (entry: Entry): Target => ({
     id: entry.id,
@@ -30,10 +43,11 @@ export const targetOf = (entry: Entry): Target => ({
     note: noteFormat.parse({
         ...entry,
         category: entry.category ?? 'other',
-        text: entry.text ?? '',
+        text: entry.text ?? entry.withdrawn_text ?? '',
         staffOnly: entry.staff_only,
         reason: null,
         happenedAt: null,
+        occurredAt: Date.parse(entry.occurred_at),
         photo: entry.photo_key ? { kind: 'stored', key: entry.photo_key } : { kind: 'none' },
     }),
 });
@@ -43,11 +57,12 @@ export const mayBeInDiary = (draft: Draft): boolean => draft.target !== null || 
 export const photoIsDeclared = (draft: Draft): boolean =>
     draft.declaredPhoto !== null && draft.declaredPhoto === localPhotoId(draft.note);
 
-export type Step = 'create' | 'change' | 'withdraw' | 'upload' | 'attach' | 'give_up_photo' | 'wait' | 'done';
+export type Step =
+    'locate' | 'create' | 'change' | 'withdraw' | 'upload' | 'attach' | 'give_up_photo' | 'wait' | 'done';
 
 export function nextStep(draft: Draft): Step {
     if (draft.refusal) return 'wait';
-    if (!draft.target) return 'create';
+    if (!draft.target) return draft.insteadOf ? 'locate' : 'create';
     if (draft.withdrawReason) return 'withdraw';
     if (draft.attempt) return 'change';
     const photoAsIs = draft.note.photo.kind === 'unchanged' || photoIsDeclared(draft);
@@ -97,15 +112,17 @@ export const attempted = (draft: Draft): Draft =>
 export function created(draft: Draft, entry: Entry): Draft {
     const target = targetOf(entry);
     const neverChanged = draft.revision === 1;
-    const stillOurs = [draft.note, draft.attempt?.note].some((note) => note && sameWording(note, target.note));
+    const { staffOnly, category } = draft.attempt?.note ?? draft.note;
+    const stillOurs =
+        entry.version === 1 || [draft.note, draft.attempt?.note].some((note) => note && sameWording(note, target.note));
     const photoId = localPhotoId(draft.note);
     const hasPhoto = entry.photo_pending || entry.photo_key !== null;
     const nothingToRemove = draft.note.photo.kind === 'none' && !hasPhoto;
     return {
         ...draft,
         note: nothingToRemove ? { ...draft.note, photo: UNCHANGED } : draft.note,
-        // Naming the first version turns somebody else's edit into a conflict, where it would be overwritten.
-        target: stillOurs ? target : { ...target, version: 1 },
+        // Naming the first version, with the readers that it had, turns somebody else's edit into a conflict.
+        target: stillOurs ? target : { ...target, version: 1, note: { ...target.note, staffOnly, category } },
         attempt: null,
         textSent: neverChanged,
         declaredPhoto: entry.photo_pending ? (photoId ?? REMOVED_PHOTO) : neverChanged ? photoId : null,
@@ -120,6 +137,33 @@ export function changed(draft: Draft, sent: NonNullable<Draft['attempt']>, entry
         textSent: draft.revision === sent.revision,
         declaredPhoto: sent.note.photo.kind === 'unchanged' ? draft.declaredPhoto : localPhotoId(sent.note),
     };
+}
+
+/** An entry as it is filed now, and how often it has been edited since the version that a draft knows. */
+export interface Filing {
+    entry: Entry;
+    edits: number;
+}
+
+/**
+ * Takes a change along to the copy of its refiled entry. Null if its author must look first: someone else has edited it,
+ * or the change would show it to a family whom she was never told of.
+ */
+export function followed(draft: Draft, { entry, edits }: Filing): Draft | null {
+    const target = targetOf(entry);
+    const editedByOthers = edits > 0 && !(draft.attempt && sameWording(draft.attempt.note, target.note));
+    return editedByOthers || isWider(draft.note, target.note) ? null : { ...draft, target, attempt: null };
+}
+
+/** A new entry goes where the one that it stands in for is now, and is as narrow as that one was made meanwhile. */
+export function located(draft: Draft, seen: Note, entry: Entry): Draft {
+    const now = targetOf(entry).note;
+    const note: Note = {
+        ...draft.note,
+        staffOnly: draft.note.staffOnly || (now.staffOnly && !seen.staffOnly),
+        category: isHealthNote(now) && !isHealthNote(seen) ? now.category : draft.note.category,
+    };
+    return { ...draft, note, residentId: entry.resident_id, insteadOf: null };
 }
 
 export function photoSettled(draft: Draft, photoId: string | null, entry: Entry | null): Draft {

@@ -1,6 +1,6 @@
 import { diaryEndpoints, type Entry } from '@carehome/contract/diary';
 import { meEndpoints } from '@carehome/contract/me';
-import type { ErrorCode } from '@carehome/contract/refusals';
+import { refusals, type ErrorCode } from '@carehome/contract/refusals';
 import { ApiError, isRefusal } from '../api/ApiError';
 import { isTurnedDown } from '../api/Arrival';
 import { wordingOf, type Draft, type Note, type Target } from './DraftFormat';
@@ -8,11 +8,15 @@ import {
     attempted,
     changed,
     created,
+    followed,
     localPhotoId,
+    located,
     nextStep,
     onlyPhotoLeft,
     photoSettled,
     refused,
+    targetOf,
+    type Filing,
     type Step,
 } from './DraftRules';
 import type { DraftStore } from './DraftStore';
@@ -125,11 +129,24 @@ export class DraftSender {
     }
 
     private request(step: Step, draft: Draft, fix: ClockFix): Promise<void> {
-        const { target } = draft;
-        if (!target) return this.create(draft, fix);
+        const { target, insteadOf } = draft;
+        if (!target) return insteadOf ? this.locate(draft, insteadOf) : this.create(draft, fix);
         if (step === 'change') return this.change(draft, target);
         if (step === 'withdraw') return this.withdraw(draft, target);
         return this.settlePhoto(draft, target, step === 'attach' ? (draft.uploaded?.key ?? null) : null);
+    }
+
+    /** Follows an entry through every refile. Each of those adds one version that is no edit. */
+    private async filingOf({ id, version }: Pick<Target, 'id' | 'version'>): Promise<Filing> {
+        const entry = await this.ports.api.call(diaryEndpoints.read, { params: { id } });
+        if (!entry.refiled_to) return { entry, edits: entry.version - version };
+        const copy = await this.filingOf({ id: entry.refiled_to, version: 1 });
+        return { ...copy, edits: copy.edits + Math.max(0, entry.version - version - 1) };
+    }
+
+    private async locate(draft: Draft, insteadOf: Target): Promise<void> {
+        const { entry } = await this.filingOf(insteadOf);
+        await this.store.update(draft.id, (current) => located(current, insteadOf.note, entry));
     }
 
     private async create(draft: Draft, fix: ClockFix): Promise<void> {
@@ -150,22 +167,36 @@ export class DraftSender {
 
     private async change(draft: Draft, target: Target): Promise<void> {
         const sent = draft.attempt ?? { revision: draft.revision, note: draft.note };
-        const entry = await this.ports.api.call(diaryEndpoints.change, {
+        const { occurredAt } = sent.note;
+        const changing = this.ports.api.call(diaryEndpoints.change, {
             params: { id: target.id },
             body: {
                 version: target.version,
                 ...wordingOf(sent.note),
+                ...(occurredAt ? { occurred_at: new Date(occurredAt).toISOString() } : {}),
                 reason: sent.note.reason,
                 ...photoChange(sent.note, draft.declaredPhoto),
             },
         });
-        await this.record(draft, entry, (current) => changed(current, sent, entry));
+        const entry = await unlessRefused('entry_withdrawn', changing);
+        if (entry) return this.record(draft, entry, (current) => changed(current, sent, entry));
+
+        const filing = await this.filingOf(target);
+        const code = filing.entry.withdrawn_at ? 'entry_withdrawn' : 'version_conflict';
+        await this.store.update(draft.id, (current) => {
+            const moved = { ...current, residentId: filing.entry.resident_id };
+            const next = filing.entry.withdrawn_at ? null : followed(moved, filing);
+            return next ?? refused(moved, draft, { code, message: refusals[code][1] });
+        });
     }
 
     private async withdraw(draft: Draft, target: Target): Promise<void> {
         const sent = { params: { id: target.id }, body: { reason: draft.withdrawReason ?? '' } };
-        const entry = await unlessRefused('entry_withdrawn', this.ports.api.call(diaryEndpoints.withdraw, sent));
-        await this.record(draft, entry, () => null);
+        const answer = await unlessRefused('entry_withdrawn', this.ports.api.call(diaryEndpoints.withdraw, sent));
+        const entry = answer && !answer.refiled_to ? answer : (await this.filingOf(target)).entry;
+        await this.record(draft, entry, (current) =>
+            entry.withdrawn_at ? null : { ...current, residentId: entry.resident_id, target: targetOf(entry) },
+        );
     }
 
     private async settlePhoto(draft: Draft, target: Target, key: string | null): Promise<void> {
@@ -204,8 +235,8 @@ export class DraftSender {
         await this.store.update(draft.id, (current) => refused(current, draft, refusal));
     }
 
-    private async record(draft: Draft, entry: Entry | null, change: (current: Draft) => Draft | null): Promise<void> {
-        if (entry) this.onDelivered(entry, draft);
+    private async record(draft: Draft, entry: Entry, change: (current: Draft) => Draft | null): Promise<void> {
+        this.onDelivered(entry, draft);
         await this.store.update(draft.id, change);
     }
 }

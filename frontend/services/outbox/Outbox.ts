@@ -174,14 +174,17 @@ export class Outbox {
         const draft = stored ?? presumedDelivered(seen);
         // An untouched photo may have been delivered since the editor opened.
         const next = revised(draft, { ...note, photo: samePhoto(note, seen.note) ? draft.note.photo : note.photo });
-        return target && !stored?.attempt ? { ...next, target, attempt: null } : next;
+        return target && !stored?.attempt ? { ...next, residentId, target, attempt: null } : next;
     }
 
     /** A refused draft is replaced in one write, so that its text is never in two places or in none. */
-    private async rewritten({ residentId, draft: seen }: Basis, note: Note): Promise<Draft> {
+    private async rewritten({ residentId, draft: seen, target }: Basis, note: Note): Promise<Draft> {
         const stored = seen && (await this.store.read(seen.id));
         if (stored && stored.revision !== seen?.revision) throw new DraftChangedError(stored);
-        const draft = this.newDraft(residentId, { ...note, reason: null });
+        const draft = {
+            ...this.newDraft(residentId, { ...note, reason: null, occurredAt: null }),
+            insteadOf: target ?? seen?.target,
+        };
         return stored?.refusal ? { ...draft, id: stored.id, revision: stored.revision + 1 } : draft;
     }
 

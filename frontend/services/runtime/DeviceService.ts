@@ -1,6 +1,7 @@
 import { accessEvent, itemEvent, type Envelope } from '@carehome/contract/events';
 import { AppState } from 'react-native';
 import { useConnectionStore } from '../../store/connectionStore';
+import { checkAccess, startAccessWatch } from '../account/AccessWatch';
 import { accounts } from '../account/AccountService';
 import { checkIdle, startIdleLock } from '../account/IdleLock';
 import { connection } from '../api/ConnectionService';
@@ -43,6 +44,7 @@ export function startDevice(): () => void {
         if (state !== 'active') return;
         connection.check();
         socket.wake();
+        checkAccess();
     });
     const followAccount = () => socket.use(accounts.active()?.tokens ?? null);
     const stops = [
@@ -61,6 +63,7 @@ export function startDevice(): () => void {
         connection.start(),
         accounts.start(),
         startIdleLock(),
+        startAccessWatch(),
         startBrowserPage(),
     ];
     followAccount();

@@ -9,6 +9,10 @@ export const roomName = (room: string): string => (/^\p{L}{3}/u.test(room) ? roo
 export const residentDetail = ({ room, archived }: Resident): string =>
     [room && roomName(room), archived && i18n.t('residents:archived')].filter(Boolean).join(' · ');
 
+/** "Edith Example (Room 4)" */
+export const residentWithRoom = ({ name, room }: Pick<Resident, 'name' | 'room'>): string =>
+    room ? i18n.t('residents:withRoom', { name, room: roomName(room) }) : name;
+
 /** Matches name and room, and puts archived residents last. */
 export const searchResidents = (residents: readonly Resident[], search: string): Resident[] =>
     searchPeople(residents, search, (resident) => `${resident.name} ${residentDetail(resident)}`).sort(

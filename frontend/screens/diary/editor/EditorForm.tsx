@@ -1,6 +1,5 @@
 import { category, type Category } from '@carehome/contract/entryContent';
 import { limits } from '@carehome/contract/limits';
-import type { Resident } from '@carehome/contract/residents';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef, useState } from 'react';
@@ -20,7 +19,9 @@ import { CATEGORY_LOOK } from '../../../constants/categories';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useMe } from '../../../hooks/useAccount';
 import { useMoment } from '../../../hooks/useClock';
+import { useResident } from '../../../hooks/useResidents';
 import { StorageFullError } from '../../../services/storage/SealedStorage';
+import { narrowingOf, whoReads } from '../../../services/text/ReaderText';
 import { roomName } from '../../../services/text/ResidentText';
 import { space } from '../../../styles/scales';
 import { EditorNotices } from './EditorNotices';
@@ -61,22 +62,20 @@ function EditorFooter({ editor: { form, standing } }: { editor: Editor }) {
     );
 }
 
-export function EditorForm({ opening, resident }: { opening: Opening; resident?: Resident }) {
+export function EditorForm({ opening }: { opening: Opening }) {
     const { t } = useTranslation(['editor', 'diary', 'common']);
     const moment = useMoment();
     const editor = useEditor(opening);
     const { form, standing } = editor;
     const { values } = form;
+    const resident = useResident(standing.residentId);
     const textField = useRef<TextInput>(null);
     // A phone's field grows with its text by itself; a browser's does not.
     const [textHeight, setTextHeight] = useState(0);
 
     const { draft, target } = opening.basis;
     const task = t(target || draft?.target ? 'edit' : draft ? 'change' : 'new');
-    const readers = (values.staffOnly ? [] : (resident?.readers ?? []))
-        .filter((reader) => reader.health_notes || values.category !== 'health_note')
-        .map((reader) => reader.display_name);
-    const named = { count: readers.length, others: readers.slice(0, -1).join(', '), last: readers.at(-1) ?? '' };
+    const readers = whoReads(resident, narrowingOf({ staff_only: values.staffOnly, category: values.category }));
     const categories = category.options.map((value) => ({
         value,
         label: t(`diary:categories.${value}`),
@@ -95,7 +94,7 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
             actions={<LockButton />}
             footer={<EditorFooter editor={editor} />}
         >
-            <EditorNotices editor={editor} restored={opening.restored !== null} />
+            <EditorNotices editor={editor} restored={opening.restored !== null} resident={resident} readers={readers} />
             <ChoiceChips
                 label={t('category')}
                 options={categories}
@@ -120,16 +119,12 @@ export function EditorForm({ opening, resident }: { opening: Opening; resident?:
                 <ToggleRow
                     label={t('staffOnly')}
                     icon={Lock}
-                    detail={readers.length > 0 ? t('readers.family', named) : t('readers.staff')}
+                    detail={values.staffOnly ? readers : t('off', { readers })}
                     value={values.staffOnly}
                     onChange={(value) => form.set('staffOnly', value)}
                 />
-                {!standing.timeIsFixed && (
-                    <EditorTime
-                        value={values.happenedAt}
-                        savedAt={standing.closed ? undefined : draft?.saved.believed}
-                        onChange={(value) => form.set('happenedAt', value)}
-                    />
+                {!standing.timeInDoubt && (
+                    <EditorTime editor={editor} savedAt={standing.closed ? undefined : draft?.saved.believed} />
                 )}
             </RowGroup>
             <LeaveGuard when={editor.cannotKeepTyping} />

@@ -1,3 +1,4 @@
+import type { Resident } from '@carehome/contract/residents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { AppText } from '../../../components/kit/AppText';
 import { Banner } from '../../../components/kit/Banner';
 import { Card } from '../../../components/kit/Card';
 import { wordingOf, type TypedNote } from '../../../services/outbox/DraftFormat';
+import { residentWithRoom } from '../../../services/text/ResidentText';
 import { space } from '../../../styles/scales';
 import { DiaryBadges } from '../DiaryBadges';
 import { DiscardDialog } from '../unsent/DiscardDialog';
@@ -22,11 +24,19 @@ function EditorVersion({ title, note }: { title: string; note: TypedNote }) {
     );
 }
 
-export function EditorNotices({ editor, restored }: { editor: Editor; restored: boolean }) {
+interface Props {
+    editor: Editor;
+    restored: boolean;
+    resident?: Resident;
+    /** Who will read the note as it stands in the editor. */
+    readers: string;
+}
+
+export function EditorNotices({ editor, restored, resident, readers }: Props) {
     const { t } = useTranslation('editor');
     const [offered, setOffered] = useState(restored);
     const [discarding, setDiscarding] = useState(false);
-    const { closed, theirs } = editor.standing;
+    const { closed, moved, theirs } = editor.standing;
 
     async function discard() {
         await editor.discardTyped();
@@ -43,10 +53,13 @@ export function EditorNotices({ editor, restored }: { editor: Editor; restored: 
                 />
             )}
             {discarding && <DiscardDialog what="typed" onConfirm={discard} onClose={() => setDiscarding(false)} />}
+            {moved && resident && (
+                <Banner tone="caution" message={t('moved', { name: residentWithRoom(resident), readers })} />
+            )}
             {closed && <Banner tone="caution" message={t(`closed.${closed}`)} />}
             {theirs && (
                 <>
-                    <Banner tone="caution" title={t('conflict.title')} message={t('conflict.message')} />
+                    <Banner tone="caution" title={t('conflict.title')} message={t('conflict.message', { readers })} />
                     <View style={styles.versions}>
                         <EditorVersion title={t('conflict.theirs')} note={theirs} />
                         <EditorVersion title={t('conflict.mine')} note={editor.form.values} />

@@ -8,6 +8,7 @@ import { Screen } from '../../../components/kit/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../../components/kit/ScreenState';
 import { useAccount, useMe } from '../../../hooks/useAccount';
 import { useEntry } from '../../../hooks/useDiary';
+import { useQuiet } from '../../../hooks/useNotifications';
 import { useOutbox } from '../../../hooks/useOutbox';
 import { useResidents } from '../../../hooks/useResidents';
 import { EditorForm } from './EditorForm';
@@ -27,10 +28,10 @@ function OpenedEditor({ address, entry }: { address: EditorAddress; entry?: Entr
     const { drafts, typed } = useOutbox();
     const { residents, isPending } = useResidents();
     const [opening] = useState(() => openingOf(address, { drafts, typed }, entry));
-    const resident = residents.find(({ id }) => id === opening?.basis.residentId);
-    const hasNobodyToWriteAbout = !resident && !opening?.basis.draft && !opening?.restored;
+    const listed = residents.some(({ id }) => id === opening?.basis.residentId);
+    const hasNobodyToWriteAbout = !listed && !opening?.basis.draft && !opening?.restored;
     if (!opening || hasNobodyToWriteAbout) return <EditorPlaceholder loading={isPending} />;
-    return <EditorForm opening={opening} resident={resident} />;
+    return <EditorForm opening={opening} />;
 }
 
 function EntryEditor({ address, id }: { address: EditorAddress; id: string }) {
@@ -47,6 +48,7 @@ function EntryEditor({ address, id }: { address: EditorAddress; id: string }) {
 export function EditorScreen() {
     const address = useLocalSearchParams<EditorAddress>();
     const { loaded } = useOutbox();
+    useQuiet();
     if (!loaded) return <EditorPlaceholder loading />;
     const key = JSON.stringify(address);
     if (address.entry) return <EntryEditor key={key} address={address} id={address.entry} />;

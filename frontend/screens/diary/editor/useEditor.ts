@@ -1,11 +1,11 @@
 import { entryText, reason } from '@carehome/contract/diary';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import * as z from 'zod';
 import { useForm } from '../../../hooks/useForm';
 import { useOutbox } from '../../../hooks/useOutbox';
 import { noteFormat, type TypedNote } from '../../../services/outbox/DraftFormat';
-import { samePhoto, sameWording } from '../../../services/outbox/DraftRules';
+import { rebased, samePhoto, sameWording } from '../../../services/outbox/DraftRules';
 import type { PhotoFile } from '../../../services/outbox/OutboxPorts';
 import { inBackground } from '../../../services/runtime/Background';
 import { goBack } from '../../../services/runtime/Navigation';
@@ -48,11 +48,25 @@ export function useEditor({ slot, basis, original, restored }: Opening) {
         },
     });
 
-    const note = form.values;
+    // What she has not touched follows the others' changes, so that saving cannot undo them.
+    const { latest, before } = standing;
+    const taken = useRef<TypedNote>(undefined);
+    const take = useEffectEvent((theirs: TypedNote) => {
+        const from = taken.current ?? before;
+        taken.current = theirs;
+        if (from) void form.setValues((values) => rebased(values, from, theirs));
+    });
+    useLayoutEffect(() => {
+        if (latest) take(latest);
+    }, [latest]);
+
+    const { values } = form;
     const writing = useMemo(() => {
+        // Only her own changes are kept with the version that they started from.
+        const note = latest && before ? rebased(values, latest, before) : values;
         const blank = note.text.trim() === '' && note.photo.kind !== 'local';
         return blank || isUntouched(note, original) ? null : { slot, basis, note, file };
-    }, [slot, basis, original, note, file]);
+    }, [slot, basis, original, values, latest, before, file]);
     const typing = useEditorTyping(outbox, slot, writing);
 
     useEffect(() => {
@@ -78,7 +92,7 @@ export function useEditor({ slot, basis, original, restored }: Opening) {
         },
         async discardTyped() {
             setFile(await outbox.readPhoto(original));
-            form.resetForm({ values: valuesOf(original) });
+            form.resetForm({ values: valuesOf(latest && before ? rebased(original, before, latest) : original) });
         },
     };
 }
