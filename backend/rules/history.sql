@@ -18,8 +18,7 @@ from diary_entries wanted cross join lateral (
         shown.version,
         coalesce(made.ended_as, 'written') as change,
         changed_by,
-        (select app.name_at(m, changed_at) from members m where id = changed_by) as changed_by_name,
-        (select app.name_since(m, changed_at) from members m where id = changed_by) as changed_by_name_now,
+        changer.*,
         changed_at,
         made.reason,
         case when made.ended_as = 'refiled' then (
@@ -47,7 +46,12 @@ from diary_entries wanted cross join lateral (
         select coalesce(made.ended_by, (e).author_id) as changed_by, coalesce(made.ended_at, (e).created_at) as changed_at,
             -- A withdrawal shows what it took away.
             coalesce(shown.said, to_jsonb(made)) as content
+        offset 0
     ) change
+    cross join lateral (
+        select app.name_at(m, changed_at) as changed_by_name, app.name_since(m, changed_at) as changed_by_name_now
+        from members m where id = changed_by offset 0
+    ) changer
     cross join app.content_of(content) fields
 ) history
 where (select app.is_staff());

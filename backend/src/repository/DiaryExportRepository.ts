@@ -8,21 +8,21 @@ import { DIARY, endOfDay, entryColumns } from './DiaryRepository';
 import { isVisible, readOne, readPage } from './Queries';
 
 type ExportHeading = Pick<DiaryExport, 'facility' | 'resident' | 'exported_at' | 'exported_by'>;
-export type ExportPart = 'entries' | 'earlier_entries';
 
 const exportedColumns = raw(exportedEntry.omit({ versions: true, comments: true }).keyof().options.join());
 const versionColumns = raw(entryVersion.keyof().options.join());
 
-function belongsTo(part: ExportPart, { from, to }: ExportQuery) {
-    const start = sql`(select ${from}::text::timestamp at time zone time_zone from facilities)`;
-    const within = (column: string) => sql`${raw(column)} >= ${start} and ${raw(column)} < ${endOfDay(to)}`;
-    if (part === 'entries') return within('occurred_at');
-    // Family read no versions, and know of a change only what the entry itself tells.
-    return sql`occurred_at < ${start} and (
-        ${join(['created_at', 'edited_at', 'withdrawn_at'].map(within), ' or ')}
-        or version > 1 and exists (select from diary_versions where entry_id = diary_entries.id and ${within('ended_at')} offset 0)
-        or id = any (array(select target_id from comments where not hidden and ${within('created_at')})))`;
+const within = (column: string) => sql`${raw(column)} >= start and ${raw(column)} < "end"`;
+
+/** What an export of some days holds. */
+interface ExportScope {
+    period: { start: string; end: string };
+    count: number;
+    /** Entries from before the period that arrived, changed or got a comment within it. */
+    earlier: string[];
 }
+
+export type ExportPart = ExportScope['period'] | ExportScope['earlier'];
 
 export const readExportHeading = (db: Queryable, residentId: string) =>
     readOne<ExportHeading>(
@@ -39,12 +39,24 @@ export const readExportHeading = (db: Queryable, residentId: string) =>
             from residents where id = ${residentId}`,
     );
 
-export async function countExportedEntries(db: Queryable, residentId: string, query: ExportQuery): Promise<number> {
-    const select = sql`
-        select count(*) from ${DIARY}
-        where resident_id = ${residentId} and (${belongsTo('entries', query)} or ${belongsTo('earlier_entries', query)})`;
-    return (await readOne<{ count: number }>(db, select)).count;
-}
+/** Family read no versions, and know of a change only what the entry itself tells. */
+export const readExportScope = (db: Queryable, residentId: string, { from, to }: ExportQuery) =>
+    readOne<ExportScope>(
+        db,
+        sql`
+            with period as materialized (
+                select ${from}::text::timestamp at time zone time_zone as start, ${endOfDay(to)} as "end" from facilities
+            )
+            select row_to_json(period) as period,
+                (select count(*) from ${DIARY} where resident_id = ${residentId} and ${within('occurred_at')}) as count,
+                array(
+                    select id from ${DIARY} where resident_id = ${residentId} and occurred_at < start and (
+                        ${join(['created_at', 'edited_at', 'withdrawn_at'].map(within), ' or ')}
+                        or version > 1 and exists (select from diary_versions where entry_id = diary_entries.id and ${within('ended_at')} offset 0)
+                        or id in (select target_id from comments, period where not hidden and ${within('created_at')}))
+                ) as earlier
+            from period`,
+    );
 
 /** Each statement on the answer is checked as the admin's, and then reads under this member's policies. */
 export const readingAs = (admin: Db, memberId: string, residentId: string): Queryable => ({
@@ -59,13 +71,7 @@ export const readingAs = (admin: Db, memberId: string, residentId: string): Quer
  * Nothing here looks at the asker's role: the policies empty the versions, and hide entries and comments. A comment that
  * moderation hid is left out even for an admin, whose printout may be handed on.
  */
-export const listExportedEntries = (
-    db: Queryable,
-    residentId: string,
-    part: ExportPart,
-    query: ExportQuery,
-    page: PageQuery,
-) =>
+export const listExportedEntries = (db: Queryable, residentId: string, part: ExportPart, page: PageQuery) =>
     readPage<ExportedEntry>(db, page, {
         select: sql`
             select ${exportedColumns},
@@ -78,7 +84,7 @@ export const listExportedEntries = (
                     from (select ${commentColumns} from comments where target_id = entry.id and not hidden) made
                 ) as comments
             from (
-                select ${entryColumns} from ${DIARY} where resident_id = ${residentId} and ${belongsTo(part, query)}
+                select ${entryColumns} from ${DIARY} where resident_id = ${residentId} and ${Array.isArray(part) ? sql`id = any (${part}::uuid[])` : sql`occurred_at >= ${part.start} and occurred_at < ${part.end}`}
             ) entry`,
         order: ['occurred_at', 'id'],
         direction: 'asc',

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { actingAs } from './TestServer';
 
 /**
  * Holds one property against the database itself, with no help from the model: the readers of a text grow only through a
@@ -31,15 +32,23 @@ export class AudienceWatch {
         return (member) => member.id === id;
     }
 
+    /** What each member reads in plain SQL. It is one transaction, whose settings carry the rows to its last statement. */
+    async read() {
+        const keep = `select set_config($1, coalesce(json_agg(readable), '[]')::text, true) from (
+            select text, resident_id, id from app.diary where text is not null
+            union all select c.text, resident_id, null from comments c join app.diary e on e.id = target_id) readable`;
+        const names = this.family.map((_, index) => `watch.member${index}`);
+        const kept = await this.server.transaction([
+            ...this.family.flatMap((member, index) => [actingAs(member), [keep, [names[index]]], ['reset role']]),
+            ['select current_setting(name)::json as rows from unnest($1::text[]) name', [names]],
+        ]);
+        return this.family.map((member, index) => [member, kept[index].rows]);
+    }
+
     async check(step, names = () => false) {
         const before = this.readable;
         this.readable = new Set();
-        for (const member of this.family) {
-            const rows = await this.server.sqlAs(
-                member,
-                `select text, resident_id, id from app.diary where text is not null
-                union all select c.text, resident_id, null from comments c join app.diary e on e.id = target_id`,
-            );
+        for (const [member, rows] of await this.read()) {
             for (const { text, resident_id, id } of rows.filter((row) => this.told.has(row.text))) {
                 const key = `${member.id} ${resident_id} ${text}`;
                 this.readable.add(key);

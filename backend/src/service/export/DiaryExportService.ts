@@ -7,10 +7,10 @@ import {
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Db, Queryable } from '../../config/database/Database';
 import {
-    countExportedEntries,
     listExportedEntries,
     logExport,
     readExportHeading,
+    readExportScope,
     readingAs,
     type ExportPart,
 } from '../../repository/DiaryExportRepository';
@@ -22,14 +22,12 @@ import type { DiaryPdfTask } from './DiaryPdfWorker';
 /** The embedded database blocks the event loop while it answers, so entries are read a few at a time. */
 const ENTRIES_PER_QUERY = 200;
 
-async function readEntries(db: Queryable, residentId: string, part: ExportPart, query: ExportQuery) {
+async function readEntries(db: Queryable, residentId: string, part: ExportPart) {
     // An entry whose time is corrected meanwhile may come on two pages.
     const entries = new Map<string, ExportedEntry>();
     let cursor: string | undefined;
     do {
-        const page = (
-            await listExportedEntries(db, residentId, part, query, { cursor, limit: ENTRIES_PER_QUERY })
-        ).parse();
+        const page = (await listExportedEntries(db, residentId, part, { cursor, limit: ENTRIES_PER_QUERY })).parse();
         for (const entry of page.items) {
             entries.delete(entry.id);
             entries.set(entry.id, entry);
@@ -43,16 +41,16 @@ async function readEntries(db: Queryable, residentId: string, part: ExportPart, 
 async function collect(db: Db, residentId: string, query: ExportQuery): Promise<DiaryExport> {
     const heading = await readExportHeading(db, residentId);
     const reader = query.as_member ? readingAs(db, query.as_member, residentId) : db;
-    if ((await countExportedEntries(reader, residentId, query)) > MAX_EXPORTED_ENTRIES)
-        throw new Refusal('export_too_large');
+    const { period, count, earlier } = await readExportScope(reader, residentId, query);
+    if (count + earlier.length > MAX_EXPORTED_ENTRIES) throw new Refusal('export_too_large');
     return {
         format_version: 1,
         ...heading,
         exported_for: query.as_member ? (await readExportHeading(reader, residentId)).exported_by : null,
         from: query.from,
         to: query.to,
-        entries: await readEntries(reader, residentId, 'entries', query),
-        earlier_entries: await readEntries(reader, residentId, 'earlier_entries', query),
+        entries: await readEntries(reader, residentId, period),
+        earlier_entries: earlier.length > 0 ? await readEntries(reader, residentId, earlier) : [],
     };
 }
 
