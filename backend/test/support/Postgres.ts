@@ -1,10 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { once } from 'node:events';
+import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { freePort } from './waiting';
+import { freePort, waitFor } from './waiting';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -76,4 +77,34 @@ export async function createDatabase(superuserUrl) {
         [`create database ${name} owner ${name}`],
     ]);
     return Object.assign(new URL(superuserUrl), { username: name, pathname: name }).href;
+}
+
+/** A PgBouncer in session mode, with its default settings, in front of a database. `url` leads through it. */
+export async function startPgBouncer(databaseUrl) {
+    const { hostname, port: databasePort, username } = new URL(databaseUrl);
+    const folder = mkdtempSync(join(tmpdir(), 'carehome-pgbouncer-'));
+    chmodSync(folder, 0o755);
+    const port = await freePort();
+    writeFileSync(join(folder, 'users'), `"${username}" ""`);
+    writeFileSync(
+        join(folder, 'pgbouncer.ini'),
+        `[databases]\n* = host=${hostname} port=${databasePort}\n[pgbouncer]\npool_mode = session\nunix_socket_dir =\n` +
+            `listen_addr = 127.0.0.1\nlisten_port = ${port}\nauth_type = trust\nauth_file = ${folder}/users\n`,
+    );
+    // It too refuses to run as root.
+    const pooler = spawn('pgbouncer', [...(process.getuid() === 0 ? ['-u', 'postgres'] : []), 'pgbouncer.ini'], {
+        cwd: folder,
+        env: { PATH: `${process.env.PATH}:/usr/sbin` },
+        stdio: 'ignore',
+    });
+    await once(pooler, 'spawn');
+    const url = Object.assign(new URL(databaseUrl), { port }).href;
+    await waitFor(() => runStatements(url, [['select']]).catch(() => false), 'PgBouncer to start');
+    return {
+        url,
+        stop() {
+            pooler.kill('SIGKILL');
+            rmSync(folder, { recursive: true });
+        },
+    };
 }
