@@ -14,7 +14,9 @@ export const commonRefusals = {
     too_large: [413, 'This is too large.'],
     too_many_tries: [429, 'Too many tries. Wait a little and try again.'],
     server_error: [500, 'Something went wrong on the server.'],
+    database_damaged: [500, 'Part of the server’s database is damaged. Tell the home’s admin.'],
     unavailable: [503, 'The server cannot reach its database. Try again shortly.'],
+    storage_full: [507, 'The server has no room left, so it cannot take this for now. Tell the home’s admin.'],
 } as const satisfies Refusals;
 
 /** `fields` maps each refused field's name to what is wrong with it. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { closeSync, existsSync, fsyncSync, openSync, readFileSync } from 'node:fs';
+import { closeSync, existsSync, fsyncSync, openSync, readdirSync, readFileSync } from 'node:fs';
 import { access, chmod, constants, link, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import type { Settings } from './Settings';
 import { StartError } from './StartError';
 
@@ -16,12 +16,21 @@ export function syncToDisk(path: string): void {
     closeSync(descriptor);
 }
 
+export function syncTree(folder: string): void {
+    for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) syncToDisk(join(folder, name));
+    [folder, dirname(folder)].forEach(syncToDisk);
+}
+
+/** It is there from a restore's first step to its last. */
+export const restoringFolder = (dataDir: string) => join(dataDir, 'restoring');
+
 async function prepareFolder(setting: string, folder: string) {
     try {
         await mkdir(folder, { recursive: true, mode: OWNER_FOLDER });
         await chmod(folder, OWNER_FOLDER);
         await access(folder, constants.W_OK);
     } catch (error) {
+        if (codeOf(error) === 'ENOSPC') throw error;
         throw new StartError(`${setting} must be a folder that this user owns, but ${folder} gives ${codeOf(error)}.`);
     }
 }

@@ -8,7 +8,7 @@ export type { Logger };
 const SAFE_FIELDS = ['code', 'syscall', 'statusCode', 'responseCode', 'routine', 'table', 'column', 'constraint'];
 
 /** SQLSTATE classes whose messages are about the connection, the schema or the server, never about a row. */
-const SAFE_SQL_STATE = /^(08|28|3D|40|42|53|57)/;
+const SAFE_SQL_STATE = /^(08|28|3D|40|42|53|57|58|XX001)/;
 
 const withoutPrivateParts = (text: string) =>
     text
@@ -40,8 +40,11 @@ function describeError(error: unknown, depth = 0): Record<string, unknown> {
     };
 }
 
+/** The log may be a file on a disk that is full, which must not end the server. Its lines wait for room. */
+const standardError = () => destination({ fd: 2, sync: true }).on('error', () => undefined);
+
 /** Writes to standard error, which leaves standard output to what a command prints for people and scripts. */
-export function createLogger(stream: DestinationStream = destination({ fd: 2, sync: true })): Logger {
+export function createLogger(stream: DestinationStream = standardError()): Logger {
     return pino(
         {
             base: undefined,

@@ -73,7 +73,7 @@ function withCheck(inner: Db) {
     return { db, check: async () => void (passed || (await identify(db))) };
 }
 
-export function createRoute(app: FastifyInstance, { database, tokens }: Core): Route {
+export function createRoute(app: FastifyInstance, { database, disk, tokens }: Core): Route {
     app.decorateRequest('caller', null);
     app.setValidatorCompiler<NonNullable<Endpoint['body']>>(({ schema, httpPart }) => (input) => {
         const result = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {}));
@@ -86,6 +86,7 @@ export function createRoute(app: FastifyInstance, { database, tokens }: Core): R
 
     return (endpoint, handler, options) => {
         const { method, path, access, status } = endpoint;
+        const creates = status === 201;
         app.route({
             method,
             url: API_PREFIX + path,
@@ -97,6 +98,7 @@ export function createRoute(app: FastifyInstance, { database, tokens }: Core): R
             },
             // Whatever else is wrong with a request, an ended session or a lesser role is the refusal to give.
             async errorHandler(error, request) {
+                disk.noteFailure(error);
                 if (error instanceof Refusal || error.statusCode) await request.caller?.check();
                 throw error;
             },
@@ -105,8 +107,10 @@ export function createRoute(app: FastifyInstance, { database, tokens }: Core): R
                 const call = { params, query, body, request, reply, actor: caller?.actor, db: caller?.db };
                 // A write is checked before it can have any effect. A read has none but its answer.
                 if (method !== 'GET' && !options?.statementsOnly) await caller?.check();
+                if (creates && disk.isDownToReserve()) throw new Refusal('storage_full');
                 const answer = await handler(call as unknown as Parameters<typeof handler>[0]);
                 await caller?.check();
+                if (creates) disk.noteSuccess();
                 if (status) reply.code(status);
                 if (!(answer instanceof JsonText)) return answer;
                 reply.type('application/json; charset=utf-8');

@@ -1,4 +1,5 @@
 import { isErrorCode, refusals, type ErrorCode } from '@carehome/contract/refusals';
+import { isOutOfRoom } from '../config/DiskRoom';
 import { Refusal } from './Refusal';
 
 const RAISED_BY_US = 'CH001';
@@ -34,6 +35,9 @@ export function refusalOf(error: unknown): Refusal | undefined {
     if (code === '23503') return named('not_found');
     // A value that its column's type cannot hold.
     if (/^22...$/.test(code)) return named('bad_input');
+    if (isOutOfRoom(error)) return named('storage_full');
+    // A page that fails its checksum, or a broken index.
+    if (/^XX00[12]$/.test(code)) return named('database_damaged');
     if (/^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET)$/.test(code)) return named('unavailable');
     return undefined;
 }

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Transaction } from '../config/database/Database';
+import type { Db, Transaction } from '../config/database/Database';
+import { isOutOfRoom } from '../config/DiskRoom';
 import { MIGRATIONS_DIR, RULES_DIR } from '../config/Installation';
 import { StartError } from '../config/StartError';
 import { MAILED_TYPES_RULE } from '../repository/system/NotificationQueueRepository';
@@ -50,4 +51,23 @@ export async function upgradeDatabase(db: Transaction): Promise<void> {
     await applyMigrations(db, pending);
     await recordChecksums(db, known);
     await applyRules(db, rules, rulesChecksum);
+}
+
+/** `ifEmpty` may refuse. It runs under the upgrade's lock, so a second server's first start cannot mislead it. */
+export async function upgradeAtStart(system: Db, ifEmpty: () => void): Promise<void> {
+    try {
+        await system.transaction(async (db) => {
+            await beginUpgrade(db);
+            if ((await appliedMigrations(db)).length === 0) ifEmpty();
+            await upgradeDatabase(db);
+        });
+    } catch (error) {
+        if (!(error instanceof Error && 'severity' in error)) throw error;
+        const advice = isOutOfRoom(error)
+            ? 'Its disk is full. Free some space and start again.'
+            : 'Put that right, or go back to the release before.';
+        throw new StartError(
+            `The database could not be brought up to this release, and is unchanged: ${error.message.replaceAll('\n', ' ')}. ${advice}`,
+        );
+    }
 }

@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import { expect, test, vi } from 'vitest';
+import { DatabaseDisk } from '../../src/config/DiskRoom';
 import { answerError } from '../../src/controller/ErrorHandler';
 import { createRoute } from '../../src/controller/Route';
 import { Refusal } from '../../src/security/Refusal';
@@ -8,7 +9,11 @@ import { Refusal } from '../../src/security/Refusal';
 async function call(method, handler, { admin = false } = {}) {
     const query = vi.fn(async () => (admin ? [{ item: {} }] : Promise.reject(new Refusal('not_allowed'))));
     const app = Fastify().setErrorHandler(answerError);
-    const route = createRoute(app, { tokens: { readAccess: async () => ({}) }, database: { as: () => ({ query }) } });
+    const route = createRoute(app, {
+        disk: new DatabaseDisk({}),
+        tokens: { readAccess: async () => ({}) },
+        database: { as: () => ({ query }) },
+    });
     route({ method, path: '/secret', summary: '', access: 'admin' }, handler);
     const { statusCode } = await app.inject({ method, url: '/api/secret' });
     return { status: statusCode, statements: query.mock.calls.length };

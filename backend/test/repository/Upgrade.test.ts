@@ -21,7 +21,7 @@ test('an edited migration and a failing upgrade stop the start, and a plain rest
     const edited = nextRelease({ 'migrations/003_diary.sql': ['between 1 and 2000', 'between 1 and 3000'] });
     await expect(server.restart(edited)).rejects.toThrow('003_diary.sql has changed');
     const failing = nextRelease({ 'migrations/999_next.sql': 'delete from sessions', 'rules/zz.sql': 'select 1 / 0' });
-    await expect(server.restart(failing)).rejects.toThrow('division by zero');
+    await expect(server.restart(failing)).rejects.toThrow(/database…\n.*is unchanged: division by zero.*\n$/);
 
     await server.restart(COMMAND);
     expect(await rulesInForce()).toEqual(before);
