@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { limits } from './limits';
 import { countCharacters } from './text';
+import { currentZoneName } from './timeZones';
 
 export const id = z.guid('This is not a valid id.').toLowerCase();
 export const byId = z.object({ id });
@@ -85,8 +86,8 @@ export const timeZone = z
     .transform((zone, context) => {
         try {
             const known = new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone;
-            // PostgreSQL reads a bare offset with the opposite sign.
-            if (/^[a-z]/i.test(known)) return known;
+            // PostgreSQL reads a bare offset with the opposite sign, and has no SystemV zones.
+            if (/^(?!SystemV)[a-z]/i.test(known)) return currentZoneName(known);
         } catch (error) {
             if (!(error instanceof RangeError)) throw error;
         }

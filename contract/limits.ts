@@ -18,6 +18,9 @@ export const limits = {
     photoEdge: 2048,
     videoBytes: 200 * MEGABYTE,
     videoSeconds: 180,
+    /** For each member, in any 24 hours. */
+    uploadBytesPerDay: 2048 * MEGABYTE,
+    uploadsPerDay: 1000,
     bodyBytes: 256 * 1024,
     jsonDepth: 8,
     socketMessageBytes: 64 * 1024,

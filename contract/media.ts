@@ -29,7 +29,10 @@ export const mediaRefusals = {
     already_confirmed: [409, 'This file is confirmed, so it cannot be replaced.'],
     photo_not_ready: [409, 'This photo is not one that you uploaded for this purpose and confirmed.'],
     range_not_satisfiable: [416, 'The file has no such range of bytes.'],
-    storage_full: [507, 'The server has no room for this file. Tell the home, and try again later.'],
+    upload_limit: [
+        429,
+        'You have reached the limit of 2 GB, or 1,000 photos and videos, in 24 hours. This one can be sent later.',
+    ],
 } as const satisfies Refusals;
 
 export const LINK_SECONDS = 15 * 60;

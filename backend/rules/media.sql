@@ -24,6 +24,18 @@ end $$;
 create trigger check_upload before insert or update on media
     for each row when (current_user = 'carehome_member') execute function internal.check_upload();
 
+-- The daily limit, as in contract/limits.ts. A row counts once however often it is tried, and not once it is deleted.
+create function internal.check_allowance() returns trigger language plpgsql security definer as $$
+begin
+    perform pg_advisory_xact_lock(hashtext('uploads'), hashtext(new.uploader_id::text));
+    -- What a wrong clock has dated in the future would otherwise count until then.
+    perform app.refuse_if('upload_limit', count(*) > 1000 or sum(size) > 2048::bigint * 1024 * 1024) from media
+    where uploader_id = new.uploader_id and started_at between now() - interval '24 hours' and now() + interval '1 hour';
+    return null;
+end $$;
+create trigger check_allowance after insert or update of size, started_at on media
+    for each row when (current_user = 'carehome_member') execute function internal.check_allowance();
+
 -- Before a file is hung on something. Null stands for no file.
 create function app.check_attachment(attaching uuid, wanted media_purpose) returns void language plpgsql as $$
 begin

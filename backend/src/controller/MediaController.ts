@@ -13,6 +13,7 @@ import { Refusal } from '../security/Refusal';
 import { MediaService } from '../service/media/MediaService';
 import { MediaStore } from '../service/media/MediaStore';
 import { removeQueuedFiles, sweepAbandonedUploads } from '../service/media/MediaSweeper';
+import { StoredVideos } from '../service/media/video/StoredVideos';
 import { API_PREFIX, done, type Wiring } from './Route';
 
 type Upload = Received<typeof mediaEndpoints.sendFile>;
@@ -58,6 +59,7 @@ export async function wireMedia({ route, app, core, jobs }: Wiring): Promise<voi
     const store = new MediaStore(core.settings.mediaDir);
     const signer = new MediaSigner(core.signer, core.settings.publicUrl);
     const media = new MediaService(core, store);
+    const storedVideos = new StoredVideos(core, store);
 
     /** A link whose session has ended is a dead link; the call for a fresh one is what signs the app out. */
     const throughLink = <T>(use: LinkUse, key: string, token: string, work: (db: Queryable) => Promise<T>) =>
@@ -90,11 +92,13 @@ export async function wireMedia({ route, app, core, jobs }: Wiring): Promise<voi
     });
     route(mediaEndpoints.fetchFile, async ({ params: { key, rendition }, query, reply }) => {
         const file = await throughLink(rendition, key, query.token, (db) => requireReadyFile(db, key));
+        if (file.purpose === 'video') await storedVideos.ensureClean(key);
         return streamFile(reply, store.root, store.pathOf(key, rendition), file.content_type);
     });
     route(mediaEndpoints.readable, async ({ db, body }) => ({ keys: await readableKeys(db, body.keys) }));
 
     jobs.add({ name: 'remove-files', everySeconds: 10, run: () => removeQueuedFiles(core) });
     jobs.add({ name: 'sweep-uploads', everySeconds: 3600, run: () => sweepAbandonedUploads(core) });
-    app.addHook('onClose', () => media.close());
+    jobs.add({ name: 'clean-videos', everySeconds: 3600, run: () => storedVideos.cleanAll() });
+    app.addHook('onClose', () => Promise.all([media.close(), storedVideos.close()]));
 }

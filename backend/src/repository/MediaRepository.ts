@@ -22,7 +22,7 @@ export interface FileFacts {
 const mediaColumns = sql`key, purpose, resident_id, size, status, uploader_id = app.member_id() as own`;
 
 /** The same `client_id` again gives the same row, set back to uploading unless it is ready. */
-export async function openUpload(db: Queryable, upload: NewUpload): Promise<Media> {
+export async function openUpload(db: Queryable, upload: NewUpload): Promise<Media & { resized?: boolean }> {
     const { purpose, size, resident_id = null, caption } = upload;
     const media = await createOnce<Media>(db, {
         table: 'media',
@@ -42,7 +42,7 @@ export async function openUpload(db: Queryable, upload: NewUpload): Promise<Medi
     await db.query(sql`
         update media set status = 'uploading', size = ${size}, started_at = now()
         where key = ${media.key} and status <> 'ready'`);
-    return { ...media, size, status: 'uploading' };
+    return { ...media, size, status: 'uploading', resized: size !== media.size };
 }
 
 export const readMedia = (db: Queryable, key: string) =>

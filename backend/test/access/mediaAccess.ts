@@ -82,6 +82,7 @@ export const tables = {
         }),
     },
     media_removals: 'owner only',
+    tagged_videos: 'owner only',
     photos: itemTable('photos', addPhoto, { [`update photos set caption = 'Rewritten'`]: [] }),
     video_messages: itemTable('video_messages', addVideo, {
         'update video_messages set seen_by = seen_by || app.member_id()': READERS.filter((name) => name !== 'employee'),

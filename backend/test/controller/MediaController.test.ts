@@ -190,6 +190,16 @@ describe('uploading', () => {
         expect(filesOf(server, started.media_key)).toEqual([]);
     });
 
+    test('one address takes only a few PUTs at once, so that they cannot pass the daily limit by', async () => {
+        const started = await startUpload(home.employee, jpeg);
+        const stalled = [];
+        while (stalled.length < 4) stalled.push(await stalledPut(started, jpeg));
+        expect(await home.employee.put(started.upload_url, jpeg)).toMatchObject(refusal(429, 'too_many_tries'));
+
+        for (const put of stalled) put.destroy();
+        await expect.poll(async () => (await home.employee.put(started.upload_url, jpeg)).status).toBe(200);
+    });
+
     test('a confirmed file cannot be overwritten, not even by a PUT that began before', async () => {
         const video = await videoFile();
         const other = Buffer.alloc(video.length);

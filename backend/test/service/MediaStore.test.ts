@@ -1,10 +1,10 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { statfs } from 'node:fs/promises';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statfsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { markFailed, markReady, openUpload } from '../../src/repository/MediaRepository';
+import { refusalOf } from '../../src/security/DatabaseRefusals';
 import { MediaService } from '../../src/service/media/MediaService';
 import { MediaStore } from '../../src/service/media/MediaStore';
 import { jpegFile } from '../support/MediaFiles';
@@ -13,12 +13,12 @@ const key = crypto.randomUUID();
 const jpeg = await jpegFile();
 
 // Filling a real disk takes a mount of its own, so here the system's answers are stood in for.
-vi.mock('node:fs/promises', async (original) => ({ ...(await original()), statfs: vi.fn() }));
+vi.mock('node:fs', async (original) => ({ ...(await original()), statfsSync: vi.fn() }));
 vi.mock('../../src/repository/system/MediaSweepRepository');
 vi.mock('../../src/repository/MediaRepository', () => ({
     readMedia: async () => ({ key, purpose: 'photo', size: jpeg.length, status: 'uploading', own: true }),
     findReadyFile: vi.fn(),
-    openUpload: vi.fn(),
+    openUpload: vi.fn(async () => ({ key })),
     markFailed: vi.fn(),
     markReady: vi.fn(),
 }));
@@ -26,6 +26,7 @@ vi.mock('../../src/repository/MediaRepository', () => ({
 let store, service;
 beforeEach(() => {
     vi.clearAllMocks();
+    statfsSync.mockReturnValue({ bsize: MEGABYTE, blocks: 100_000, bavail: 600 });
     store = new MediaStore(mkdtempSync(join(tmpdir(), 'carehome-store-')));
     service = new MediaService({ database: {} }, store);
 });
@@ -39,7 +40,6 @@ const diskFull = () => Object.assign(new Error('no space left on device'), { cod
 const files = () => readdirSync(store.root, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
 
 test('an upload that would take the database’s last room is refused before it has a record', async () => {
-    statfs.mockResolvedValue({ bsize: MEGABYTE, blocks: 100_000, bavail: 600 });
     await expect(service.start({}, { purpose: 'video', size: 150 * MEGABYTE })).rejects.toMatchObject({
         status: 507,
         code: 'storage_full',
@@ -55,7 +55,9 @@ test('a disk that fills during the PUT fails the upload and keeps none of it', a
         yield jpeg.subarray(0, 10);
         throw diskFull();
     }
-    await expect(service.receive({}, key, Readable.from(failing()))).rejects.toMatchObject({ code: 'storage_full' });
+    expect(await service.receive({}, key, Readable.from(failing())).catch(refusalOf)).toMatchObject({
+        code: 'storage_full',
+    });
     expect(markFailed).toHaveBeenCalledOnce();
     expect(files()).toEqual([]);
 });
@@ -63,7 +65,7 @@ test('a disk that fills during the PUT fails the upload and keeps none of it', a
 test('a disk that fills during the confirmation never makes the record ready, and a retry does', async () => {
     await service.receive({}, key, Readable.from([jpeg]));
     vi.spyOn(store, 'keep').mockRejectedValueOnce(diskFull());
-    await expect(service.confirm({}, key)).rejects.toMatchObject({ code: 'storage_full' });
+    expect(await service.confirm({}, key).catch(refusalOf)).toMatchObject({ code: 'storage_full' });
     expect(markReady).not.toHaveBeenCalled();
     expect(files()).toEqual([]);
 

@@ -87,3 +87,12 @@ test.each([
 ])('the typed time "%s" reads as %s', (typed, clock) => {
     expect(parseClock(typed)).toBe(clock);
 });
+
+test('a phone that does not know a zone’s newer name still tells its time', () => {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+        if (options.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid time zone');
+        return new DateTimeFormat(locale, options);
+    });
+    expect(wallClock('2027-06-30T12:00:00Z', 'Europe/Kyiv')).toBe('15:00');
+});

@@ -1,3 +1,4 @@
+import { intlZoneName } from '@carehome/contract/timeZones';
 import { i18n } from '../../locales/i18n';
 
 export type Instant = string | number | Date;
@@ -24,7 +25,7 @@ function format(name: Format, time: number, timeZone: string): string {
     let formatter = formatters.get(key);
     if (!formatter) {
         const locale = name === 'wall' ? 'en-US' : i18n.t('dateLocale');
-        formatter = new Intl.DateTimeFormat(locale, { ...formats[name], timeZone });
+        formatter = new Intl.DateTimeFormat(locale, { ...formats[name], timeZone: intlZoneName(timeZone) });
         formatters.set(key, formatter);
     }
     return formatter.format(time);

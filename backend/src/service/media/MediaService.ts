@@ -1,5 +1,5 @@
 import { limits } from '@carehome/contract/limits';
-import type { BadFileCode, NewUpload } from '@carehome/contract/media';
+import type { NewUpload } from '@carehome/contract/media';
 import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import type { Queryable } from '../../config/database/Database';
@@ -16,13 +16,12 @@ import {
 import { queueIfOrphaned } from '../../repository/system/MediaSweepRepository';
 import { Refusal } from '../../security/Refusal';
 import type { Core } from '../Core';
-import { workerQueue } from '../WorkerQueue';
 import type { MediaStore } from './MediaStore';
 import { PhotoProcessor } from './PhotoProcessor';
-import type { VideoFacts } from './VideoWorker';
+import { VideoProcessor } from './video/VideoProcessor';
 
-const NO_ROOM = ['ENOSPC', 'EDQUOT', 'EFBIG'];
-const VIDEO_CHECK = { heapMegabytes: 128, milliseconds: 60_000 };
+/** A retry may overtake a few tries whose connections have died unnoticed. */
+const PUTS_AT_ONCE = 4;
 
 /** Leaves the request open when it stops early, so that the refusal can still be sent. */
 async function* exactly(size: number, request: Readable): AsyncGenerator<Buffer> {
@@ -35,12 +34,11 @@ async function* exactly(size: number, request: Readable): AsyncGenerator<Buffer>
     if (received < size) throw new Refusal('upload_incomplete');
 }
 
-const explained = (error: unknown) => (NO_ROOM.includes(codeOf(error) ?? '') ? new Refusal('storage_full') : error);
-
 /** The three steps of an upload. Each can be repeated, and a file is on disk for good before its row says ready. */
 export class MediaService {
     private readonly photos = new PhotoProcessor();
-    private readonly videos = workerQueue<string, VideoFacts | BadFileCode>('VideoWorker', VIDEO_CHECK.heapMegabytes);
+    private readonly videos = new VideoProcessor();
+    private readonly putsUnderWay = new Map<string, number>();
 
     constructor(
         private readonly core: Core,
@@ -52,20 +50,27 @@ export class MediaService {
         if (upload.size > (isVideo ? limits.videoBytes : limits.photoBytes)) {
             throw new Refusal(isVideo ? 'video_too_large' : 'photo_too_large');
         }
-        if (!(await this.store.hasRoomFor(upload.size))) throw new Refusal('storage_full');
-        return openUpload(db, upload);
+        if (!this.store.hasRoomFor(upload.size)) throw new Refusal('storage_full');
+        const { resized, ...media } = await openUpload(db, upload);
+        // The daily limit now counts the new size, so bytes that came under the old one may not stay.
+        if (resized) await this.store.discardIncoming(media.key);
+        return media;
     }
 
     async receive(db: Queryable, key: string, request: Readable): Promise<void> {
         const { size, status } = await readMedia(db, key);
         if (status === 'ready') throw new Refusal('already_confirmed');
+        if (!this.store.hasRoomFor(size)) throw new Refusal('storage_full');
+        if (this.countPuts(key, 0) >= PUTS_AT_ONCE) throw new Refusal('too_many_tries');
+        this.countPuts(key, +1);
         try {
             await this.store.receive(key, exactly(size, request));
         } catch (error) {
             if (await findReadyFile(db, key)) throw new Refusal('already_confirmed');
             await markFailed(db, key);
-            throw codeOf(error) === 'ECONNRESET' ? new Refusal('upload_incomplete') : explained(error);
+            throw ['ECONNRESET', 'ENOENT'].includes(codeOf(error) ?? '') ? new Refusal('upload_incomplete') : error;
         } finally {
+            this.countPuts(key, -1);
             await queueIfOrphaned(this.core.database.system, key);
         }
     }
@@ -78,7 +83,14 @@ export class MediaService {
     }
 
     async close(): Promise<void> {
-        await Promise.all([this.photos.close(), this.videos.destroy()]);
+        await Promise.all([this.photos.close(), this.videos.close()]);
+    }
+
+    private countPuts(key: string, change: number): number {
+        const count = (this.putsUnderWay.get(key) ?? 0) + change;
+        if (count > 0) this.putsUnderWay.set(key, count);
+        else this.putsUnderWay.delete(key);
+        return count;
     }
 
     private async makeReady(db: Queryable, media: Media): Promise<void> {
@@ -96,7 +108,7 @@ export class MediaService {
             if (await findReadyFile(db, key)) return;
             // With nothing claimed, the PUT may still be under way.
             if (claimed) await Promise.all([markFailed(db, key), this.store.discardIncoming(key)]);
-            throw explained(error);
+            throw error;
         } finally {
             await queueIfOrphaned(this.core.database.system, key);
         }
@@ -112,15 +124,11 @@ export class MediaService {
         return { contentType: 'image/jpeg' };
     }
 
-    private async keepVideo(key: string, path: string): Promise<FileFacts> {
-        const signal = AbortSignal.timeout(VIDEO_CHECK.milliseconds);
-        const video = await this.videos.run(path, { signal }).catch((error: unknown) => {
-            // A file can claim billions of frames in a few bytes.
-            if (codeOf(error) === 'ERR_WORKER_OUT_OF_MEMORY') return 'video_damaged' as const;
-            throw error;
+    private keepVideo(key: string, path: string): Promise<FileFacts> {
+        return this.store.withScratch(key, async (copy) => {
+            const video = await this.videos.check(path, copy);
+            await this.store.keep(key, 'full', video.path);
+            return video;
         });
-        if (typeof video === 'string') throw new Refusal(video);
-        await this.store.keep(key, 'full', path);
-        return video;
     }
 }

@@ -1,10 +1,11 @@
 import type { Rendition } from '@carehome/contract/media';
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { link, mkdir, open, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
+import { link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { codeOf } from '../../config/DataFolder';
+import { roomOn } from '../../config/DiskRoom';
 
 /** Gives `instead` where a file operation fails with `code`. */
 const onCode =
@@ -26,15 +27,12 @@ async function flush(path: string): Promise<void> {
 // Windows cannot flush a folder, and NTFS journals names by itself.
 const flushFolder = (path: string) => (process.platform === 'win32' ? Promise.resolve() : flush(path));
 
-const RESERVE_BYTES = 500 * 1024 * 1024;
-const RESERVE_SHARE = 0.05;
-
 const PRIVATE_FILE = { mode: 0o600, flush: true };
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
 /**
- * Files on disk, by media key. Uploads land in `incoming/<key>/` and only checked files reach `files/`, where nothing is
- * ever overwritten.
+ * Files on disk, by media key. Uploads land in `incoming/<key>/` and only checked files reach `files/`, where no file is
+ * ever written to.
  */
 export class MediaStore {
     constructor(readonly root: string) {}
@@ -43,22 +41,27 @@ export class MediaStore {
         return join(this.root, 'files', key.slice(0, 2), `${key}.${rendition}`);
     }
 
-    /** Uploads stop a little before the disk is full, since the database needs that room to go on taking notes. */
-    async hasRoomFor(size: number): Promise<boolean> {
-        const { bavail, blocks, bsize } = await statfs(this.root);
-        return bavail * bsize - size > Math.min(RESERVE_BYTES, blocks * bsize * RESERVE_SHARE);
+    hasRoomFor(size: number): boolean {
+        return roomOn(this.root).forUploads > size;
+    }
+
+    /** Lends a name for a file on the same disk, and removes whatever is left under it. */
+    async withScratch<Result>(key: string, work: (path: string) => Promise<Result>): Promise<Result> {
+        await mkdir(this.incomingOf(key), PRIVATE_FOLDER);
+        const path = this.scratchPath(key);
+        try {
+            return await work(path);
+        } finally {
+            await rm(path, { force: true });
+        }
     }
 
     /** Streams an upload to disk. It counts as received only once the last byte is written. */
-    async receive(key: string, bytes: AsyncIterable<Uint8Array>): Promise<void> {
-        await mkdir(this.incomingOf(key), PRIVATE_FOLDER);
-        const part = this.scratchPath(key);
-        try {
+    receive(key: string, bytes: AsyncIterable<Uint8Array>): Promise<void> {
+        return this.withScratch(key, async (part) => {
             await pipeline(bytes, createWriteStream(part, PRIVATE_FILE));
             await rename(part, this.receivedPath(key));
-        } finally {
-            await rm(part, { force: true });
-        }
+        });
     }
 
     /** Gives the received file a name of its own, so that another PUT cannot swap it between its check and its keeping. */
@@ -77,6 +80,13 @@ export class MediaStore {
         await link(source, target).catch(onCode('EEXIST', undefined));
         await flushFolder(dirname(target));
         if (created) await Promise.all([join(this.root, 'files'), this.root].map(flushFolder));
+    }
+
+    /** Puts a flushed file in a kept one's place, in one step. Whoever has the old one open or linked keeps all of it. */
+    async replace(key: string, rendition: Rendition, source: string): Promise<void> {
+        const target = this.pathOf(key, rendition);
+        await rename(source, target);
+        await flushFolder(dirname(target));
     }
 
     discardIncoming(key: string): Promise<void> {
