@@ -2,7 +2,7 @@ import type { Entry } from '@carehome/contract/diary';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { outboxes, startOutboxes } from '../services/outbox/AppOutbox';
 import type { Draft } from '../services/outbox/DraftFormat';
-import { onlyPhotoLeft } from '../services/outbox/DraftRules';
+import { nextStep, onlyPhotoLeft } from '../services/outbox/DraftRules';
 import { inBackground } from '../services/runtime/Background';
 import { useAccount } from './useAccount';
 
@@ -31,6 +31,13 @@ export function useUnsentCount() {
         attention: drafts.filter((draft) => draft.refusal).length + unreadable.length,
         halfTyped: typed.length,
     };
+}
+
+/** Why the server cannot take this draft for now, if it has said so. */
+export function useDelay(draft: Draft): string | undefined {
+    const outbox = outboxes.of(useAccount());
+    const of = nextStep(draft) === 'upload' ? 'photos' : 'texts';
+    return useSyncExternalStore(outboxes.changed.subscribe, () => outbox.contents.delays[of]);
 }
 
 function useJustSent(): Draft[] {

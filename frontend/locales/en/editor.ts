@@ -62,6 +62,8 @@ export default {
         typed: 'Not saved yet',
     },
     photoRefused: 'The text is in the diary, but the photo is not. {{cause}}',
+    delayed: '{{cause}} The note is kept on this device, and the app keeps trying.',
+    photoDelayed: 'The text is in the diary. {{cause}} The photo is kept on this device, and the app keeps trying.',
     actions: { change: 'Change', compare: 'Compare', discard: 'Discard', continue: 'Continue writing' },
     discard: {
         note: { title: 'Discard this note?', message: 'It has not been sent, and its text will be gone.' },

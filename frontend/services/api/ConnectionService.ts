@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { useConnectionStore, type ConnectionState } from '../../store/connectionStore';
 import { inBackground } from '../runtime/Background';
 import { apiContact, publicApi } from './ApiClient';
-import { ApiError } from './ApiError';
+import { ApiError, isRefusal } from './ApiError';
 import { backoff } from './Backoff';
 import { serverOrigin } from './ServerAddress';
 
@@ -41,6 +41,8 @@ class ConnectionService {
         try {
             await publicApi.call(statusEndpoints.health, {}, { timeout: PROBE_TIMEOUT_MS });
         } catch (error) {
+            // A server with a full disk can still be read.
+            if (isRefusal(error, 'storage_full')) return;
             if (error instanceof ApiError && error.kind === 'certificate') this.set('certificate');
             else this.set((await NetInfo.refresh()).isConnected === false ? 'no_network' : 'no_server');
         } finally {

@@ -189,6 +189,7 @@ export class DraftSender {
         const file = await this.store.readPhoto(draft.note);
         try {
             const key = file && (await this.ports.upload(photoId, file));
+            this.store.setDelay('photos');
             await this.store.update(id, (current) =>
                 key ? { ...current, uploaded: { photoId, key } } : refused(current, draft, PHOTO_LOST),
             );
@@ -199,12 +200,15 @@ export class DraftSender {
     }
 
     private async noteRefusal(draft: Draft, error: unknown): Promise<void> {
+        const delay = isRefusal(error, 'storage_full', 'upload_limit') ? error.message : undefined;
+        this.store.setDelay(nextStep(draft) === 'upload' ? 'photos' : 'texts', delay);
         const refusal = finalRefusal(error);
         if (!refusal) throw error;
         await this.store.update(draft.id, (current) => refused(current, draft, refusal));
     }
 
     private async record(draft: Draft, entry: Entry | null, change: (current: Draft) => Draft | null): Promise<void> {
+        this.store.setDelay('texts');
         if (entry) this.onDelivered(entry, draft);
         await this.store.update(draft.id, change);
     }

@@ -12,6 +12,8 @@ export interface StoreContents {
     typed: Typed[];
     /** The storage keys of what could not be opened. */
     unreadable: string[];
+    /** Why the server takes no texts, or no photos, for now. They are tried again all the same. */
+    delays: { texts?: string; photos?: string };
 }
 
 /** One member's drafts, half-typed texts and photos. */
@@ -19,6 +21,7 @@ export class DraftStore {
     private readonly drafts: SealedRecords<Draft>;
     private readonly typed: SealedRecords<Typed>;
     private loaded = false;
+    private delays: StoreContents['delays'] = {};
     private snapshot?: StoreContents;
 
     constructor(
@@ -35,6 +38,7 @@ export class DraftStore {
             drafts: [...this.drafts.held.values()].sort((one, other) => one.order - other.order),
             typed: [...this.typed.held.values()],
             unreadable: this.kinds.flatMap(({ prefix, unreadable }) => [...unreadable].map((id) => prefix + id)),
+            delays: this.delays,
         });
     }
 
@@ -70,6 +74,13 @@ export class DraftStore {
     /** Null, or a draft with nothing left to send, removes it. */
     async put(id: string, draft: Draft | null): Promise<void> {
         await this.drafts.put(id, draft && nextStep(draft) !== 'done' ? draft : null);
+        if (this.drafts.held.size === 0) this.delays = {};
+        this.onChange();
+    }
+
+    setDelay(of: keyof StoreContents['delays'], cause?: string): void {
+        if (this.delays[of] === cause) return;
+        this.delays = { ...this.delays, [of]: cause };
         this.onChange();
     }
 

@@ -16,7 +16,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useMoment } from '../../../hooks/useClock';
 import { useConnection } from '../../../hooks/useConnection';
-import type { PendingNote } from '../../../hooks/useOutbox';
+import { useDelay, type PendingNote } from '../../../hooks/useOutbox';
 import { mayHaveArrived } from '../../../services/api/Arrival';
 import { outboxes } from '../../../services/outbox/AppOutbox';
 import { wordingOf, type Draft } from '../../../services/outbox/DraftFormat';
@@ -33,12 +33,12 @@ const WAITING_LOOK = { icon: Clock, tone: 'caution' } as const;
 const TOO_LATE_TO_EDIT = ['edit_window_closed', 'entry_withdrawn'];
 const NO_USE_RETRYING = [...TOO_LATE_TO_EDIT, 'version_conflict', 'reason_required'];
 
-function stateOf({ draft, sent }: PendingNote, online: boolean) {
+function stateOf({ draft, sent }: PendingNote, flowing: boolean) {
     if (sent) return 'sent';
     if (draft.refusal) return 'attention';
     if (draft.withdrawReason) return 'withdrawing';
     if (onlyPhotoLeft(draft)) return 'photo';
-    if (online) return 'sending';
+    if (flowing) return 'sending';
     return draft.target ? 'change' : 'waiting';
 }
 
@@ -90,7 +90,8 @@ export const PendingNoteCard = memo(function PendingNoteCard({ draft, sent }: Pe
     const { t } = useTranslation('editor');
     const styles = useStyles();
     const moment = useMoment();
-    const state = stateOf({ draft, sent }, useConnection().online);
+    const delay = useDelay(draft);
+    const state = stateOf({ draft, sent }, useConnection().online && !delay);
     const { note, refusal } = draft;
     const look = state === 'sent' || state === 'attention' ? STATE_LOOK[state] : WAITING_LOOK;
     return (
@@ -113,6 +114,12 @@ export const PendingNoteCard = memo(function PendingNoteCard({ draft, sent }: Pe
                     <Banner
                         tone="alert"
                         message={onlyPhotoLeft(draft) ? t('photoRefused', { cause: refusal.message }) : refusal.message}
+                    />
+                )}
+                {delay && !sent && !refusal && (
+                    <Banner
+                        tone="caution"
+                        message={t(state === 'photo' ? 'photoDelayed' : 'delayed', { cause: delay })}
                     />
                 )}
                 {!sent && <PendingNoteActions draft={draft} />}
