@@ -52,6 +52,23 @@ const step = fc.record({
     link: fc.constantFrom('none', 'full', 'no health notes', 'silent', 'silent'),
 });
 
+const byAdmin = (move, more) => ({ ...move, who: 'admin', abroad: false, stale: false, withReason: true, ...more });
+
+// These need several steps on one entry or link, which chance alone seldom lines up.
+const stories = [
+    (move) => [
+        byAdmin(move, { action: 'edit', category: 'health_note' }),
+        byAdmin(move, { action: 'comment' }),
+        byAdmin(move, { action: 'edit', category: 'meal', staffOnly: false }),
+    ],
+    (move) => ['no health notes', 'none', 'silent'].map((link) => byAdmin(move, { action: 'link', link })),
+    (move) =>
+        ['write', 'edit', 'age', 'edit'].map((action) =>
+            byAdmin(move, { action, who: 'employee', stale: true, pick: 0 }),
+        ),
+];
+const episode = fc.tuple(step, fc.nat(20)).map(([move, draw]) => stories[draw]?.(move) ?? [move]);
+
 const FAMILY = ['relative', 'otherRelative', 'residentLogin'];
 
 async function freshWorld() {
@@ -193,11 +210,11 @@ test(
         const seen = new Set();
         let run = 0;
         const agrees = fc.asyncProperty(
-            fc.array(fc.noBias(step), { minLength: 150, maxLength: 150 }),
-            async (moves) => {
+            fc.array(fc.noBias(episode), { minLength: 130, maxLength: 130 }),
+            async (episodes) => {
                 const world = await freshWorld();
                 run++;
-                for (const [serial, move] of moves.entries())
+                for (const [serial, move] of episodes.flat().entries())
                     await world.watch.check(move.action, await play(world, move, `${run}.${serial}`, seen));
                 for (const home of homes) await compareReaders(world, home);
                 for (const member of homes.flatMap((home) => Object.keys(ROLES).map((who) => home[who]))) {
