@@ -30,6 +30,8 @@ export const invite = z.object({
     created_at: instant,
     expires_at: instant,
     used_at: instant.nullable(),
+    /** Whether the mail server has taken the mail with its newest code. Null if that was never recorded. */
+    mail: z.enum(['sent', 'waiting', 'failed']).nullable().default(null),
 });
 export type Invite = z.infer<typeof invite>;
 

@@ -48,6 +48,7 @@ export async function startServer(core: Core): Promise<Server> {
     await events.start();
     await jobs.start();
     await listen(app, core.settings);
+    await core.mail.start();
 
     return {
         caFile: certificates.caFile,

@@ -19,6 +19,8 @@ export interface Settings {
     smtpUrl?: string;
     smtpCaFile?: string;
     mailFrom: string;
+    /** How many mails the mail server takes in a minute. */
+    mailPerMinute: number;
     tls?: { certFile: string; keyFile: string };
     trustedProxies: string[];
     secret?: string;
@@ -26,6 +28,7 @@ export interface Settings {
 }
 
 const PORT_RANGE = 'must be a whole number from 1 to 65535';
+const PACE_RANGE = 'must be a whole number from 2 to 1000';
 
 const path = z.string().transform((value) => resolve(value));
 const secret = z.string().refine(isStrongSecret, WEAK_SECRET);
@@ -90,6 +93,7 @@ const variables = z.object({
             'must look like Rose House <care@example.org>',
         )
         .optional(),
+    MAIL_PER_MINUTE: z.coerce.number(PACE_RANGE).int(PACE_RANGE).min(2, PACE_RANGE).max(1000, PACE_RANGE).default(10),
     TLS_CERT_FILE: path.optional(),
     TLS_KEY_FILE: path.optional(),
     TRUSTED_PROXIES: listOf(
@@ -144,6 +148,7 @@ export function loadSettings(env: NodeJS.ProcessEnv): Settings {
         smtpUrl: given.SMTP_URL,
         smtpCaFile: given.SMTP_CA_FILE,
         mailFrom: given.MAIL_FROM ?? `Care Home <no-reply@${isIP(publicHost) ? 'localhost' : publicHost}>`,
+        mailPerMinute: given.MAIL_PER_MINUTE,
         tls: certFile && keyFile ? { certFile, keyFile } : undefined,
         trustedProxies: given.TRUSTED_PROXIES,
         secret: given.SERVER_SECRET,

@@ -33,7 +33,7 @@ class SocketSession {
 
     private receive(data: string): void {
         this.silence.refresh();
-        if (Date.now() - this.rate.since > RATE_WINDOW_MS) this.rate = { since: Date.now(), messages: 0 };
+        if (performance.now() - this.rate.since > RATE_WINDOW_MS) this.rate = { since: performance.now(), messages: 0 };
         if (++this.rate.messages > limits.socketMessagesPer10s)
             return this.close(closeCodes.overLimit, 'Too many messages');
         if (isNestedTooDeeply(data)) return this.close(closeCodes.badMessage, 'Nested too deeply');

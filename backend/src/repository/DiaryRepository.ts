@@ -131,8 +131,8 @@ export async function markRead(db: Queryable, residentId: string, readUntil: str
         sql`
             insert into diary_reads (resident_id, read_until)
             select id, least(${readUntil}::timestamptz, now()) from residents where id = ${residentId}
-            on conflict (member_id, resident_id)
-                do update set read_until = greatest(diary_reads.read_until, excluded.read_until)
+            on conflict (member_id, resident_id) do update set read_until = greatest(
+                case when not app.is_ahead(diary_reads.read_until) then diary_reads.read_until end, excluded.read_until)
             returning resident_id`,
     );
 }

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
 import { readOne, readPage } from './Queries';
 
-export const inviteColumns = sql`id, facility_id, email, role, display_name, resident_ids, created_at, expires_at, used_at`;
+export const inviteColumns = sql`id, facility_id, email, role, display_name, resident_ids, created_at, expires_at, used_at, mail`;
 
 export const listInvites = (db: Queryable, page: PageQuery) =>
     readPage<Invite>(db, page, {

@@ -4,10 +4,11 @@ import sql, { raw } from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
 import { assignments, createOnce, readOne, readPage } from './Queries';
 
-// Nothing from before a member joined counts as new.
+// Nothing from before a member joined counts as new. A time from a wrong clock would hide what is.
 const readUntil = sql`coalesce(
-    (select read_until from diary_reads where resident_id = residents.id),
-    (select consent_at from members where id = app.member_id()))`;
+    (select read_until from diary_reads where resident_id = residents.id and not app.is_ahead(read_until)),
+    (select consent_at from members where id = app.member_id() and not app.is_ahead(consent_at)),
+    'epoch')`;
 
 const residentColumns = sql`
     id, facility_id, app.login_of(id) as member_id, name, room, archived_at is not null as archived,

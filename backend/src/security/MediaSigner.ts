@@ -1,5 +1,6 @@
 import { LINK_SECONDS, type LinkUse, type Rendition, type UploadStatus } from '@carehome/contract/media';
 import type { Actor } from '../config/database/Database';
+import { isCurrent } from './Expiry';
 import { Refusal } from './Refusal';
 import type { Signer } from './Signer';
 
@@ -31,7 +32,7 @@ export class MediaSigner {
     actorOf(use: LinkUse, mediaKey: string, token: string): Actor {
         const [subject = '', sessionId = '', expiry = '', ...signature] = token.split('.');
         const genuine = this.signer.matches(signature.join('.'), 'media', use, mediaKey, subject, sessionId, expiry);
-        if (!genuine || Date.now() >= Number(expiry) * 1000) throw new Refusal('link_expired');
+        if (!genuine || !isCurrent(Number(expiry) * 1000, LINK_SECONDS * 1000)) throw new Refusal('link_expired');
         return { subject, sessionId };
     }
 }

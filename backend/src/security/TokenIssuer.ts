@@ -2,6 +2,7 @@ import { ACCESS_TOKEN_SECONDS, type Tokens } from '@carehome/contract/auth';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Actor } from '../config/database/Database';
+import { isCurrent } from './Expiry';
 import { Refusal } from './Refusal';
 import type { Signer } from './Signer';
 
@@ -37,7 +38,7 @@ export class TokenIssuer {
 
     async readAccess(token: string): Promise<Bearer> {
         const bearer = this.verified.get(token) ?? (await this.verify(token));
-        if (bearer.expiresAt <= Date.now()) throw new Refusal('signed_out');
+        if (!isCurrent(bearer.expiresAt, ACCESS_TOKEN_SECONDS * 1000)) throw new Refusal('signed_out');
         return bearer;
     }
 
@@ -54,7 +55,7 @@ export class TokenIssuer {
 
     isValidSetup(token: string): boolean {
         const [expiresAt = '', signature = ''] = token.split('.');
-        return this.signer.matches(signature, 'set-up link', expiresAt) && Number(expiresAt) > Date.now();
+        return this.signer.matches(signature, 'set-up link', expiresAt) && isCurrent(Number(expiresAt), SETUP_LINK_MS);
     }
 
     private async verify(token: string): Promise<Bearer> {

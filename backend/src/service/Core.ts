@@ -26,7 +26,7 @@ export async function openCore(settings: Settings): Promise<Core> {
     const signer = new Signer(await loadSecret(settings));
     const database = await openDatabase(settings, log);
     await database.system.transaction(upgradeDatabase);
-    const mail = createMailService(settings, log);
+    const mail = createMailService(settings, log, database.system, signer);
 
     return {
         settings,

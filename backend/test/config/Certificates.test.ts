@@ -8,7 +8,7 @@ import { loadSettings } from '../../src/config/Settings';
 import { StartError } from '../../src/config/StartError';
 import { issueLeaf } from '../../src/config/tls/CertificateIssuer';
 import { openCertificates } from '../../src/config/tls/Certificates';
-import { createAuthority, inDays, recordLog, scratchFolder, writePair } from '../support/TestCertificates';
+import { createAuthority, inDays, recordLog, scratchFile, scratchFolder, writePair } from '../support/TestCertificates';
 
 const authority = await createAuthority(['care.test']);
 
@@ -93,6 +93,33 @@ describe('the local CA', () => {
         (await open({ DATA_DIR })).certificates.close();
         vi.setSystemTime(inDays(400));
         expect((await open({ DATA_DIR })).certificates.expiresAt() > inDays(170)).toBe(true);
+    });
+
+    test.each(['still running', 'started again'])(
+        'made a year ahead is replaced by a server that is %s',
+        async (how) => {
+            const DATA_DIR = scratchFolder();
+            vi.setSystemTime(inDays(365));
+            let { certificates, logged } = await open({ DATA_DIR });
+            if (how === 'started again') certificates.close();
+            vi.useRealTimers();
+            if (how === 'started again') ({ certificates, logged } = await open({ DATA_DIR }));
+            await expect.poll(() => handshake(certificates.pair(), certificates.caFile, 'care.test')).toBe('trusted');
+            expect(logged()).toContain('did not fit the clock');
+        },
+    );
+
+    test.each([365, -365, -20_000])('stays trusted by devices after a start %i days off', async (days) => {
+        const DATA_DIR = scratchFolder();
+        const first = (await open({ DATA_DIR })).certificates;
+        const onDevices = scratchFile(readFileSync(first.caFile, 'utf8'));
+        first.close();
+        vi.setSystemTime(inDays(days));
+        (await open({ DATA_DIR })).certificates.close();
+        vi.useRealTimers();
+        const { certificates } = await open({ DATA_DIR });
+        expect(await handshake(certificates.pair(), onDevices, 'care.test')).toBe('trusted');
+        expect(await handshake(certificates.pair(), certificates.caFile, 'care.test')).toBe('trusted');
     });
 
     test('names a damaged file', async () => {

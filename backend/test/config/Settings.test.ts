@@ -23,6 +23,7 @@ describe('settings', () => {
             dataDir: resolve('data'),
             mediaDir: resolve('data/media'),
             mailFrom: 'Care Home <no-reply@localhost>',
+            mailPerMinute: 10,
             trustedProxies: [],
         });
     });
@@ -51,6 +52,7 @@ describe('settings', () => {
         [{ PORT: '70000' }, /^PORT must be a whole number/],
         [{ HOST: 'https://care.test' }, /^HOST /],
         [{ DATABASE_URL: 'mysql://me:hunter2@db.test/care' }, /^DATABASE_URL /],
+        [{ MAIL_PER_MINUTE: '1' }, /^MAIL_PER_MINUTE must be a whole number from 2/],
         [{ SMTP_URL: 'me:hunter2@mail.test' }, /^SMTP_URL must look like/],
         [{ SMTP_URL: 'smtp://me:hunter2%@mail.test' }, /percent-encoded/],
         [{ SMTP_URL: 'smtp://me:hunter2%e9@mail.test' }, /percent-encoded/],

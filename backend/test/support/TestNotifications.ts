@@ -18,7 +18,7 @@ export async function remind(server, call) {
     );
 }
 
-/** Brings the queued mails forward, and returns once two runs of the job have begun, so that the first has ended. */
+/** Brings the queued mails forward, and returns once two runs of the job have begun, so that the first has ended, and its mail is out. */
 export async function sendMails(server) {
     await server.sql('update notification_mails set due_at = now()');
     for (let run = 0; run < 2; run++) {
@@ -26,4 +26,5 @@ export async function sendMails(server) {
         const begun = `select from job_runs where name = 'mail-notifications' and due_at > now()`;
         await waitFor(async () => (await server.sql(begun)).length, 'the mail job');
     }
+    await waitFor(async () => (await server.sql('select from waiting_mails')).length === 0, 'the mail to go out');
 }

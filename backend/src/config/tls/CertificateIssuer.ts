@@ -1,4 +1,4 @@
-import { createPrivateKey, KeyObject, webcrypto } from 'node:crypto';
+import { createPrivateKey, createPublicKey, KeyObject, webcrypto } from 'node:crypto';
 import { isIP } from 'node:net';
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
@@ -24,6 +24,15 @@ async function loadX509() {
 const newKeys = () => webcrypto.subtle.generateKey(ALGORITHM, true, ['sign', 'verify']);
 const toPem = (key: webcrypto.CryptoKey) => KeyObject.from(key).export({ type: 'pkcs8', format: 'pem' }).toString();
 
+async function keysOf(pem: string): Promise<webcrypto.CryptoKeyPair> {
+    const privateKey = createPrivateKey(pem).export({ type: 'pkcs8', format: 'der' });
+    const publicKey = createPublicKey(pem).export({ type: 'spki', format: 'der' });
+    return {
+        privateKey: await webcrypto.subtle.importKey('pkcs8', privateKey, ALGORITHM, true, ['sign']),
+        publicKey: await webcrypto.subtle.importKey('spki', publicKey, ALGORITHM, true, ['verify']),
+    };
+}
+
 async function nameConstraints(names: string[]) {
     const [x509, asn, { AsnConvert }] = await Promise.all([
         loadX509(),
@@ -38,10 +47,13 @@ async function nameConstraints(names: string[]) {
     return new x509.Extension(asn.id_ce_nameConstraints, true, AsnConvert.serialize(constraints));
 }
 
-/** A CA that can vouch for `names` only, so that a device which trusts it risks no other site. */
-export async function issueAuthority({ commonName, names, ...validity }: CertificateRequest): Promise<KeyPair> {
+/** A CA that can vouch for `names` only, so that a device which trusts it risks no other site. Its key is new unless given. */
+export async function issueAuthority(
+    { commonName, names, ...validity }: CertificateRequest,
+    key?: string,
+): Promise<KeyPair> {
     const x509 = await loadX509();
-    const keys = await newKeys();
+    const keys = await (key ? keysOf(key) : newKeys());
     const certificate = await x509.X509CertificateGenerator.createSelfSigned({
         ...validity,
         name: [{ CN: [commonName] }],
@@ -65,13 +77,12 @@ export async function issueLeaf(
     const x509 = await loadX509();
     const keys = await newKeys();
     const issuer = new x509.X509Certificate(authority.cert);
-    const issuerKey = createPrivateKey(authority.key).export({ type: 'pkcs8', format: 'der' });
     const certificate = await x509.X509CertificateGenerator.create({
         ...validity,
         subject: [{ CN: [commonName] }],
         issuer: issuer.subjectName,
         publicKey: keys.publicKey,
-        signingKey: await webcrypto.subtle.importKey('pkcs8', issuerKey, ALGORITHM, false, ['sign']),
+        signingKey: (await keysOf(authority.key)).privateKey,
         signingAlgorithm: ALGORITHM,
         extensions: [
             new x509.BasicConstraintsExtension(false, undefined, true),

@@ -54,7 +54,7 @@ export async function openCertificates(
     const expiresSoon = () => expiry.getTime() - Date.now() < WARN_DAYS_BEFORE * DAY;
 
     function warnDaily() {
-        if (!expiresSoon() || Date.now() - warnedAt < DAY) return;
+        if (!expiresSoon() || Math.abs(Date.now() - warnedAt) < DAY) return;
         warnedAt = Date.now();
         log.warn(`The TLS certificate expires at ${expiry.toISOString()}. Renew it; no restart is needed.`);
     }

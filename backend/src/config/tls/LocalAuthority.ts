@@ -31,42 +31,49 @@ async function readOrIssue(file: string, issue: () => Promise<KeyPair>): Promise
     }
 }
 
-function isDue(leaf: KeyPair, authority: KeyPair) {
-    const certificate = new X509Certificate(leaf.cert);
-    return (
-        Date.parse(certificate.validTo) - Date.now() < RENEW_DAYS_BEFORE * DAY ||
-        Date.parse(certificate.validFrom) > Date.now() ||
-        !certificate.verify(new X509Certificate(authority.cert).publicKey)
-    );
+/** A certificate that is not valid yet was made while the clock was ahead. */
+function isDue({ cert }: KeyPair) {
+    const { validFrom, validTo } = new X509Certificate(cert);
+    return Date.parse(validTo) - Date.now() < RENEW_DAYS_BEFORE * DAY || Date.parse(validFrom) > Date.now();
 }
+
+const isIssuedBy = (leaf: KeyPair, authority: KeyPair) =>
+    new X509Certificate(leaf.cert).verify(new X509Certificate(authority.cert).publicKey);
 
 export async function openLocalAuthority(dataDir: string, host: string, log: Logger) {
     const names = [...new Set([host, 'localhost', '127.0.0.1', '::1'])].sort();
     // A CA's names are fixed when it is made, so each set of names has its own files.
     const namesId = createHash('sha256').update(names.join()).digest('hex').slice(0, 12);
     const folder = join(dataDir, 'tls');
+    const authorityFile = join(folder, `authority-${namesId}.key`);
     const leafFile = join(folder, `server-${namesId}.key`);
     const caFile = join(folder, 'ca.pem');
 
-    const authority = await readOrIssue(join(folder, `authority-${namesId}.key`), () =>
-        issueAuthority({
-            commonName: `Care Home local CA ${randomBytes(4).toString('hex')}`,
-            names,
-            ...validFor(AUTHORITY_DAYS),
-        }),
-    );
+    const newAuthority = (commonName = `Care Home local CA ${randomBytes(4).toString('hex')}`, key?: string) =>
+        issueAuthority({ commonName, names, ...validFor(AUTHORITY_DAYS) }, key);
+    const newLeaf = () => issueLeaf(authority, { commonName: 'Care Home server', names, ...validFor(LEAF_DAYS) });
 
+    let authority = await readOrIssue(authorityFile, newAuthority);
     const published = existsSync(caFile) ? await readFile(caFile, 'utf8') : undefined;
     if (published !== authority.cert) {
         await replacePrivateFile(caFile, authority.cert);
         if (published) log.warn(`The local CA has changed, to cover ${host}. Devices must trust ${caFile} again.`);
     }
 
-    const newLeaf = () => issueLeaf(authority, { commonName: 'Care Home server', names, ...validFor(LEAF_DAYS) });
+    /** It keeps its name and key. So if it is the clock of now that is wrong, devices that trust the CA go on doing so. */
+    async function replaceAuthority() {
+        authority = await newAuthority(new X509Certificate(authority.cert).subject.replace('CN=', ''), authority.key);
+        await replacePrivateFile(authorityFile, joined(authority));
+        await replacePrivateFile(caFile, authority.cert);
+        log.warn(
+            `The local CA's dates did not fit the clock, so it was replaced. A device that warns must trust ${caFile} again.`,
+        );
+    }
 
     async function currentPair(): Promise<KeyPair> {
+        if (isDue(authority)) await replaceAuthority();
         let leaf = await readOrIssue(leafFile, newLeaf);
-        if (isDue(leaf, authority)) {
+        if (isDue(leaf) || !isIssuedBy(leaf, authority)) {
             leaf = await newLeaf();
             await replacePrivateFile(leafFile, joined(leaf));
         }

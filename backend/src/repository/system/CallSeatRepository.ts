@@ -52,7 +52,8 @@ export async function freeAbandonedSeats(system: Queryable): Promise<void> {
 
 export async function endOverdueCalls(system: Queryable): Promise<void> {
     await system.query(sql`
-        update calls set state = 'ended' where state in ('scheduled', 'live') and internal.call_closes_at(calls) <= now()`);
+        update calls set state = 'ended'
+        where state in ('scheduled', 'live') and internal.call_closes_at(calls) <= internal.settled_now()`);
 }
 
 /** Every server hears these together and in this order, since they commit as one. */

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { Actor, Queryable } from '../../config/database/Database';
 import { findOne, readOne } from '../Queries';
 
-const SESSION_IS_STALE = sql`last_used_at < now() - interval '1440 hours'`;
+const SESSION_IS_STALE = sql`last_used_at < internal.settled_now() - interval '1440 hours'`;
 
 const currentMember = (email: string) => sql`
     select m.id from member_addresses a join members m on m.id = a.member_id
@@ -61,7 +61,7 @@ export async function advanceSession(
     const actor = await findOne<Actor>(
         system,
         sql`
-            update sessions set generation = ${generation}, last_used_at = now()
+            update sessions set generation = ${generation}, last_used_at = greatest(last_used_at, now())
             where id = ${sessionId} and generation <= ${generation} and not ${SESSION_IS_STALE}
             returning ${actorColumns}`,
     );

@@ -17,24 +17,28 @@ export function newInviteCode(core: Core, seed: string = randomUUID()) {
     return { code, hash: hashInviteCode(core, code) };
 }
 
-export async function mailInvite({ mail, settings }: Core, facilityName: string, invite: SentInvite): Promise<void> {
+/** Answers with how the mail stands. A code that is sent or waiting already is not mailed again. */
+export function mailInvite(core: Core, facilityName: string, invite: SentInvite): Promise<Invite['mail']> {
+    const { mail, settings } = core;
     // Browsers send nothing after the # to a server, so the code stays out of requests.
     const link = `${settings.publicUrl}/sign-in#${new URLSearchParams({ email: invite.email, invite: invite.code })}`;
-    await mail.send({
-        to: invite.email,
-        subject: `${facilityName} invites you to Care Home`,
-        text:
-            `${facilityName} invites you to its Care Home app.\n\n` +
-            `Open this link and sign in with this e-mail address:\n${link}\n\n` +
-            `Your invite code is ${invite.code}\nIt works once, for 14 days.\n`,
-        expiresAt: new Date(invite.expires_at),
-    });
+    return mail.sendInvite(
+        { id: invite.id, codeHash: hashInviteCode(core, invite.code) },
+        {
+            to: invite.email,
+            subject: `${facilityName} invites you to Care Home`,
+            text:
+                `${facilityName} invites you to its Care Home app.\n\n` +
+                `Open this link and sign in with this e-mail address:\n${link}\n\n` +
+                `Your invite code is ${invite.code}\nIt works once, for 14 days.\n`,
+            expiresAt: new Date(invite.expires_at),
+        },
+    );
 }
 
 async function deliver(core: Core, db: Queryable, invite: Invite, code: string): Promise<SentInvite> {
     const sent = { ...invite, code };
-    await mailInvite(core, (await readMe(db)).facility.name, sent);
-    return sent;
+    return { ...sent, mail: await mailInvite(core, (await readMe(db)).facility.name, sent) };
 }
 
 export async function inviteMember(core: Core, db: Queryable, actor: Actor, invite: NewInvite): Promise<SentInvite> {

@@ -3,9 +3,9 @@ import { existsSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import MimeNode from 'nodemailer/lib/mime-node';
-import { replacePrivateFile } from '../../config/DataFolder';
+import { codeOf, replacePrivateFile } from '../../config/DataFolder';
 import type { Settings } from '../../config/Settings';
-import type { Mail } from './Mail';
+import type { Mail, MailCarrier } from './Mail';
 
 /** Written at, expires at, recipient, random. Names sort by age. */
 const FILE_NAME = /^\d+-(?<expiresAt>\d+)-(?<recipient>[0-9a-f]+)-[0-9a-f]+\.eml/;
@@ -31,13 +31,25 @@ export function createMailFolder(settings: Settings) {
         }
     }
 
+    const carrier: MailCarrier = {
+        // A localhost server's one user is whoever reads the folder.
+        reachesPeople: settings.isLocalhost,
+        check: async () => undefined,
+        async carry(mail) {
+            const name = [Date.now(), mail.expiresAt.getTime(), recipientId(mail.to), randomBytes(4).toString('hex')];
+            try {
+                await replacePrivateFile(join(path, `${name.join('-')}.eml`), toEml(settings.mailFrom, mail));
+            } catch (error) {
+                return { message: `Mail cannot be written to ${path} (${codeOf(error)}).`, isFinal: false };
+            }
+            if (mail.code && settings.isLocalhost) console.log(`Code for ${mail.to}: ${mail.code}`);
+            return undefined;
+        },
+    };
+
     return {
         path,
-        async send(mail: Mail) {
-            const name = [Date.now(), mail.expiresAt.getTime(), recipientId(mail.to), randomBytes(4).toString('hex')];
-            await replacePrivateFile(join(path, `${name.join('-')}.eml`), toEml(settings.mailFrom, mail));
-            if (mail.code && settings.isLocalhost) console.log(`Code for ${mail.to}: ${mail.code}`);
-        },
+        carrier,
         purgeExpired: () => removeWhere(({ expiresAt }) => Number(expiresAt) <= Date.now()),
         forget: (address: string) => removeWhere(({ recipient }) => recipient === recipientId(address)),
     };

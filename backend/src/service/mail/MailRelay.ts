@@ -1,15 +1,10 @@
-import type { ServerWarning } from '@carehome/contract/status';
-import { once } from 'node:events';
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { isIP } from 'node:net';
 import { createTransport } from 'nodemailer';
 import { codeOf } from '../../config/DataFolder';
 import { hostOf, isLoopback } from '../../config/Hosts';
-import type { Logger } from '../../config/Logger';
 import type { Settings } from '../../config/Settings';
 import { explainTlsFailure, verifiedTls } from '../../config/tls/OutgoingTls';
-import type { Mail } from './Mail';
-
-const RETRY_AFTER_MS = [2_000, 15_000, 60_000, 300_000];
+import { LONGEST_SEND_SECONDS, type MailCarrier, type MailFailure } from './Mail';
 
 export function smtpOptions(smtpUrl: string, caFile: string | undefined) {
     const { protocol, port, username, password } = new URL(smtpUrl);
@@ -32,61 +27,63 @@ export function smtpOptions(smtpUrl: string, caFile: string | undefined) {
     };
 }
 
-const replyCodeOf = (error: unknown) => Number(Reflect.get(Object(error), 'responseCode')) || undefined;
+/** An address is written as RFC 5321 wants it. */
+export function greetingName(publicUrl: string) {
+    const host = hostOf(publicUrl);
+    return isIP(host) ? `[${isIP(host) === 6 ? 'IPv6:' : ''}${host}]` : host;
+}
+
+const fieldOf = (error: unknown, name: string) => String(Reflect.get(Object(error), name));
+const replyCodeOf = (error: unknown) => Number(fieldOf(error, 'responseCode')) || undefined;
+
+/** Servers announce a sending limit with a final code too. */
+const SENDING_LIMIT = /\brate\b|limit|quota|too many|throttl|try again/i;
+
+/** A refused password, greeting or sender is a setting to mend, and says nothing about this mail. */
+const isFinal = (error: unknown) =>
+    (replyCodeOf(error) ?? 0) >= 500 &&
+    ['RCPT TO', 'DATA'].includes(fieldOf(error, 'command')) &&
+    !SENDING_LIMIT.test(fieldOf(error, 'response').replace(/\S+@\S+/g, ''));
 
 /** Never the mail server's own words, which tend to quote the recipient. */
 function explain(error: unknown) {
     const tlsProblem = explainTlsFailure(error, 'SMTP_CA_FILE');
     if (tlsProblem) return tlsProblem;
+    if (/^5\d\d[ -]5\.7\.30 /.test(fieldOf(error, 'response')))
+        return 'it takes no passwords (see “Microsoft 365” in docs/technical/mail.md)';
     if (codeOf(error) === 'EAUTH') return 'it refused the user name or password in SMTP_URL';
     if (codeOf(error) === 'EENVELOPE') return `it refused the recipient or MAIL_FROM (${replyCodeOf(error)})`;
     return replyCodeOf(error) ? `it answered ${replyCodeOf(error)}` : `it cannot be reached (${codeOf(error)})`;
 }
 
-export function createMailRelay(smtpUrl: string, settings: Settings, log: Logger) {
-    const transport = createTransport(smtpOptions(smtpUrl, settings.smtpCaFile));
-    const underWay = new Set<Promise<void>>();
-    const closing = new AbortController();
-    const closed = once(closing.signal, 'abort');
-    let isFailing = false;
-
-    function report(error: unknown) {
-        isFailing = true;
-        log.error(`Mail is not going out through ${hostOf(smtpUrl)}: ${explain(error)}.`);
-    }
-
-    async function deliver({ to, subject, text, expiresAt }: Mail) {
-        // Lets the answer to the request leave first, so that its timing does not show that the address is known.
-        await setImmediate();
-        for (const wait of [...RETRY_AFTER_MS, Infinity]) {
-            try {
-                await transport.sendMail({ from: settings.mailFrom, to: { name: '', address: to }, subject, text });
-                isFailing = false;
-                return;
-            } catch (error) {
-                report(error);
-                const isFinal = (replyCodeOf(error) ?? 0) >= 500;
-                if (isFinal || Date.now() + wait >= expiresAt.getTime()) return;
-            }
-            await Promise.race([setTimeout(wait, undefined, { ref: false }), closed]);
-            if (closing.signal.aborted) return;
-        }
-    }
-
-    function inBackground(work: Promise<void>) {
-        underWay.add(work);
-        void work.then(() => underWay.delete(work));
-    }
-
-    // The operator hears of a wrong setting at the start, not when a relative first fails to sign in.
-    inBackground(transport.verify().then(() => undefined, report));
+export function createMailRelay(smtpUrl: string, settings: Settings): MailCarrier {
+    const name = greetingName(settings.publicUrl);
+    const transport = createTransport({ ...smtpOptions(smtpUrl, settings.smtpCaFile), name });
+    const outcomeOf = (work: Promise<unknown>): Promise<MailFailure | undefined> =>
+        work.then(
+            () => undefined,
+            (error) => ({
+                message: `Mail is not going out through ${hostOf(smtpUrl)}: ${explain(error)}.`,
+                isFinal: isFinal(error),
+            }),
+        );
 
     return {
-        send: async (mail: Mail) => inBackground(deliver(mail)),
-        warnings: (): ServerWarning[] => (isFailing ? ['mail_failing'] : []),
-        async close() {
-            closing.abort();
-            await Promise.all(underWay);
-        },
+        // A fifth of the limit stays free for sign-in codes.
+        perMinute: Math.floor(settings.mailPerMinute * 0.8),
+        reachesPeople: true,
+        check: () => outcomeOf(transport.verify()),
+        carry: ({ to, subject, text }, id) =>
+            outcomeOf(
+                transport.sendMail({
+                    from: settings.mailFrom,
+                    to: { name: '', address: to },
+                    subject,
+                    text,
+                    // The same on each try, so that a mailbox can tell a second copy.
+                    messageId: `<${id}@${name}>`,
+                    signal: AbortSignal.timeout(LONGEST_SEND_SECONDS * 1000),
+                }),
+            ),
     };
 }

@@ -17,7 +17,7 @@ export class NotificationBursts {
         if (memberIds.length === 0) return;
         const key = `${type}/${facility_id}`;
         const { burst, since, timer } = this.open.get(key) ?? this.begin(type, key);
-        if (Date.now() - since < LONGEST_MS - QUIET_MS) timer.refresh();
+        if (performance.now() - since < LONGEST_MS - QUIET_MS) timer.refresh();
         for (const memberId of memberIds) {
             const earlier = burst.get(memberId) ?? { resident_id, count: 0 };
             const sameResident = earlier.resident_id === resident_id;
@@ -35,7 +35,7 @@ export class NotificationBursts {
             this.open.delete(key);
             this.onEnd(type, burst);
         }, QUIET_MS);
-        const begun = { burst, since: Date.now(), timer };
+        const begun = { burst, since: performance.now(), timer };
         this.open.set(key, begun);
         return begun;
     }
