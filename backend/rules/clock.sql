@@ -31,6 +31,8 @@ begin
         saved_at = case when app.is_ahead(saved_at) then least(saved_at - error, now()) else saved_at end
     where created_at between first and last;
     update calls set starts_at = least(starts_at - error, now()) where at_once and created_at between first and last;
+    update invites set expires_at = default where expires_at - interval '336 hours' between first and last;
+    update waiting_mails set queued_at = queued_at - error, expires_at = expires_at - error where queued_at between first and last;
 
     -- Each column that says when something happened. One that holds a time that a member chose must not be here.
     for stamp in
@@ -48,7 +50,7 @@ begin
             ('posts', '{created_at}'),
             ('reports', '{created_at, resolved_at}'),
             ('residents', '{archived_at}'),
-            ('sessions', '{created_at}'),
+            ('sessions', '{created_at, last_used_at}'),
             ('video_messages', '{created_at}')
         ) stamps (relation, columns)
     loop
@@ -59,35 +61,32 @@ begin
     perform internal.emit('resident.changed', 'facilities', id, id) from facilities;
 end $$;
 
--- Nothing waits or lasts longer than if it had begun at "latest".
+-- Nothing waits or lasts longer than if it had begun at "latest". This also runs after a wrong clock has been believed,
+-- so it holds only what costs nothing if it ends too early.
 create function internal.limit_waits(latest timestamptz) returns void language plpgsql as $$
 declare
     deadline record;
 begin
     for deadline in
-        select relation, name, latest + longest::interval as limited, rows from (values
-            ('call_seats', 'seen_at', '0', 'true'),
-            ('invites', 'expires_at', '336 hours', 'true'),
-            ('mail_flow', 'lost_at', '0', 'true'),
-            ('mail_removals', 'due_at', '25 hours', 'true'),
-            ('media', 'started_at', '0', 'not attached'),
-            ('notification_mails', 'due_at', '10 seconds', 'true'),
-            ('sessions', 'last_used_at', '0', 'true'),
-            ('sign_in_codes', 'expires_at', '10 minutes', 'true'),
-            ('tablet_codes', 'expires_at', '10 minutes', 'true'),
-            ('throttles', 'resets_at', '24 hours', 'true')
-        ) deadlines (relation, name, longest, rows)
+        select relation, name, latest + longest::interval as limited from (values
+            ('call_seats', 'seen_at', '0'),
+            ('mail_flow', 'lost_at', '0'),
+            ('mail_removals', 'due_at', '25 hours'),
+            ('notification_mails', 'due_at', '10 seconds'),
+            ('sign_in_codes', 'expires_at', '10 minutes'),
+            ('tablet_codes', 'expires_at', '10 minutes'),
+            ('throttles', 'resets_at', '24 hours')
+        ) deadlines (relation, name, longest)
     loop
-        execute format('update %1$I set %2$I = $1 where %2$I > $1 + app.clock_slack() and %3$s', deadline.relation, deadline.name, deadline.rows)
+        execute format('update %1$I set %2$I = $1 where %2$I > $1 + app.clock_slack()', deadline.relation, deadline.name)
         using deadline.limited;
     end loop;
-    update waiting_mails set queued_at = latest, expires_at = latest + (expires_at - queued_at)
-    where queued_at > latest + app.clock_slack();
-    -- Nobody knows how far such a member had read.
-    delete from diary_reads where read_until > latest + app.clock_slack();
+    -- Such a mark is from before the clock last jumped, so whatever came since is new.
+    update diary_reads set read_until = (select steady_since from clock) - app.clock_slack()
+    where read_until > latest + app.clock_slack();
 end $$;
 
--- Reads the clock, and answers by how many seconds it has jumped since the last reading, or 0.
+-- Reads the clock, and answers by how many seconds it has jumped back, or ahead to a time that is not believed yet.
 create function internal.watch_clock() returns double precision language plpgsql as $$
 declare
     state clock;
@@ -123,5 +122,5 @@ begin
 
     -- A clock that is wrongly behind must shorten nothing.
     perform internal.limit_waits(greatest(now(), state.believed));
-    return case when jumped then extract(epoch from step) else 0 end;
+    return case when jumped and (state.believed <> now() or step < '0') then extract(epoch from step) else 0 end;
 end $$;

@@ -46,8 +46,8 @@ export async function startServer(core: Core): Promise<Server> {
     await serveWebApp(app, WEB_APP_DIR);
 
     await events.start();
-    await jobs.start();
     await listen(app, core.settings);
+    await jobs.start();
     await core.mail.start();
 
     return {

@@ -210,6 +210,21 @@ test('some seconds years behind change no note, mark, invite or session', async 
     expect(await unreadOf(relative)).toBe(0);
 });
 
+test('a clock that is years behind for long enough to be believed costs no session, invite or waiting mail', async () => {
+    const server = await startWithClock(0, { SMTP_URL: (await createSmtp()).url });
+    const { admin } = await createHome(server);
+    await admin.must.post('/invites', { email: newAddress(), role: 'employee' });
+    for (const days of [-20_000, 0]) {
+        await server.setClock(days);
+        await ticks(server);
+        await server.sql(`update clock set steady_since = steady_since - interval '1 hour'`);
+        await allJobsDue(server);
+        await ticks(server);
+    }
+    await refresh(admin);
+    expect((await admin.must.get('/invites')).items).toMatchObject([{ mail: 'waiting' }]);
+});
+
 test('a jump that holds is believed, and then what has expired goes', async () => {
     const server = await startWithClock();
     const { admin } = await createHome(server);
