@@ -8,6 +8,9 @@ import { createHome, mailsTo, newAddress, requestCode, signIn, writeEntry } from
 import { createSmtp, waitingMail } from '../support/TestSmtp';
 import { addPhoto, startUpload, upload } from '../support/TestUploads';
 
+// Each test sits through many of the server's 2-second ticks.
+vi.setConfig({ testTimeout: 180_000 });
+
 /** What an app does when its token is refused. */
 async function refresh(...members) {
     for (const member of members)
