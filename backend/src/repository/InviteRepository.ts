@@ -3,7 +3,8 @@ import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '../config/database/Database';
 import { readOne, readPage } from './Queries';
 
-export const inviteColumns = sql`id, facility_id, email, role, display_name, resident_ids, health_notes, access_ends_at, created_at, expires_at, used_at`;
+export const inviteColumns = sql`
+    id, facility_id, email, role, display_name, resident_ids, health_notes, access_ends_at, created_at, expires_at, used_at, mail`;
 
 export const listInvites = (db: Queryable, { email, ...page }: InviteQuery) =>
     readPage<Invite>(db, page, {

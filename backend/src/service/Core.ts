@@ -31,7 +31,7 @@ export async function openCore(settings: Settings): Promise<Core> {
     await upgradeAtStart(database.system, () => checkHomeIsNew(settings));
     await markDataFolder(settings);
     const signer = new Signer(await loadSecret(settings));
-    const mail = createMailService(settings, log);
+    const mail = createMailService(settings, log, database.system, signer);
 
     return {
         settings,
