@@ -51,8 +51,8 @@ create function app.sees_resident(
     return facility = home and (staff or resident = any (linked));
 
 -- A timed job removes a member whose access has ended. This holds from the instant itself.
-create function app.has_access(member members) returns boolean stable language sql
-    return member.status <> 'removed' and coalesce(member.access_ends_at > now(), true);
+create function app.has_access(member members, moment timestamptz default now()) returns boolean stable language sql
+    return member.status <> 'removed' and coalesce(member.access_ends_at > moment, true);
 
 create function app.member_sees_resident(viewer members, resident uuid) returns boolean stable language sql
     return viewer.status = 'active' and app.has_access(viewer) and app.sees_resident(

@@ -30,6 +30,11 @@ begin
         occurred_at = case when app.is_ahead(occurred_at) then least(occurred_at - error, now()) else occurred_at end,
         saved_at = case when app.is_ahead(saved_at) then least(saved_at - error, now()) else saved_at end
     where created_at between first and last;
+    update diary_versions set occurred_at = least(occurred_at - error, now()) where app.is_ahead(occurred_at) and ended_at between first and last;
+    update members set renamed_at = array(
+        select case when moment between first and last then least(moment - error, now()) else moment end from unnest(renamed_at) moment)
+    where first <= any (renamed_at);
+    update audit_log set details = details - 'began_at' where details ? 'began_at' and created_at between first and last;
     update calls set starts_at = least(starts_at - error, now()) where at_once and created_at between first and last;
     update invites set expires_at = default where expires_at - interval '336 hours' between first and last;
     update waiting_mails set queued_at = queued_at - error, expires_at = expires_at - error where queued_at between first and last;

@@ -62,6 +62,7 @@ test.each([1, 365])(
         const saved = await writeEntry(employee, resident);
         const during = await employee.must.patch(`/diary/${saved.id}`, { version: 1, text: 'Ate very well.' });
         await markRead(relative, during);
+        await employee.must.patch('/me', { display_name: 'Cara Wed' });
         await relative.must.post(`/diary/${during.id}/comments`, { text: 'Good.' });
         const { url } = await addPhoto(relative, resident);
         await addCall(employee, resident, [relative]);
@@ -77,6 +78,7 @@ test.each([1, 365])(
         await refresh(employee, relative);
         const after = await writeEntry(employee, resident);
         await ticks(server);
+        expect((await writeEntry(employee, home.otherResident)).author_name).toBe('Cara Wed');
 
         const { items } = await relative.must.get(`/residents/${resident.id}/diary`);
         expect(items.map(({ id }) => id).sort()).toEqual([after.id, during.id, before.id].sort());
@@ -243,4 +245,21 @@ test('a jump that holds is believed, and then what has expired goes', async () =
     expect(await left()).toEqual([7, 1]);
     await server.sql(`update clock set steady_since = steady_since - interval '2 minutes'`);
     await expect.poll(left).toEqual([0, 0]);
+});
+
+test('an access whose end a wrong clock has passed is refused meanwhile, and is not lost', async () => {
+    const server = await startWithClock();
+    const { admin, employee } = await createHome(server);
+    await admin.must.patch(`/members/${employee.id}`, { access_ends_at: inDays(7) });
+
+    await server.setClock(365);
+    await ticks(server);
+    await allJobsDue(server);
+    await refresh(employee);
+    expect((await employee.get('/me')).status).toBe(401);
+    await ticks(server);
+
+    await server.setClock(0);
+    await refresh(employee);
+    expect((await employee.must.get('/me')).status).toBe('active');
 });

@@ -121,7 +121,12 @@ export default {
         different: 'No, someone else',
         codeTitle: 'Invite code',
         codeMessage: 'For {{email}}. It works once, until {{day}}.',
-        codeNote: 'It is in their invitation e-mail too. You will not see it again, but you can send a new one.',
+        mail: {
+            sent: 'It is in their invitation e-mail too.',
+            waiting: 'An e-mail with it is waiting to go out. Pending invites shows when it has.',
+            failed: 'No e-mail reached them, so give them this code yourself.',
+        },
+        codeNote: 'You will not see the code again, but you can send a new one.',
     },
     invites: {
         title: 'Pending invites',
@@ -131,6 +136,7 @@ export default {
         noneMessage: 'An invite stays here until it is used.',
         until: 'Valid until {{day}}',
         expired: 'Expired',
+        mail: { sent: 'E-mail sent', waiting: 'E-mail waiting', failed: 'E-mail failed' },
         resend: 'Resend',
         resendTo: 'Resend to {{email}}',
         revoke: 'Revoke',

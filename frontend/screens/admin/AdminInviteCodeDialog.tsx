@@ -15,6 +15,7 @@ export function AdminInviteCodeDialog({ invite, onClose }: { invite: SentInvite;
             <AppText tone="soft">{t('invite.codeMessage', { email: invite.email, day })}</AppText>
             <CodeToCopy testID="invite-code" code={invite.code} />
             <AppText variant="caption" tone="soft">
+                {invite.mail && `${t(`invite.mail.${invite.mail}`)} `}
                 {t('invite.codeNote')}
             </AppText>
             <Button label={t('common:done')} onPress={onClose} />

@@ -1,6 +1,6 @@
 import { inviteEndpoints, type Invite, type SentInvite } from '@carehome/contract/invites';
 import Mail from 'lucide-react-native/icons/mail';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/kit/Badge';
 import { ErrorBanner } from '../../components/kit/Banner';
@@ -16,10 +16,14 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useConnection } from '../../hooks/useConnection';
 import { useList } from '../../hooks/useList';
 import { useWrite } from '../../hooks/useWrite';
+import { inBackground } from '../../services/runtime/Background';
 import { dayKey, formatDay } from '../../services/text/TimeFormat';
 import { AdminInviteAction } from './AdminInviteAction';
 import { AdminInviteCodeDialog } from './AdminInviteCodeDialog';
 import { AdminInviteSummary } from './AdminInviteSummary';
+
+const MAIL_CHECK_MS = 5000;
+const MAIL_TONES = { sent: 'good', waiting: 'caution', failed: 'alert' } as const;
 
 const refreshes = { invalidates: [inviteEndpoints.list] };
 
@@ -42,6 +46,7 @@ function InviteCard({ invite, onResent }: { invite: Invite; onResent: (invite: S
                         day: formatDay(dayKey(invite.expires_at, zone)),
                     })}
                 />
+                {invite.mail && <Badge tone={MAIL_TONES[invite.mail]} label={t(`invites.mail.${invite.mail}`)} />}
             </Cluster>
             <ErrorBanner error={resending.error} />
             <Cluster>
@@ -69,8 +74,18 @@ function InviteCard({ invite, onResent }: { invite: Invite; onResent: (invite: S
 
 export function AdminInvitesScreen() {
     const { t } = useTranslation('admin');
-    const list = useList(inviteEndpoints.list, { query: {} }, { persist: true });
+    const list = useList(inviteEndpoints.list, { query: {} }, { persist: true, fresh: true });
+    const account = useAccount();
     const [resent, setResent] = useState<SentInvite | null>(null);
+
+    // No event tells that a mail has gone out.
+    const waiting = list.items.some(({ mail }) => mail === 'waiting');
+    useEffect(() => {
+        if (!waiting) return;
+        const timer = setInterval(() => inBackground(account.invalidate(inviteEndpoints.list)), MAIL_CHECK_MS);
+        return () => clearInterval(timer);
+    }, [account, waiting]);
+
     return (
         <Screen title={t('invites.title')} scroll={false} floating={<AdminInviteAction />}>
             <PagedList

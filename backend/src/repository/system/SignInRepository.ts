@@ -63,7 +63,7 @@ export async function advanceSession(
         sql`
             update sessions set generation = ${generation}, last_used_at = greatest(last_used_at, now())
             where id = ${sessionId} and generation <= ${generation} and not ${SESSION_IS_STALE}
-                and (select app.has_access(m) from members m where id = member_id)
+                and (select app.has_access(m, internal.settled_now()) from members m where id = member_id)
             returning ${actorColumns}`,
     );
     if (!actor) await system.query(sql`delete from sessions where id = ${sessionId}`);

@@ -40,14 +40,12 @@ export async function addFacility(core: Core, facility: NewFacility, adminName?:
     const invite = await core.database.system.transaction(async (transaction) =>
         saveInviteFor(core, transaction, await createFacility(transaction, facility), facility.admin_email, adminName),
     );
-    await mailInvite(core, facility.name, invite);
-    return invite;
+    return { ...invite, mail: await mailInvite(core, facility.name, invite) };
 }
 
 export async function inviteAdmin(core: Core, facility: Facility, email: string): Promise<SentInvite> {
     const invite = await saveInviteFor(core, core.database.system, facility, email);
-    await mailInvite(core, facility.name, invite);
-    return invite;
+    return { ...invite, mail: await mailInvite(core, facility.name, invite) };
 }
 
 export const needsSetup = async (system: Queryable) => (await listFacilities(system)).length === 0;

@@ -22,6 +22,7 @@ export function mailInvite(core: Core, facilityName: string, invite: SentInvite)
     const { mail, settings } = core;
     // Browsers send nothing after the # to a server, so the code stays out of requests.
     const link = `${settings.publicUrl}/sign-in#${new URLSearchParams({ email: invite.email, invite: invite.code })}`;
+    const lasting = invite.expires_at === invite.access_ends_at ? 'until your access ends' : 'for 14 days';
     return mail.sendInvite(
         { id: invite.id, codeHash: hashInviteCode(core, invite.code) },
         {
@@ -30,7 +31,7 @@ export function mailInvite(core: Core, facilityName: string, invite: SentInvite)
             text:
                 `${facilityName} invites you to its Care Home app.\n\n` +
                 `Open this link and sign in with this e-mail address:\n${link}\n\n` +
-                `Your invite code is ${invite.code}\nIt works once, for 14 days.\n`,
+                `Your invite code is ${invite.code}\nIt works once, ${lasting}.\n`,
             expiresAt: new Date(invite.expires_at),
         },
     );
