@@ -33,12 +33,20 @@ export default defineConfig({
                 },
             ),
             // The files that do more when `inject('long')` is set than they do under `npm test`.
-            project('long', ['{backend,e2e}/**/{OutboxSimulation,Durability,DiaryRules,Backup,ServeCommand}.test.ts'], {
-                provide: { long: true },
-            }),
+            project(
+                'long',
+                ['{backend,e2e}/**/{OutboxSimulation,Durability,DiaryRules,Backup,Restore,ServeCommand}.test.ts'],
+                {
+                    provide: { long: true },
+                },
+            ),
             project(
                 'postgres',
-                ['backend/test/{controller,repository}/**/*.test.ts', 'backend/test/**/*.postgres.test.ts'],
+                [
+                    'backend/test/{controller,repository}/**/*.test.ts',
+                    'backend/test/command/{BackupProof,Doctor,Restore}.test.ts',
+                    'backend/test/**/*.postgres.test.ts',
+                ],
                 withPostgres,
             ),
             project('browser', ['e2e/browser/**/*.test.ts'], inBrowser),
@@ -49,6 +57,10 @@ export default defineConfig({
             }),
             project('upgrade', ['e2e/upgrade/**/*.test.ts'], {
                 globalSetup: ['backend/test/support/postgresSetup.ts', 'e2e/upgrade/support/releaseSetup.ts'],
+                testTimeout: 300_000,
+            }),
+            project('drill', ['e2e/drill/**/*.test.ts'], {
+                globalSetup: withPostgres.globalSetup,
                 testTimeout: 300_000,
             }),
             project('package', ['e2e/package/**/*.test.ts'], { hookTimeout: 600_000, testTimeout: 180_000 }),

@@ -15,6 +15,8 @@ const auditAction = growingChoice([
     'resident_archived',
     'resident_restored',
     'tablet_signed_in',
+    'home_restored',
+    'home_reopened',
 ]);
 
 /** The log stores ids; names are looked up when it is read. No actor means the server's operator or an invite. */
@@ -28,7 +30,7 @@ export const auditRecord = z.object({
     member_name: z.string().nullable(),
     resident_id: id.nullable(),
     resident_name: z.string().nullable(),
-    /** `from` and `to` for a role or an export's days, `format` for an export, `health_notes` for a link. */
+    /** `from` and `to` for a role or an export's days, `format` for an export, `health_notes` for a link, `restored_from` for a restore. */
     details: z.record(z.string(), z.unknown()),
 });
 export type AuditRecord = z.infer<typeof auditRecord>;

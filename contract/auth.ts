@@ -23,6 +23,7 @@ export const authRefusals = {
     code_locked: [429, 'Too many wrong tries. Ask for a new code.'],
     invite_required: [401, 'This is your first sign-in. Enter the invite code too.'],
     invite_refused: [401, 'That invite code is wrong, used or too old. Ask the home for a new invite.'],
+    home_closed: [403, 'The home is closed after a restore. Only admins have access until one of them reopens it.'],
     setup_refused: [403, 'This set-up link is used or too old. Start the server again for a new one.'],
 } as const satisfies Refusals;
 

@@ -5,7 +5,13 @@ import { limits } from './limits';
 import { member } from './members';
 
 export const me = member.omit({ links: true }).extend({
-    facility: z.object({ id, name: z.string(), time_zone: z.string() }),
+    facility: z.object({
+        id,
+        name: z.string(),
+        time_zone: z.string(),
+        /** Set from a restore until an admin reopens the home. */
+        closed_at: instant.nullish(),
+    }),
     server_time: instant,
 });
 export type Me = z.infer<typeof me>;

@@ -87,10 +87,17 @@ begin
     end if;
 end $$;
 
+-- After a restore, a home is closed to all but its admins. In PL/pgSQL, which keeps its plan from one request to the next.
+create function internal.is_shut_out(facility uuid, role text) returns boolean stable language plpgsql as $$
+begin
+    return role <> 'admin' and exists (select from facilities where id = facility and closed_at is not null);
+end $$;
+
 -- Drops to the restricted role as this member until the transaction ends.
 create function internal.become(actor members) returns void language plpgsql as $$
 declare
-    consented constant boolean := actor.status = 'active' and actor.consent_at is not null;
+    admitted constant boolean := actor.status <> 'removed' and not internal.is_shut_out(actor.facility_id, actor.role);
+    consented constant boolean := admitted and actor.status = 'active' and actor.consent_at is not null;
     linked text;
     health text;
     -- Assignments skip the executor, which makes them several times cheaper than PERFORM.
@@ -100,7 +107,7 @@ begin
         select array_agg(resident_id), array_agg(resident_id) filter (where health_notes) into linked, health
         from resident_links where member_id = actor.id;
     end if;
-    ignored := set_config('app.member_id', case when actor.status <> 'removed' then actor.id::text else '' end, true);
+    ignored := set_config('app.member_id', case when admitted then actor.id::text else '' end, true);
     ignored := set_config('app.facility_id', case when consented then actor.facility_id::text else '' end, true);
     ignored := set_config('app.role', case when consented then actor.role::text else '' end, true);
     ignored := set_config('app.linked_residents', coalesce(linked, ''), true);
@@ -125,6 +132,9 @@ begin
     end if;
     ignored := set_config('app.session_id', session::text, true);
     ignored := internal.become(actor);
+    if app.member_id() is null then
+        perform app.refuse('home_closed');
+    end if;
 end $$;
 
 -- Asks the row policies, as each candidate in turn, whether they show this row.

@@ -2,7 +2,9 @@
 import { program } from 'commander';
 import { description, version } from '../../package.json';
 import { backup } from './command/BackupCommand';
+import { makeBackupKey } from './command/BackupKeyCommand';
 import { demoSettings, prepareDemo } from './command/DemoCommand';
+import { doctor } from './command/DoctorCommand';
 import { explainFailure } from './command/Failure';
 import { runOperatorTask } from './command/OperatorChannel';
 import type { OperatorTask } from './command/OperatorTasks';
@@ -48,16 +50,35 @@ program
     .action((options) => run('inviteAdmin', options));
 
 program
+    .command('backup-key')
+    .description('make the key that backups are encrypted to; the last line is its secret half, which is not kept')
+    .option('--replace', 'make a new key although there is one')
+    .action((options) => makeBackupKey(loadSettings(process.env), options));
+
+program
     .command('backup')
-    .description('write the database, media and keys to a new file; the server may be running')
+    .description(
+        'check the database, and write it with the media and keys to a new encrypted file; the server may be running',
+    )
     .argument('<file>')
-    .action((file: string) => backup(loadSettings(process.env), file));
+    .option('--accept-loss', 'succeed although rows or files are missing, and do not fail for those again')
+    .action((file: string, options) => backup(loadSettings(process.env), file, options));
 
 program
     .command('restore')
     .description('fill a new data folder, and an empty database if DATABASE_URL is set, from a backup')
     .argument('<file>')
-    .action((file: string) => restore(loadSettings(process.env), file));
+    .option('--key <key file>', 'holds the secret half from backup-key')
+    .option('--moving', 'for a planned move: leave the home open and everyone signed in')
+    .action((file: string, options) => restore(loadSettings(process.env), file, options));
+
+program
+    .command('doctor')
+    .description(
+        'check the certificate, mail, disk, clock, database, relay settings and backups; status 1 if any fails',
+    )
+    .option('--mail-to <address>', 'who gets the test message, in place of the first admin')
+    .action((options) => doctor(loadSettings(process.env), options));
 
 // Whatever this process creates is a health record or a key.
 process.umask(0o077);

@@ -42,6 +42,7 @@ test('installed from its tarball, carehome serves the diary with its web app and
     await app.signIn(relative);
     await app.page.getByText('Soup and a roll.').waitFor();
 
+    await run(program, ['backup-key'], { cwd: folder, env: site.server.env });
     const { stdout } = await run(program, ['backup', 'home.backup'], { cwd: folder, env: site.server.env });
     expect(stdout).toContain('Backed up');
 });

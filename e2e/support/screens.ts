@@ -50,6 +50,7 @@ export const SCREENS: Record<string, { for: string[]; item?: string; suffix?: st
     '/admin/moderation': { for: ADMIN },
     '/admin/deletion': { for: ADMIN },
     '/admin/log': { for: ADMIN },
+    '/admin/reopen': { for: ADMIN },
 
     '/profile': { for: ROLES },
     '/profile/details': { for: ROLES },

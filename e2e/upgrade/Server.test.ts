@@ -1,7 +1,8 @@
+import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { nextRelease } from '../../backend/test/support/NextRelease';
 import { createDatabase } from '../../backend/test/support/Postgres';
-import { succeeded, useScratch } from '../../backend/test/support/TestBackups';
+import { refusedAs, succeeded, useScratch } from '../../backend/test/support/TestBackups';
 import { createClient } from '../../backend/test/support/TestClient';
 import { signIn, writeEntry } from '../../backend/test/support/TestHome';
 import { carehome, startServer } from '../../backend/test/support/TestServer';
@@ -53,15 +54,37 @@ test.each(Object.keys(ENGINES))('a released home on %s opens whole, and so does 
     const { home, before, place } = await releasedHome(engine, backup);
     const fresh = await catalogOf(await started(startServer, { env: await ENGINES[engine]() }));
     const restored = { env: await ENGINES[engine](), dataDir: scratch(engine) };
-    expect(await carehome(['restore', backup], { ...restored.env, DATA_DIR: restored.dataDir })).toMatchObject(
-        succeeded,
-    );
+    expect(
+        await carehome(['restore', backup, '--moving'], { ...restored.env, DATA_DIR: restored.dataDir }),
+    ).toMatchObject(succeeded);
 
     for (const options of [place, restored]) {
         const server = await started(startServer, options);
         await expectWhole(server, home, before);
         expect(await catalogOf(server)).toEqual(fresh);
         await expectToGoOn(server, home);
+    }
+});
+
+test.each(Object.keys(ENGINES))('a released backup restores closed on %s, and with no key', async (engine) => {
+    const backup = scratch(`${engine}-closed.backup`);
+    const { home, place } = await releasedHome(engine, backup);
+    const env = { ...(await ENGINES[engine]()), DATA_DIR: scratch(`${engine}-closed`) };
+    writeFileSync(scratch('cut'), readFileSync(backup).subarray(0, -1));
+    expect(await carehome(['restore', scratch('cut')], env)).toMatchObject(refusedAs('damaged, cut short'));
+    expect(await carehome(['restore', backup], env)).toMatchObject(succeeded);
+
+    const server = await started(startServer, { env, dataDir: env.DATA_DIR });
+    expect((await createClient(server, home.admin.tokens).get('/me')).status).toBe(401);
+    const admin = await signIn(server, home.admin.email);
+    expect((await admin.must.get('/restore')).entries).toContainEqual(expect.objectContaining({ id: home.edited.id }));
+    await admin.must.post('/reopen', {});
+    await signIn(server, home.relative.email);
+
+    // One from before the upgrade's first start, when there are no tallies yet, and one from after it.
+    for (const [name, settings] of Object.entries({ before: { ...place.env, DATA_DIR: place.dataDir }, after: env })) {
+        await carehome(['backup-key'], settings);
+        expect(await carehome(['backup', scratch(`${engine}-${name}`)], settings)).toMatchObject(succeeded);
     }
 });
 

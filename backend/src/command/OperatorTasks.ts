@@ -6,8 +6,10 @@ import * as z from 'zod';
 import { StartError } from '../config/StartError';
 import { listFacilities } from '../repository/system/FacilityRepository';
 import { addFacility, inviteAdmin } from '../service/accounts/FacilityService';
-import { takeSnapshot } from '../service/backup/BackupSnapshot';
+import type { AddPart } from '../service/backup/BackupArchive';
+import { takeSnapshot, type SnapshotOrder } from '../service/backup/BackupSnapshot';
 import type { Core } from '../service/Core';
+import { examineDatabase } from '../service/health/DatabaseCheck';
 
 const describeInvite = ({ settings }: Core, invite: SentInvite) =>
     `Sign in at ${settings.publicUrl} as ${invite.email} within 14 days, with this invite code:\n${invite.code}`;
@@ -35,6 +37,15 @@ export const operatorTasks = {
             await inviteAdmin(core, await chooseFacility(core, options.facility), options.email),
         );
     },
-    snapshot: ({ database, settings }: Core) => takeSnapshot(database.system, settings),
 };
 export type OperatorTask = keyof typeof operatorTasks;
+
+type Reader = Pick<Core, 'database' | 'settings'>;
+
+/** These only read, so they need no migration: a backup taken for an upgrade must still suit the release before. */
+export const readingTasks = {
+    readOut: ({ database, settings }: Reader, order: unknown, add: AddPart) =>
+        takeSnapshot(database.system, settings, order as SnapshotOrder, add),
+    examine: ({ database, settings }: Reader) => examineDatabase(database.system, settings),
+};
+export type ReadingTask = keyof typeof readingTasks;

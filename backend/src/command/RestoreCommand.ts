@@ -6,17 +6,42 @@ import { openDatabase } from '../config/database/DatabaseEngine';
 import { embeddedFolder } from '../config/database/EmbeddedDatabase';
 import { prepareDataFolder, syncToDisk } from '../config/DataFolder';
 import { createLogger } from '../config/Logger';
-import { secretFile } from '../config/Secret';
+import { replaceSecret, retiredSecretProblem, secretFile } from '../config/Secret';
 import type { Settings } from '../config/Settings';
 import { StartError } from '../config/StartError';
 import { listTables } from '../repository/system/BackupRepository';
-import { KEY_FOLDERS, readManifest, unpackBackup, verifyBackup } from '../service/backup/BackupFormat';
+import { closeHomes } from '../repository/system/ClosureRepository';
+import { listAdmins } from '../repository/system/WarningRepository';
+import { KEY_FOLDERS, readManifest, type Manifest } from '../service/backup/BackupFormat';
+import { recipientFile } from '../service/backup/BackupKey';
 import { loadDatabase } from '../service/backup/BackupLoader';
-import { makeWorkFolder } from '../service/backup/BackupSnapshot';
-import { trackLeftovers } from './Leftovers';
+import { recordGoodBackup } from '../service/backup/BackupRecord';
+import { unpackBackup } from '../service/backup/BackupUnpacker';
+import { lockFile, makeWorkFolder, takeTurn } from '../service/backup/WorkFolder';
+
+interface RestoreOptions {
+    key?: string;
+    moving?: boolean;
+}
+
+/** No server starts while it is there, so it is made first and removed last. */
+const restoringFolder = (dataDir: string) => join(dataDir, 'restoring');
+
+function syncTree(folder: string): void {
+    for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) syncToDisk(join(folder, name));
+    [folder, dirname(folder)].forEach(syncToDisk);
+}
+
+const remove = (path: string) => rm(path, { recursive: true, force: true });
 
 const notEmpty = (what: string, advice: string) =>
     new StartError(`${what} is not empty. Restore into ${advice}. Nothing was changed.`);
+
+function needEmptyFolders({ dataDir, mediaDir }: Settings): void {
+    const ofHome = [embeddedFolder(dataDir), ...KEY_FOLDERS.map((name) => join(dataDir, name))];
+    if (ofHome.some(existsSync)) throw notEmpty(dataDir, 'a new DATA_DIR');
+    if (existsSync(join(mediaDir, 'files'))) throw notEmpty(mediaDir, 'a new MEDIA_DIR');
+}
 
 /** The outermost folder that making this one would create. */
 function firstMissing(folder: string): string[] {
@@ -24,9 +49,15 @@ function firstMissing(folder: string): string[] {
     return existsSync(dirname(folder)) ? [folder] : firstMissing(dirname(folder));
 }
 
-function syncTree(folder: string): void {
-    for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) syncToDisk(join(folder, name));
-    [folder, dirname(folder)].forEach(syncToDisk);
+async function inEmptyDatabase<Result>(settings: Settings, work: (db: Transaction) => Promise<Result>) {
+    const database = await openDatabase(settings, createLogger());
+    try {
+        if ((await listTables(database.system)).length > 0)
+            throw notEmpty('The database in DATABASE_URL', 'a new database');
+        return await database.system.transaction(work);
+    } finally {
+        await database.close();
+    }
 }
 
 async function placeFiles(unpacked: string, { dataDir, mediaDir }: Settings): Promise<void> {
@@ -35,54 +66,73 @@ async function placeFiles(unpacked: string, { dataDir, mediaDir }: Settings): Pr
         await cp(join(unpacked, name), join(dataDir, name), { recursive: true });
         syncTree(join(dataDir, name));
     }
+    // A backup key that was made here already is the newer one.
+    if (existsSync(recipientFile(unpacked))) {
+        await cp(recipientFile(unpacked), recipientFile(dataDir), { force: false });
+        syncToDisk(recipientFile(dataDir));
+    }
     await mkdir(join(unpacked, 'files'), { recursive: true });
     await rename(join(unpacked, 'files'), join(mediaDir, 'files'));
     syncTree(join(mediaDir, 'files'));
 }
 
-async function inEmptyDatabase(settings: Settings, work: (db: Transaction) => Promise<void>): Promise<void> {
-    const database = await openDatabase(settings, createLogger());
+/** Builds the home where no server looks, or in one transaction. If that fails, all that it made is removed. */
+async function stage(settings: Settings, file: string, { key, moving }: RestoreOptions) {
+    const { dataDir, mediaDir } = settings;
+    const draft = restoringFolder(dataDir);
+    const made = [draft, dataDir, join(mediaDir, 'incoming'), lockFile(settings)].flatMap(firstMissing);
+    await prepareDataFolder(settings);
+    takeTurn(settings);
     try {
-        if ((await listTables(database.system)).length > 0)
-            throw notEmpty('The database in DATABASE_URL', 'a new database');
-        await database.system.transaction(work);
-    } finally {
-        await database.close();
+        await mkdir(draft, { recursive: true });
+        [dataDir, dirname(dataDir)].forEach(syncToDisk);
+        for (const name of readdirSync(draft)) await remove(join(draft, name));
+
+        const unpacked = await makeWorkFolder(settings);
+        made.unshift(unpacked);
+        await unpackBackup(file, key, unpacked);
+        const manifest = await readManifest(unpacked);
+        if (!moving) await replaceSecret(unpacked);
+        const admins = await inEmptyDatabase({ ...settings, dataDir: draft }, async (db) => {
+            await loadDatabase(db, unpacked, manifest);
+            if (!moving) await closeHomes(db, manifest.created_at);
+            return listAdmins(db);
+        });
+        return { unpacked, manifest, admins: admins.map(({ email }) => email) };
+    } catch (error) {
+        for (const path of made) await remove(path);
+        throw error;
     }
 }
 
-export async function restore(settings: Settings, file: string): Promise<void> {
-    const { dataDir, mediaDir, databaseUrl } = settings;
-    const keyFolders = KEY_FOLDERS.map((name) => join(dataDir, name));
-    const mediaFiles = join(mediaDir, 'files');
-    if ([embeddedFolder(dataDir), ...keyFolders].some(existsSync)) throw notEmpty(dataDir, 'a new DATA_DIR');
-    if (existsSync(mediaFiles)) throw notEmpty(mediaDir, 'a new MEDIA_DIR');
-    await verifyBackup(file);
+async function secretProblem(settings: Settings, { moving }: RestoreOptions): Promise<string | undefined> {
+    const { secret, dataDir } = settings;
+    if (moving && secret && secret !== (await readFile(secretFile(dataDir), 'utf8')).trim())
+        return 'SERVER_SECRET is not the backup’s. Unset it, or everyone will have to sign in again.';
+    return retiredSecretProblem(settings);
+}
 
-    const leftovers = trackLeftovers();
-    const created = [dataDir, join(mediaDir, 'incoming')].flatMap(firstMissing);
-    // An embedded database is built aside, so that no server can open it half done.
-    const draft = join(dataDir, 'restoring');
-    for (const path of [...created, draft]) leftovers.add(path);
-    await prepareDataFolder(settings);
-    await rm(draft, { recursive: true, force: true });
-    await mkdir(draft);
-    const unpacked = await makeWorkFolder(settings);
-    leftovers.add(unpacked);
+const closedAdvice = (admins: string[]) => `
+The home is closed and everyone is signed out. Start the server. An admin then signs in, repeats the removals, unlinks,
+withdrawals and erasures made since that time, and reopens the home in the app.
+Until then these admins can sign in, even one who was removed after the backup: ${admins.join(', ') || 'none; run "carehome invite-admin"'}`;
 
-    await unpackBackup(file, unpacked);
-    const manifest = await readManifest(unpacked);
-    const placed = [...keyFolders, mediaFiles];
-    await inEmptyDatabase({ ...settings, dataDir: draft }, async (db) => {
-        await loadDatabase(db, unpacked, manifest);
-        for (const path of placed) leftovers.add(path);
-        await placeFiles(unpacked, settings);
-    });
-    if (!databaseUrl) await rename(embeddedFolder(draft), embeddedFolder(dataDir));
-    for (const path of [...created, ...placed]) leftovers.delete(path);
+const describe = ({ created_at }: Manifest) => `Restored the backup of ${created_at}.`;
+
+export async function restore(settings: Settings, file: string, options: RestoreOptions): Promise<void> {
+    const { dataDir, databaseUrl } = settings;
+    needEmptyFolders(settings);
+    const { unpacked, manifest, admins } = await stage(settings, file, options);
+
+    await placeFiles(unpacked, settings);
+    if (!databaseUrl) await rename(embeddedFolder(restoringFolder(dataDir)), embeddedFolder(dataDir));
+    await recordGoodBackup(settings, manifest);
+    await remove(unpacked);
+    syncToDisk(dataDir);
+    await remove(restoringFolder(dataDir));
     syncToDisk(dataDir);
 
-    if (settings.secret && settings.secret !== (await readFile(secretFile(dataDir), 'utf8')).trim())
-        console.error('SERVER_SECRET is not the backup’s. Unset it, or everyone will have to sign in again.');
-    console.log(`Restored the backup of ${manifest.created_at}. Repeat any removal or erasure done since then.`);
+    const problem = await secretProblem(settings, options);
+    if (problem) console.error(problem);
+    console.log(describe(manifest) + (options.moving ? '' : closedAdvice(admins)));
 }

@@ -12,6 +12,7 @@ import { wirePosts } from './PostController';
 import { wireProfile } from './ProfileController';
 import { wireReports } from './ReportController';
 import { wireResidents } from './ResidentController';
+import { wireRestore } from './RestoreController';
 import type { Wiring } from './Route';
 import { wireSocket } from './SocketController';
 import { wireStatus } from './StatusController';
@@ -21,6 +22,7 @@ const areas: ((wiring: Wiring) => void | Promise<void>)[] = [
     wireSocket,
     wireStatus,
     wireAuth,
+    wireRestore,
     wireMembers,
     wireInvites,
     wireResidents,

@@ -1,20 +1,29 @@
-import { statusEndpoints, type ServerWarning } from '@carehome/contract/status';
+import { statusEndpoints } from '@carehome/contract/status';
 import { identify } from '../repository/SessionRepository';
+import { sumUpTallies } from '../repository/system/IntegrityRepository';
 import { ping } from '../repository/system/JobRepository';
-import { hasRelay } from '../security/CallRelayCredentials';
+import { Refusal } from '../security/Refusal';
+import { readBackupRecord } from '../service/backup/BackupRecord';
+import { isDiskFull } from '../service/health/DiskSpace';
+import { mailNewWarnings, standingWarnings } from '../service/health/Warnings';
 import type { Wiring } from './Route';
 
-export function wireStatus({ route, core, certificates }: Wiring): void {
+export function wireStatus({ route, core, certificates, jobs }: Wiring): void {
     route(statusEndpoints.health, async () => {
         await ping(core.database.system);
+        if (isDiskFull(core.settings)) throw new Refusal('unavailable', 'The server’s disk is full.');
         return { status: 'ok' as const };
     });
 
     route(statusEndpoints.read, async ({ db }) => {
         await identify(db);
-        const warnings: ServerWarning[] = [...core.mail.warnings()];
-        if (certificates.expiresSoon()) warnings.push('certificate_expiring');
-        if (!hasRelay(core.settings)) warnings.push('no_relay');
-        return { warnings, certificate_expires_at: certificates.expiresAt().toISOString() };
+        return {
+            warnings: await standingWarnings(core, certificates),
+            certificate_expires_at: certificates.expiresAt().toISOString(),
+            last_backup_at: (await readBackupRecord(core.settings)).last_good?.created_at ?? null,
+        };
     });
+
+    jobs.add({ name: 'mail-warnings', everySeconds: 60, run: () => mailNewWarnings(core, certificates) });
+    jobs.add({ name: 'sum-up-tallies', everySeconds: 600, run: () => sumUpTallies(core.database.system) });
 }

@@ -9,7 +9,7 @@ export const readMe = (db: Queryable) =>
         db,
         sql`
             select ${profileColumns}, now() as server_time,
-                (select row_to_json(facility) from (select id, name, time_zone from facilities) facility) as facility
+                (select row_to_json(facility) from (select id, name, time_zone, closed_at from facilities) facility) as facility
             from members where id = app.member_id()`,
     );
 

@@ -27,6 +27,9 @@ export const routes = {
     'DELETE /sessions/:id': { allowed: [], request: aSession },
     'GET /status': byRole(ADMIN),
     'GET /audit-log': byRole(ADMIN),
+    'GET /closed': 'public',
+    'GET /restore': byRole(ADMIN),
+    'POST /reopen': byRole(ADMIN),
 
     'GET /members': byRole(ADMIN),
     'GET /members/:id': { ...onlyInHome(ADMIN), request: ({ relative }) => ({ id: relative.id }) },
@@ -61,7 +64,13 @@ export const tables = {
     throttles: 'owner only',
     job_runs: 'owner only',
     pending_events: 'owner only',
-    facilities: { readers: [...HOME, 'unconsented'], row: ({ id }) => ({ id }) },
+    row_counts: 'owner only',
+    mailed_warnings: 'owner only',
+    facilities: {
+        readers: [...HOME, 'unconsented'],
+        row: ({ id }) => ({ id }),
+        changes: { 'update facilities set closed_at = null': [] },
+    },
     members: {
         readers: READERS,
         row: ({ relative }) => ({ id: relative.id }),
@@ -103,4 +112,7 @@ export const tables = {
     },
 };
 
-export const functions = { consent: 'names no row, and changes only the caller’s' };
+export const functions = {
+    consent: 'names no row, and changes only the caller’s',
+    reopen: { by: [...ADMIN, 'foreignAdmin'], args: () => [] },
+};

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { expect, inject, test } from 'vitest';
 import { createDatabase } from '../support/Postgres';
 import {
     contentsOf,
@@ -7,46 +7,47 @@ import {
     expectHomeToWork,
     filesUnder,
     fillHome,
+    makeKey,
     refusedAs,
+    started,
     succeeded,
     useScratch,
 } from '../support/TestBackups';
 import { createHome } from '../support/TestHome';
-import { carehome, startServer } from '../support/TestServer';
+import { carehome } from '../support/TestServer';
 import { addPhoto } from '../support/TestUploads';
 
 const scratch = useScratch();
 const EMBEDDED = '';
 const newDatabase = () => createDatabase(inject('postgresUrl'));
 
-async function started(options) {
-    const server = await startServer(options);
-    onTestFinished(() => server.stop());
-    return server;
-}
-
-async function moved(server, name, DATABASE_URL) {
+async function moved(server, name, DATABASE_URL, key) {
     const [file, DATA_DIR] = [scratch(`${name}.backup`), scratch(name)];
     expect(await carehome(['backup', file], server.env)).toMatchObject(succeeded);
-    expect(await carehome(['restore', file], { DATA_DIR, DATABASE_URL })).toMatchObject(succeeded);
+    expect(await carehome(['restore', file, '--key', key, '--moving'], { DATA_DIR, DATABASE_URL })).toMatchObject(
+        succeeded,
+    );
     return started({ dataDir: DATA_DIR, env: { DATABASE_URL } });
 }
 
 test('a home moves from the embedded engine into PostgreSQL and back, row for row and file for file', async () => {
     const small = await started({ env: { DATABASE_URL: EMBEDDED } });
     const home = await fillHome(small);
+    const key = await makeKey(small, scratch('small.key'));
     const source = await contentsOf(small);
 
-    const grown = await moved(small, 'grown', await newDatabase());
+    const grown = await moved(small, 'grown', await newDatabase(), key);
     await expectContents(grown, source);
     await expectHomeToWork(grown, home);
 
     const inPostgres = await contentsOf(grown);
     const taken = { DATA_DIR: scratch('untouched'), DATABASE_URL: grown.env.DATABASE_URL };
-    expect(await carehome(['restore', scratch('grown.backup')], taken)).toMatchObject(refusedAs('is not empty'));
+    expect(await carehome(['restore', scratch('grown.backup'), '--key', key], taken)).toMatchObject(
+        refusedAs('is not empty'),
+    );
     expect(existsSync(taken.DATA_DIR)).toBe(false);
 
-    const back = await moved(grown, 'back', EMBEDDED);
+    const back = await moved(grown, 'back', EMBEDDED, key);
     await expectContents(back, inPostgres);
     await expectHomeToWork(back, home);
 }, 240_000);
@@ -56,6 +57,8 @@ test('a backup taken while photos come and go has the files of exactly its rows'
     const { employee, resident } = await createHome(busy);
     const photos = await Promise.all(Array.from({ length: 12 }, () => addPhoto(employee, resident)));
 
+    const key = await makeKey(busy, scratch('busy.key'));
+
     let churning = true;
     const churn = async () => {
         while (churning) {
@@ -64,7 +67,7 @@ test('a backup taken while photos come and go has the files of exactly its rows'
         }
     };
     const churners = [churn(), churn(), churn()];
-    const copy = await moved(busy, 'busy', await newDatabase()).finally(() => (churning = false));
+    const copy = await moved(busy, 'busy', await newDatabase(), key).finally(() => (churning = false));
     await Promise.all(churners);
 
     const ready = await copy.sql(`select key from media where status = 'ready'`);

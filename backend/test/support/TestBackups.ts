@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
-import { afterAll, expect } from 'vitest';
+import { afterAll, expect, onTestFinished } from 'vitest';
+import { createDatabase } from './Postgres';
 import { createClient, send } from './TestClient';
 import { createHome, inviteMember, signIn, writeEntry } from './TestHome';
+import { carehome, startServer } from './TestServer';
 import { addPhoto, addVideo, upload } from './TestUploads';
 
 /** Answers with a function that names paths in a folder that lasts as long as the test file. */
@@ -16,6 +18,46 @@ export function useScratch() {
 
 export const succeeded = { status: 0, stderr: '' };
 export const refusedAs = (words) => ({ status: 1, stderr: expect.stringMatching(new RegExp(`^.*${words}.*\\n$`)) });
+
+/** Keeps all that `backup-key` prints in a file, as an operator might. */
+export async function makeKey(server, keyFile) {
+    const made = await carehome(['backup-key'], server.env);
+    expect(made).toMatchObject(succeeded);
+    writeFileSync(keyFile, made.stdout);
+    return keyFile;
+}
+
+/** A server for one test. */
+export async function started(options?) {
+    const server = await startServer(options);
+    onTestFinished(() => server.stop());
+    return server;
+}
+
+/** The settings of a place to restore into, on the suite's engine. */
+export async function emptyPlace(DATA_DIR) {
+    const cluster = process.env.TEST_POSTGRES_URL;
+    return { DATA_DIR, DATABASE_URL: cluster ? await createDatabase(cluster) : '' };
+}
+
+export const serveFrom = (env) => started({ dataDir: env.DATA_DIR, env });
+
+/** Settings under which a process is killed at a file operation, or sees a disk of another size. See failingFiles.mjs. */
+export const withFaults = (faults) => ({
+    NODE_OPTIONS: `--import ${join(import.meta.dirname, 'failingFiles.mjs')}`,
+    ...faults,
+});
+
+/** Changes what the server knows of its last good backup. */
+export function changeLastBackup(server, change) {
+    const file = join(server.dataDir, 'media/last-backup.json');
+    writeFileSync(
+        file,
+        JSON.stringify({ last_good: { ...JSON.parse(readFileSync(file, 'utf8')).last_good, ...change } }),
+    );
+}
+
+export const hoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
 
 /** A home with awkward text, an edit, more rows than one batch holds, and a file of each kind. */
 export async function fillHome(server) {

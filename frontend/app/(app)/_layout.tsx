@@ -3,6 +3,7 @@ import { useDiaryLive } from '../../hooks/useDiary';
 import { usePostsLive } from '../../hooks/usePosts';
 import { CallRinger } from '../../screens/calls/CallRinger';
 import { NotificationNotice } from '../../screens/notifications/NotificationNotice';
+import { ClosedBanner } from '../../screens/shell/ClosedBanner';
 import { ConnectionBanner } from '../../screens/shell/ConnectionBanner';
 import { SessionGuard } from '../../screens/shell/SessionGuard';
 import { ShellStack } from '../../screens/shell/ShellStack';
@@ -14,6 +15,7 @@ function SignedIn() {
     return (
         <>
             <ConnectionBanner />
+            <ClosedBanner />
             <ShellStack />
             <CallRinger />
             <NotificationNotice />

@@ -1,18 +1,39 @@
 export default {
     people: 'People',
     records: 'Records',
+    lastBackup: 'Last good backup: {{moment}}.',
     warnings: {
+        disk_full: {
+            title: 'The server’s disk is full',
+            message:
+                'New notes wait on the carers’ devices, and nobody else sees them. Call whoever runs the server now.',
+        },
+        database_damaged: {
+            title: 'Some of the records are damaged',
+            message:
+                'The last backup found that notes, photos or videos may be missing. Call whoever runs the server today, and ask them to keep every earlier backup. {{lastBackup}}',
+        },
+        disk_filling: {
+            title: 'The server’s disk is filling up',
+            message:
+                'When it is nearly full, photos and videos stop, and then notes. Ask whoever runs the server to make room.',
+        },
+        backup_overdue: {
+            title: 'No backup has succeeded for two days',
+            message:
+                'If the server broke now, all that is not in a backup would be lost. Ask whoever runs the server to make one today. {{lastBackup}}',
+        },
         certificate_expiring: {
             title: 'The server’s certificate ends on {{day}}',
             message: 'Nobody can connect after that. Ask whoever runs the server to renew it.',
         },
         mail_not_sent: {
             title: 'No e-mail is going out',
-            message: 'Sign-in codes and invites reach nobody. Ask whoever runs the server to set SMTP_URL.',
+            message: 'Sign-in codes and invites reach nobody. Ask whoever runs the server to set up e-mail.',
         },
         mail_failing: {
             title: 'E-mail is failing',
-            message: 'The last message could not be sent. The server’s log says why.',
+            message: 'Sign-in codes and invites may not arrive. Ask whoever runs the server to check its e-mail.',
         },
         no_relay: {
             title: 'Calls have no relay',
@@ -105,6 +126,52 @@ export default {
         restoreTitle: 'Restore {{name}}?',
         restoreMessage: 'They can sign in again, and notes waiting on their devices are sent when they do.',
     },
+    reopen: {
+        title: 'Reopen the home',
+        step: 'Step {{step}} of {{count}}',
+        banner: 'The home is closed after a restore. Only admins can sign in.',
+        check: 'Check and reopen',
+        time: {
+            title: 'The records are back as they were on',
+            moment: '{{day}} at {{time}}',
+            undone: 'Everything done after that time is undone. Staff and families cannot sign in until you reopen the home, so that you can first put these right:',
+            access: {
+                label: 'Who has access',
+                detail: 'People who were removed, unlinked or deleted since then are back.',
+            },
+            entries: {
+                label: 'The diary',
+                detail: 'Later entries are gone. Entries that were withdrawn, corrected or made staff-only since then are as before.',
+            },
+            other: {
+                label: 'Photos, videos and comments',
+                detail: 'Any that were hidden or deleted since then are back.',
+            },
+            next: 'Check the members',
+        },
+        members: {
+            intro: 'These people get access again. Open anyone who has left, or whose role, address or residents have changed.',
+            withheld: '{{name}} (health notes withheld)',
+            unlinked: 'No residents',
+            roles: { admin: 'Admins', employee: 'Employees', relative: 'Relatives', resident: 'Residents' },
+            next: 'Check the latest entries',
+        },
+        entries: {
+            intro: 'These are the last entries that the backup holds. Open any that was later withdrawn, moved or made staff-only, and do that again. Older ones are in the Diary.',
+            none: 'The backup holds no entries.',
+            staffOnly: 'Staff only',
+            withdrawn: 'Withdrawn',
+            next: 'Reopen the home',
+        },
+        confirmTitle: 'Reopen the home?',
+        confirmMessage: 'Everyone in the members list can then sign in and read what their role allows.',
+        confirm: 'Reopen',
+        open: 'The home is open',
+        openMessage: 'Staff and families can sign in.',
+        reopenedMessage:
+            'Tell staff and families to sign in again; notes waiting on their devices are then sent. Residents’ tablets need a new code, and invites must be sent again.',
+        toAdmin: 'Go to Admin',
+    },
     log: {
         title: 'Access log',
         detail: 'Exports and changes of access',
@@ -128,6 +195,8 @@ export default {
             address_changed: 'E-mail address of {{member}} changed',
             resident_archived: '{{resident}} archived',
             resident_restored: '{{resident}} restored from the archive',
+            home_restored: 'Records restored from a backup, and the home closed',
+            home_reopened: 'The home reopened',
             tablet_signed_in: 'A tablet signed in as {{resident}}',
         },
     },

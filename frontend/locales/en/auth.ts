@@ -1,5 +1,11 @@
 export default {
     yourName: 'Your name',
+    closed: {
+        title: 'The home is closed for a check',
+        message:
+            'Its records were restored from a backup. Until an admin has checked them, only admins get a code. Notes waiting on this device are kept.',
+        reopened: 'The home is open again. Ask for a new code to sign in.',
+    },
     address: {
         title: 'Welcome to Care Home',
         intro: 'Keep in touch with daily life at the home. Enter the address that the home invited, and we will send you a code.',

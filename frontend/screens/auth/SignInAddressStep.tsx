@@ -8,6 +8,7 @@ import { EmailField } from '../../components/kit/Field';
 import { useForm } from '../../hooks/useForm';
 import { publicApi } from '../../services/api/ApiClient';
 import { useSession } from '../../store/sessionStore';
+import { AuthClosedNotice } from './AuthClosedNotice';
 import { AuthFrame } from './AuthFrame';
 
 export function SignInAddressStep({ email, onSent }: { email: string; onSent: (email: string) => void }) {
@@ -23,6 +24,7 @@ export function SignInAddressStep({ email, onSent }: { email: string; onSent: (e
     });
     return (
         <AuthFrame icon={HeartHandshake} title={t('address.title')} intro={t('address.intro')}>
+            <AuthClosedNotice />
             {ended && <Banner tone="caution" message={t('device:ended')} />}
             {sealedDrafts > 0 && <Banner message={t('device:sealedDrafts', { count: sealedDrafts })} />}
             <EmailField

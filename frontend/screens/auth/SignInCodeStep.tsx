@@ -10,6 +10,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useForm } from '../../hooks/useForm';
 import { deviceName } from '../../services/account/DeviceName';
 import { publicApi } from '../../services/api/ApiClient';
+import { AuthClosedNotice } from './AuthClosedNotice';
 import { AuthFrame } from './AuthFrame';
 import { useAuthSession } from './useAuthSession';
 
@@ -44,6 +45,7 @@ export function SignInCodeStep({ email, inviteCode, onBack }: Props) {
     });
     return (
         <AuthFrame icon={MailCheck} title={t('code.title')} intro={t('code.intro', { email })}>
+            <AuthClosedNotice />
             <Field
                 label={t('code.label')}
                 inputMode="numeric"

@@ -8,6 +8,7 @@ import { CodeField } from '../../components/kit/Field';
 import { useForm } from '../../hooks/useForm';
 import { deviceName } from '../../services/account/DeviceName';
 import { publicApi } from '../../services/api/ApiClient';
+import { AuthClosedNotice } from './AuthClosedNotice';
 import { AuthFrame } from './AuthFrame';
 import { useAuthSession } from './useAuthSession';
 
@@ -23,6 +24,7 @@ export function SignInTabletScreen() {
     });
     return (
         <AuthFrame icon={Tablet} title={t('signIn.title')} intro={t('signIn.intro')}>
+            <AuthClosedNotice />
             <CodeField label={t('signIn.label')} onSubmitEditing={form.submit} {...form.field('code')} />
             <ErrorBanner error={form.failure} onRetry={form.submit} />
             <Button label={t('signIn.submit')} busy={form.isSubmitting} onPress={form.submit} />

@@ -21,7 +21,7 @@ const EXACT_TEXT = `
     set local datestyle = 'ISO'; set local intervalstyle = 'postgres'; set local extra_float_digits = 3;
     set local row_security = off; set local statement_timeout = 0`;
 
-const OWN_RELATIONS = sql`
+export const OWN_RELATIONS = sql`
     select c.*, format('%I.%I', nspname, relname) as name
     from pg_class c join pg_namespace n on n.oid = relnamespace
     where nspname !~ '^(pg_|information_schema$)'
@@ -41,30 +41,30 @@ export const listSequences = (db: Queryable) =>
         select name, pg_sequence_last_value(oid)::text as value from (${OWN_RELATIONS}) own
         where relpersistence = 'p' and case relkind when 'S' then pg_sequence_last_value(oid) is not null end`);
 
-/**
- * Fixes the moment that the rest of the transaction sees. No media row can be deleted until `keepFiles` is done,
- * so each key that it is given still has its files.
- */
+/** The rest of the transaction sees one moment. */
+export const beginReading = (db: Transaction) =>
+    db.script(`set transaction isolation level repeatable read, read only; ${EXACT_TEXT}`);
+
+/** The same. No media row can be deleted until `keepFiles` is done, so each key that it is given still has its files. */
 export async function beginSnapshot(db: Transaction, keepFiles: (keys: string[]) => Promise<void>): Promise<void> {
-    await db.script(`
-        set transaction isolation level repeatable read, read only; ${EXACT_TEXT};
-        savepoint unlocked; lock table media_removals in share mode`);
+    await beginReading(db);
+    await db.script('savepoint unlocked; lock table media_removals in share mode');
     const ready = await db.query<{ key: string }>(sql`select key from media where status = 'ready'`);
     await keepFiles(ready.map((row) => row.key));
     await db.script('rollback to savepoint unlocked');
 }
 
-/** Each batch is a JSON array of rows. */
-export async function* readBatches(db: Transaction, table: Table): AsyncGenerator<string> {
+export async function* readBatches(db: Transaction, table: Table): AsyncGenerator<string[]> {
     await db.script(`declare backup no scroll cursor for select row(t.*)::text as line from only ${table.name} t`);
     for (;;) {
         const rows = await db.query<{ line: string }>(raw(`fetch ${ROWS_PER_BATCH} from backup`));
         if (rows.length === 0) break;
-        yield JSON.stringify(rows.map((row) => row.line));
+        yield rows.map((row) => row.line);
     }
     await db.script('close backup');
 }
 
+/** `batch` is a JSON array of rows. */
 export async function writeBatch(db: Queryable, table: Table, batch: string): Promise<void> {
     const [name, columns] = [raw(table.name), raw(table.written.join())];
     await db.query(sql`

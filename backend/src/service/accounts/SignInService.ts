@@ -1,5 +1,6 @@
 import type { Tokens, Verification } from '@carehome/contract/auth';
 import type { Actor, Queryable } from '../../config/database/Database';
+import { isShutOut } from '../../repository/system/ClosureRepository';
 import {
     acceptInvite,
     advanceSession,
@@ -34,6 +35,7 @@ export async function requestCode(core: Core, email: string): Promise<void> {
     const expiresAt = new Date(Date.now() + CODE_MINUTES * 60_000);
     const saved = await core.database.system.transaction(async (transaction) => {
         await forgetHits(transaction, throttleKey(core, TRIES, email));
+        if (await isShutOut(transaction, email)) return false;
         return saveCode(transaction, email, hashCode(core, email, code), expiresAt);
     });
     if (!saved) return;

@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import type { Transaction } from '../../config/database/Database';
 import { StartError } from '../../config/StartError';
 import { listTables, refillTables, setSequence, writeBatch } from '../../repository/system/BackupRepository';
 import { applyMigrations, beginUpgrade } from '../../repository/system/SchemaRepository';
 import { knownMigrations, upgradeDatabase } from '../Upgrade';
-import { batchFile, newerRelease, type Manifest } from './BackupFormat';
+import { batchName, newerRelease, type Manifest } from './BackupFormat';
 
 /** Builds the tables as they were when the backup was made, fills them, and then brings them up to this release. */
 export async function loadDatabase(db: Transaction, folder: string, manifest: Manifest): Promise<void> {
@@ -20,7 +21,11 @@ export async function loadDatabase(db: Transaction, folder: string, manifest: Ma
             const table = tables.find((found) => found.name === name && found.columns.join() === columns.join());
             if (!table) throw new StartError(`The backup’s table ${name} is not as its migrations make it.`);
             for (let batch = 0; batch < batches; batch++)
-                await writeBatch(db, table, gunzipSync(await readFile(batchFile(folder, place, batch))).toString());
+                await writeBatch(
+                    db,
+                    table,
+                    gunzipSync(await readFile(join(folder, batchName(place, batch)))).toString(),
+                );
         }
     });
     for (const sequence of manifest.sequences) await setSequence(db, sequence);

@@ -1,25 +1,45 @@
 import { existsSync } from 'node:fs';
-import { cp, link, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { link, mkdir, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Db, Transaction } from '../../config/database/Database';
-import { codeOf, replacePrivateFile } from '../../config/DataFolder';
-import { loadSecret, secretFile } from '../../config/Secret';
+import { embeddedFolder } from '../../config/database/EmbeddedDatabase';
+import { codeOf } from '../../config/DataFolder';
+import { secretFile } from '../../config/Secret';
 import type { Settings } from '../../config/Settings';
 import { StartError } from '../../config/StartError';
 import { beginSnapshot, listSequences, listTables, readBatches } from '../../repository/system/BackupRepository';
+import type { RowCounts } from '../../repository/system/IntegrityRepository';
 import { appliedMigrations } from '../../repository/system/SchemaRepository';
 import { MediaStore } from '../media/MediaStore';
-import { batchFile, FORMAT, MANIFEST, type Manifest } from './BackupFormat';
+import type { AddPart } from './BackupArchive';
+import { batchName, FORMAT, type Manifest } from './BackupFormat';
+import { asDamage, DatabaseDamaged, NOTHING_LOST, proveDatabase } from './BackupProof';
+import { readBackupRecord, recordDamage } from './BackupRecord';
 
-export const nothingToBackUp = ({ dataDir }: Settings) =>
-    new StartError(`There is no home to back up in ${dataDir}. Run this with the same settings as the server.`);
+export interface SnapshotOrder {
+    /** Gets a link to each photo and video. */
+    folder: string;
+    acceptLoss: boolean;
+}
 
-/** On the media's file system, so that files are linked or moved and never copied. Leftovers there are swept. */
-export async function makeWorkFolder({ mediaDir }: Settings): Promise<string> {
-    await mkdir(join(mediaDir, 'incoming'), { recursive: true });
-    return mkdtemp(join(mediaDir, 'incoming', 'backup-'));
+interface Snapshot {
+    manifest: Manifest;
+    indexProblem?: string;
+}
+
+export const noHome = ({ dataDir }: Settings) =>
+    new StartError(`There is no home in ${dataDir}. Run this with the same settings as the server.`);
+
+/** Under the wrong settings, opening the database would make an empty one. */
+export function needHome(settings: Settings): void {
+    const { dataDir, mediaDir, databaseUrl, secret } = settings;
+    const hasRun =
+        existsSync(mediaDir) &&
+        (secret || existsSync(secretFile(dataDir))) &&
+        (databaseUrl || existsSync(embeddedFolder(dataDir)));
+    if (!hasRun) throw noHome(settings);
 }
 
 /** Answers with whether the file was there. A hard link keeps it even if its photo is deleted a moment later. */
@@ -44,42 +64,59 @@ async function linkMedia(keys: string[], from: MediaStore, to: MediaStore): Prom
     return lost;
 }
 
-async function saveDatabase(db: Transaction, settings: Settings, folder: string): Promise<Manifest> {
+async function saveRows(db: Transaction, add: AddPart) {
+    const tables: Manifest['tables'] = [];
+    const rows: RowCounts = {};
+    for (const table of await listTables(db)) {
+        let [batches, saved] = [0, 0];
+        for await (const batch of readBatches(db, table)) {
+            await add(batchName(tables.length, batches++), await promisify(gzip)(JSON.stringify(batch), { level: 1 }));
+            saved += batch.length;
+        }
+        tables.push({ name: table.name, columns: table.columns, batches });
+        rows[table.name] = saved;
+    }
+    return { tables, rows };
+}
+
+async function saveDatabase(
+    db: Transaction,
+    settings: Settings,
+    order: SnapshotOrder,
+    add: AddPart,
+): Promise<Snapshot> {
+    const { last_good = NOTHING_LOST } = await readBackupRecord(settings);
     const created_at = new Date().toISOString();
     let lost_media: string[] = [];
     await beginSnapshot(db, async (keys) => {
-        lost_media = await linkMedia(keys, new MediaStore(settings.mediaDir), new MediaStore(folder));
+        lost_media = await linkMedia(keys, new MediaStore(settings.mediaDir), new MediaStore(order.folder));
     });
 
-    await mkdir(join(folder, 'rows'));
-    const tables: Manifest['tables'] = [];
-    for (const table of await listTables(db)) {
-        let batches = 0;
-        for await (const batch of readBatches(db, table))
-            await writeFile(batchFile(folder, tables.length, batches++), await promisify(gzip)(batch, { level: 1 }));
-        tables.push({ name: table.name, columns: table.columns, batches });
-    }
+    const { tables, rows } = await saveRows(db, add);
     const migrations = (await appliedMigrations(db)).map(({ name }) => name);
-    return { format: FORMAT, created_at, migrations, tables, sequences: await listSequences(db), lost_media };
+    const sequences = await listSequences(db);
+    const { indexProblem, ...counts } = await proveDatabase(db, rows, order.acceptLoss ? undefined : last_good);
+    return {
+        manifest: { format: FORMAT, created_at, migrations, tables, sequences, lost_media, ...counts },
+        indexProblem,
+    };
 }
 
-async function saveKeys(settings: Settings, folder: string): Promise<void> {
-    await replacePrivateFile(secretFile(folder), `${await loadSecret(settings)}\n`);
-    const tls = join(settings.dataDir, 'tls');
-    if (existsSync(tls)) await cp(tls, join(folder, 'tls'), { recursive: true });
-}
-
-/** Gathers the contents of a backup, all of one moment, and answers with their folder. The caller removes it. */
-export async function takeSnapshot(system: Db, settings: Settings): Promise<string> {
-    if ((await listTables(system)).length === 0) throw nothingToBackUp(settings);
-    const folder = await makeWorkFolder(settings);
+/** Gives `add` the rows and links the media, all of one moment. It fails unless the database is whole. */
+export async function takeSnapshot(
+    system: Db,
+    settings: Settings,
+    order: SnapshotOrder,
+    add: AddPart,
+): Promise<Snapshot> {
     try {
-        const manifest = await system.transaction((db) => saveDatabase(db, settings, folder));
-        await writeFile(join(folder, MANIFEST), JSON.stringify(manifest));
-        await saveKeys(settings, folder);
-        return folder;
+        if ((await listTables(system)).length === 0) throw noHome(settings);
+        return await system.transaction((db) => saveDatabase(db, settings, order, add));
     } catch (error) {
-        await rm(folder, { recursive: true, force: true });
-        throw error;
+        // The command that would remove the links may be gone.
+        await rm(order.folder, { recursive: true, force: true });
+        const failure = asDamage(error);
+        if (failure instanceof DatabaseDamaged) await recordDamage(settings);
+        throw failure;
     }
 }

@@ -1,0 +1,18 @@
+import type { Logger } from '../../config/Logger';
+import type { Settings } from '../../config/Settings';
+import { createMailRelay } from '../mail/MailRelay';
+
+/** Straight to the mail server, in one try. Answers with what went wrong, if anything did. */
+export async function sendTestMail(smtpUrl: string, settings: Settings, to: string): Promise<string | undefined> {
+    const mail = {
+        to,
+        subject: 'Care Home test message',
+        text: `Whoever runs ${settings.publicUrl} is checking that its mail arrives. You need do nothing.\n`,
+        expiresAt: new Date(),
+    };
+    let problem: string | undefined;
+    const relay = createMailRelay(smtpUrl, settings, { error: (line: string) => void (problem = line) } as Logger);
+    await relay.send(mail);
+    await relay.close();
+    return problem;
+}
