@@ -11,7 +11,13 @@ do $$
 declare
     counted text;
 begin
-    for counted in select distinct name from row_counts loop
+    foreach counted in array '{diary_entries, diary_versions, comments, photos, video_messages, posts, media, members,
+        member_addresses, residents, resident_links, audit_log}'::text[]
+    loop
+        -- Rows that came in while no trigger stood. A tally is never lowered here, since that would hide a loss.
+        execute format('insert into row_counts select %1$L, uncounted from (
+            select count(*) - (select coalesce(sum(change), 0) from row_counts where name = %1$L) from %1$I
+        ) counted (uncounted) where uncounted > 0', counted);
         execute format('create trigger count_added after insert on %I referencing new table as changed
             execute function internal.count_rows()', counted);
         -- Nothing is ever deleted from the care record, so there a deletion is a loss too.

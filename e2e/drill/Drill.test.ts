@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { mkdirSync, readdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, inject, test } from 'vitest';
 import { createDatabase } from '../../backend/test/support/Postgres';
@@ -13,9 +13,9 @@ import {
     useScratch,
 } from '../../backend/test/support/TestBackups';
 import { createClient, openSocket, send } from '../../backend/test/support/TestClient';
-import { mailsTo, newAddress, requestCode, signIn, writeEntry } from '../../backend/test/support/TestHome';
+import { createHome, mailsTo, newAddress, requestCode, signIn, writeEntry } from '../../backend/test/support/TestHome';
 import { runJob } from '../../backend/test/support/TestJobs';
-import { carehome } from '../../backend/test/support/TestServer';
+import { carehome, COMMAND, ROOT } from '../../backend/test/support/TestServer';
 import { addVideo } from '../../backend/test/support/TestUploads';
 
 const scratch = useScratch();
@@ -142,4 +142,32 @@ test('the age and tar programs open a backup, with all that backup-key printed a
         'Edith Example',
     );
     expect(filesUnder(scratch('opened'), ['files'])).toEqual(filesUnder(`${server.dataDir}/media`, ['files']));
+});
+
+test('the manual’s nightly script keeps the newest 14, and deletes nothing after a failure', async () => {
+    const server = await started();
+    const { employee, resident } = await createHome(server);
+    await writeEntry(employee, resident);
+    await makeKey(server, scratch('nightly.key'));
+    const folder = scratch('nightly');
+    mkdirSync(folder);
+    const earlier = Array.from({ length: 16 }, (_, day) => `day ${day + 10}.backup`);
+    for (const [day, name] of earlier.entries()) {
+        writeFileSync(`${folder}/${name}`, 'An earlier backup');
+        utimesSync(`${folder}/${name}`, day * 86_400, day * 86_400);
+    }
+    const [script] = /^#!\/bin\/sh$[^]*?(?=^END$)/m.exec(readFileSync(`${ROOT}/docs/technical/backup.md`, 'utf8'));
+    const here = script
+        .replace('/var/backups/carehome', folder)
+        .replace('carehome-admin', `${process.execPath} ${COMMAND}`);
+    const night = () => spawnSync('sh', ['-c', here], { env: server.env }).status;
+
+    expect(night()).toBe(0);
+    const kept = readdirSync(folder).sort();
+    expect(kept).toEqual([expect.stringMatching(/^\d{4}-.*\.backup$/), ...earlier.slice(3)]);
+
+    writeFileSync(`${folder}/a fifteenth.backup`, 'By hand');
+    await server.sql('delete from diary_entries');
+    expect(night()).toBe(1);
+    expect(readdirSync(folder).sort()).toEqual([...kept, 'a fifteenth.backup'].sort());
 });

@@ -86,6 +86,9 @@ test.each(Object.keys(ENGINES))('a released backup restores closed on %s, and wi
         await carehome(['backup-key'], settings);
         expect(await carehome(['backup', scratch(`${engine}-${name}`)], settings)).toMatchObject(succeeded);
     }
+    // The tallies include what the release stored.
+    await server.sql(`delete from diary_versions where ended_as = 'withdrawn'`);
+    expect(await carehome(['backup', scratch('short')], env)).toMatchObject(refusedAs('diary_versions holds'));
 });
 
 test('it catches a migration that drops a row, and an edit that reaches only fresh databases', async () => {

@@ -16,11 +16,6 @@ import { makeWorkFolder, takeTurn } from '../service/backup/WorkFolder';
 import { trackLeftovers } from './Leftovers';
 import { runReadingTask } from './OperatorChannel';
 
-function filesIn(folder: string): string[] {
-    const entries = existsSync(folder) ? readdirSync(folder, { recursive: true, withFileTypes: true }) : [];
-    return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
-}
-
 /** The same for each of a home's backups, so that the next one removes what a power cut has left. */
 function draftBeside(file: string, { mediaDir }: Settings): string {
     const home = createHash('sha256').update(`${hostname()} ${mediaDir}`).digest('hex').slice(0, 12);
@@ -30,8 +25,11 @@ function draftBeside(file: string, { mediaDir }: Settings): string {
 async function addKeys(archive: Archive, settings: Settings): Promise<void> {
     const { dataDir } = settings;
     await archive.add(secretFile(''), Buffer.from(`${await loadSecret(settings)}\n`));
-    const files = [recipientFile(dataDir), retiredFile(dataDir), ...filesIn(join(dataDir, 'tls'))];
-    for (const path of files.filter(existsSync)) await archive.addFile(relative(dataDir, path), path);
+    const tls = join(dataDir, 'tls');
+    const certificates = existsSync(tls) ? readdirSync(tls).map((name) => join(tls, name)) : [];
+    const files = [recipientFile(dataDir), retiredFile(dataDir), ...certificates];
+    for (const path of files.filter((path) => statSync(path, { throwIfNoEntry: false })?.isFile()))
+        await archive.addFile(relative(dataDir, path), path);
 }
 
 async function mediaProblem(settings: Settings, { lost_media }: Manifest): Promise<string | undefined> {
@@ -59,12 +57,9 @@ export async function backup(settings: Settings, file: string, { acceptLoss = fa
         const snapshot = await runReadingTask(settings, 'readOut', { folder, acceptLoss }, archive.add);
         await archive.add(MANIFEST, Buffer.from(JSON.stringify(snapshot.manifest)));
         await addKeys(archive, settings);
-        const media = filesIn(folder);
-        needRoom(
-            draft,
-            media.reduce((bytes, path) => bytes + statSync(path).size, 0),
-        );
-        for (const path of media) await archive.addFile(relative(folder, path), path);
+        const mediaBytes = snapshot.links.reduce((bytes, path) => bytes + statSync(path).size, 0);
+        needRoom(draft, mediaBytes);
+        for (const path of snapshot.links) await archive.addFile(relative(folder, path), path);
         return snapshot;
     });
     await rename(draft, file);

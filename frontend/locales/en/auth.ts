@@ -2,8 +2,7 @@ export default {
     yourName: 'Your name',
     closed: {
         title: 'The home is closed for a check',
-        message:
-            'Its records were restored from a backup. Until an admin has checked them, only admins get a code. Notes waiting on this device are kept.',
+        message: 'Its records were restored from a backup. Until an admin has checked them, only admins get a code.',
         reopened: 'The home is open again. Ask for a new code to sign in.',
     },
     address: {

@@ -50,17 +50,16 @@ function Review() {
             title={t('reopen.title')}
             subtitle={t('reopen.step', { step: place + 1, count: STEPS.length })}
             back={place === 0 || (() => setPlace(place - 1))}
-            footer={
-                <Button
-                    label={t(`reopen.${step}.next`)}
-                    disabled={isLast && !online}
-                    onPress={() => (isLast ? setAsking(true) : setPlace(place + 1))}
-                />
-            }
         >
             {step === 'time' && <ReviewOfTime time={review.item.restored_from} />}
             {step === 'members' && <ReviewOfMembers members={members.items} residents={residents.items} />}
             {isLast && <ReviewOfEntries entries={review.item.entries} residents={residents.items} />}
+            {/* Below the step's content and not in a footer, so that a second tap cannot skip a step. */}
+            <Button
+                label={t(`reopen.${step}.next`)}
+                disabled={isLast && !online}
+                onPress={() => (isLast ? setAsking(true) : setPlace(place + 1))}
+            />
             {asking && (
                 <ConfirmDialog
                     title={t('reopen.confirmTitle')}

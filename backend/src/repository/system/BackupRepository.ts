@@ -46,12 +46,16 @@ export const beginReading = (db: Transaction) =>
     db.script(`set transaction isolation level repeatable read, read only; ${EXACT_TEXT}`);
 
 /** The same. No media row can be deleted until `keepFiles` is done, so each key that it is given still has its files. */
-export async function beginSnapshot(db: Transaction, keepFiles: (keys: string[]) => Promise<void>): Promise<void> {
+export async function beginSnapshot<Kept>(
+    db: Transaction,
+    keepFiles: (keys: string[]) => Promise<Kept>,
+): Promise<Kept> {
     await beginReading(db);
     await db.script('savepoint unlocked; lock table media_removals in share mode');
     const ready = await db.query<{ key: string }>(sql`select key from media where status = 'ready'`);
-    await keepFiles(ready.map((row) => row.key));
+    const kept = await keepFiles(ready.map((row) => row.key));
     await db.script('rollback to savepoint unlocked');
+    return kept;
 }
 
 export async function* readBatches(db: Transaction, table: Table): AsyncGenerator<string[]> {

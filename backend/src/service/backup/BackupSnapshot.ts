@@ -26,6 +26,7 @@ export interface SnapshotOrder {
 
 interface Snapshot {
     manifest: Manifest;
+    links: string[];
     indexProblem?: string;
 }
 
@@ -54,14 +55,17 @@ async function linkFile(from: string, to: string): Promise<boolean> {
     }
 }
 
-/** Answers with the keys that have no file. */
-async function linkMedia(keys: string[], from: MediaStore, to: MediaStore): Promise<string[]> {
-    const lost: string[] = [];
+/** Answers with the links, and with the keys that have no file. */
+async function linkMedia(keys: string[], from: MediaStore, to: MediaStore) {
+    const [links, lost]: [string[], string[]] = [[], []];
     for (const key of keys) {
-        await linkFile(from.pathOf(key, 'thumbnail'), to.pathOf(key, 'thumbnail'));
-        if (!(await linkFile(from.pathOf(key, 'full'), to.pathOf(key, 'full')))) lost.push(key);
+        for (const rendition of ['thumbnail', 'full'] as const) {
+            const path = to.pathOf(key, rendition);
+            if (await linkFile(from.pathOf(key, rendition), path)) links.push(path);
+            else if (rendition === 'full') lost.push(key);
+        }
     }
-    return lost;
+    return { links, lost };
 }
 
 async function saveRows(db: Transaction, add: AddPart) {
@@ -87,10 +91,9 @@ async function saveDatabase(
 ): Promise<Snapshot> {
     const { last_good = NOTHING_LOST } = await readBackupRecord(settings);
     const created_at = new Date().toISOString();
-    let lost_media: string[] = [];
-    await beginSnapshot(db, async (keys) => {
-        lost_media = await linkMedia(keys, new MediaStore(settings.mediaDir), new MediaStore(order.folder));
-    });
+    const { links, lost: lost_media } = await beginSnapshot(db, (keys) =>
+        linkMedia(keys, new MediaStore(settings.mediaDir), new MediaStore(order.folder)),
+    );
 
     const { tables, rows } = await saveRows(db, add);
     const migrations = (await appliedMigrations(db)).map(({ name }) => name);
@@ -98,6 +101,7 @@ async function saveDatabase(
     const { indexProblem, ...counts } = await proveDatabase(db, rows, order.acceptLoss ? undefined : last_good);
     return {
         manifest: { format: FORMAT, created_at, migrations, tables, sequences, lost_media, ...counts },
+        links,
         indexProblem,
     };
 }
