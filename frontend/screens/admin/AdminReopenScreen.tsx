@@ -1,5 +1,4 @@
 import { memberEndpoints } from '@carehome/contract/members';
-import { meEndpoints } from '@carehome/contract/me';
 import { restoreEndpoints } from '@carehome/contract/restore';
 import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -9,7 +8,7 @@ import { Button } from '../../components/kit/Button';
 import { ConfirmDialog } from '../../components/kit/Question';
 import { Screen } from '../../components/kit/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/kit/ScreenState';
-import { useAccount, useMe } from '../../hooks/useAccount';
+import { useMe } from '../../hooks/useAccount';
 import { useConnection } from '../../hooks/useConnection';
 import { useItem } from '../../hooks/useItem';
 import { useList, useWholeList } from '../../hooks/useList';
@@ -22,16 +21,13 @@ const STEPS = ['time', 'members', 'entries'] as const;
 
 function Review() {
     const { t } = useTranslation('admin');
-    const account = useAccount();
     const { online } = useConnection();
     const [place, setPlace] = useState(0);
     const [asking, setAsking] = useState(false);
     const review = useItem(restoreEndpoints.review);
     const members = useWholeList(useList(memberEndpoints.list, { query: {} }, { persist: true }));
     const residents = useResidentList();
-    const reopen = useWrite(restoreEndpoints.reopen, {
-        onDone: async () => accounts.setMe(await account.api.call(meEndpoints.read)),
-    });
+    const reopen = useWrite(restoreEndpoints.reopen, { onDone: () => accounts.refreshMembers() });
 
     const failed = [review, members, residents].find(({ error }) => error);
     if (failed || !review.item || [members, residents].some((list) => list.loading || list.hasMore)) {
