@@ -18,16 +18,16 @@ export function AuthClosedNotice() {
 
     useEffect(() => {
         if (!online) return;
-        const leaving = new AbortController();
+        let current = true;
         async function ask() {
-            const answer = await publicApi.call(restoreEndpoints.notice, {}, { signal: leaving.signal });
-            if (answer.closed !== closed) setState(answer.closed ? 'closed' : 'reopened');
+            const answer = await publicApi.call(restoreEndpoints.notice);
+            if (current && answer.closed !== closed) setState(answer.closed ? 'closed' : 'reopened');
         }
         inBackground(ask());
         const timer = closed ? setInterval(() => inBackground(ask()), ASK_EVERY_MS) : undefined;
         return () => {
             clearInterval(timer);
-            leaving.abort();
+            current = false;
         };
     }, [online, closed]);
 
