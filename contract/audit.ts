@@ -21,6 +21,8 @@ const auditAction = growingChoice([
     'session_ended',
     'invite_sent',
     'access_end_changed',
+    'home_restored',
+    'home_reopened',
 ]);
 
 /** The log stores ids; names are looked up when it is read, as they were at the time. No actor means the server, its operator or an invite. */

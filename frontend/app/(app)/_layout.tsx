@@ -5,6 +5,7 @@ import { useNotificationsLive } from '../../hooks/useNotifications';
 import { usePostsLive } from '../../hooks/usePosts';
 import { CallRinger } from '../../screens/calls/CallRinger';
 import { NotificationNotice } from '../../screens/notifications/NotificationNotice';
+import { ClosedBanner } from '../../screens/shell/ClosedBanner';
 import { ConnectionBanner } from '../../screens/shell/ConnectionBanner';
 import { SessionGuard } from '../../screens/shell/SessionGuard';
 import { ShellStack } from '../../screens/shell/ShellStack';
@@ -19,6 +20,7 @@ function SignedIn() {
     return (
         <>
             <ConnectionBanner />
+            <ClosedBanner />
             <OverlayContext value={notices}>
                 <ShellStack />
             </OverlayContext>
