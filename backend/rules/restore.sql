@@ -8,8 +8,10 @@ begin
     delete from sign_in_codes;
     delete from tablet_codes;
     delete from notification_mails;
+    delete from waiting_mails;
     -- They stay in the list as expired, so that an admin sees whom to invite again. No clock makes this time a future one.
-    update invites set expires_at = least(created_at, now()) where used_at is null;
+    update invites set expires_at = least(created_at, now()), mail = case when mail = 'waiting' then 'failed' else mail end
+    where used_at is null;
     insert into audit_log (facility_id, action, details)
     select id, 'home_restored', jsonb_build_object('restored_from', restored_from) from facilities;
 end $$;

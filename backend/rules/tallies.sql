@@ -12,7 +12,7 @@ declare
     counted text;
 begin
     foreach counted in array '{diary_entries, diary_versions, comments, photos, video_messages, posts, media, members,
-        member_addresses, residents, resident_links, audit_log}'::text[]
+        member_addresses, residents, resident_links, withheld_health_notes, audit_log}'::text[]
     loop
         -- Rows that came in while no trigger stood. A tally is never lowered here, since that would hide a loss.
         execute format('insert into row_counts select %1$L, uncounted from (

@@ -97,7 +97,7 @@ test.each(Object.keys(ENGINES))(
             ]);
         }
         await expectNothingOldToWork();
-        for (const table of ['sessions', 'sign_in_codes', 'tablet_codes', 'notification_mails'])
+        for (const table of ['sessions', 'sign_in_codes', 'tablet_codes', 'notification_mails', 'waiting_mails'])
             expect(await server.sql(`select 1 from ${table}`), table).toEqual([]);
 
         // Neither asking for a code nor anything that an admin does mails anyone else.
@@ -112,9 +112,13 @@ test.each(Object.keys(ENGINES))(
         expect((await admin.must.get('/restore')).entries[0]).toMatchObject({ id: misfiled.id, text: misfiled.text });
         expect((await admin.must.get(`/members/${relative.id}`)).links).toHaveLength(1);
         await changeAccess(admin);
+        await admin.must.put(`/members/${otherRelative.id}/email`, { email: newAddress() });
         await admin.must.delete(`/members/${otherRelative.id}`);
         expect(others.flatMap((email) => mailsTo(server, email))).toEqual([]);
         await admin.must.post('/reopen', {});
+        await expect
+            .poll(() => mailsTo(server, otherRelative.email))
+            .toEqual([expect.stringContaining('address was changed')]);
 
         await expectNothingOldToWork();
         expect((await (await signIn(server, relative.email)).get(diary)).status).toBe(404);

@@ -4,7 +4,8 @@ import { dirname, join } from 'node:path';
 import type { Transaction } from '../config/database/Database';
 import { openDatabase } from '../config/database/DatabaseEngine';
 import { embeddedFolder } from '../config/database/EmbeddedDatabase';
-import { prepareDataFolder, syncToDisk } from '../config/DataFolder';
+import { prepareDataFolder, restoringFolder, syncToDisk, syncTree } from '../config/DataFolder';
+import { markDataFolder } from '../config/HomeTraces';
 import { createLogger } from '../config/Logger';
 import { replaceSecret, retiredSecretProblem, secretFile } from '../config/Secret';
 import type { Settings } from '../config/Settings';
@@ -22,14 +23,6 @@ import { lockFile, makeWorkFolder, takeTurn } from '../service/backup/WorkFolder
 interface RestoreOptions {
     key?: string;
     moving?: boolean;
-}
-
-/** No server starts while it is there, so it is made first and removed last. */
-const restoringFolder = (dataDir: string) => join(dataDir, 'restoring');
-
-function syncTree(folder: string): void {
-    for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) syncToDisk(join(folder, name));
-    [folder, dirname(folder)].forEach(syncToDisk);
 }
 
 const remove = (path: string) => rm(path, { recursive: true, force: true });
@@ -127,6 +120,7 @@ export async function restore(settings: Settings, file: string, options: Restore
     await placeFiles(unpacked, settings);
     if (!databaseUrl) await rename(embeddedFolder(restoringFolder(dataDir)), embeddedFolder(dataDir));
     await recordGoodBackup(settings, manifest);
+    await markDataFolder(settings);
     await remove(unpacked);
     syncToDisk(dataDir);
     await remove(restoringFolder(dataDir));

@@ -4,14 +4,13 @@ import { sumUpTallies } from '../repository/system/IntegrityRepository';
 import { ping } from '../repository/system/JobRepository';
 import { Refusal } from '../security/Refusal';
 import { readBackupRecord } from '../service/backup/BackupRecord';
-import { isDiskFull } from '../service/health/DiskSpace';
 import { mailNewWarnings, standingWarnings } from '../service/health/Warnings';
 import type { Wiring } from './Route';
 
 export function wireStatus({ route, core, certificates, jobs }: Wiring): void {
     route(statusEndpoints.health, async () => {
         await ping(core.database.system);
-        if (isDiskFull(core.settings)) throw new Refusal('unavailable', 'The server’s disk is full.');
+        if (core.disk.isFull()) throw new Refusal('storage_full');
         return { status: 'ok' as const };
     });
 

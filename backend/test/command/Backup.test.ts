@@ -26,8 +26,8 @@ import {
     started,
     succeeded,
     useScratch,
-    withFaults,
 } from '../support/TestBackups';
+import { withFaults } from '../support/TestDisk';
 import { carehome, startServer } from '../support/TestServer';
 import { filesOf } from '../support/TestUploads';
 
@@ -174,7 +174,7 @@ test('backup overwrites nothing, and refuses a folder that holds no home', async
 test('a backup that is killed leaves nothing readable, and the next one clears up after it', async () => {
     const [folder, incoming] = [scratch('nightly'), join(server.dataDir, 'media/incoming')];
     mkdirSync(folder);
-    const env = { ...server.env, ...withFaults({ KILL_AT: 'rename .*partial' }) };
+    const env = { ...server.env, ...withFaults({ killAt: 'rename .*partial' }) };
     expect((await carehome(['backup', join(folder, 'monday')], env)).stdout).toBe('');
     expect(readdirSync(folder)).toEqual([expect.stringMatching(/partial$/)]);
     for (const bytes of [...bytesUnder(folder), ...bytesUnder(incoming)])
@@ -194,16 +194,14 @@ test('a backup waits its turn', async () => {
 
 test('a backup that would take a disk’s last tenth is refused, and leaves no file', async () => {
     mkdirSync(scratch('tight'));
-    const onDisk = (free) => {
-        writeFileSync(scratch('disk'), JSON.stringify({ total: 1e9, free }));
-        return carehome(['backup', scratch('tight/home')], {
+    const onDisk = (freeMegabytes) =>
+        carehome(['backup', scratch('tight/home')], {
             ...server.env,
-            ...withFaults({ DISK_FILE: scratch('disk') }),
+            ...withFaults({ freeMegabytes, totalMegabytes: 1000 }),
         });
-    };
-    expect(await onDisk(1e8 + 1000)).toMatchObject(refusedAs('would fill the disk'));
+    expect(await onDisk(100.001)).toMatchObject(refusedAs('would fill the disk'));
     expect([readdirSync(scratch('tight')), readdirSync(join(server.dataDir, 'media/incoming'))]).toEqual([[], []]);
-    expect(await onDisk(1.1e8)).toMatchObject(succeeded);
+    expect(await onDisk(110)).toMatchObject(succeeded);
 });
 
 test('a photo lost from the disk fails the command until the loss is accepted, and the rest is still saved', async () => {

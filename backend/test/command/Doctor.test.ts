@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { changeLastBackup, filesUnder, hoursAgo, makeKey, useScratch, withFaults } from '../support/TestBackups';
+import { changeLastBackup, filesUnder, hoursAgo, makeKey, useScratch } from '../support/TestBackups';
+import { faultyDisk, withFaults } from '../support/TestDisk';
 import { createAuthority, scratchFolder, writePair } from '../support/TestCertificates';
 import { createHome, writeEntry } from '../support/TestHome';
 import { carehome, startServer } from '../support/TestServer';
@@ -23,13 +24,11 @@ const smtp = new SMTPServer({
         stream.resume().on('end', done);
     },
 });
+const roomyDisk = faultyDisk();
+afterAll(roomyDisk.mend);
 let server, home, withoutKey;
 
 const certificate = async (validity?) => writePair(scratchFolder(), await authority.issue(undefined, validity));
-function disk(free) {
-    writeFileSync(scratch(`disk-${free}`), JSON.stringify({ free, total: 1e11 }));
-    return withFaults({ DISK_FILE: scratch(`disk-${free}`) });
-}
 
 /** Its status, and each check's line by the check's name. */
 async function doctor(env, ...options) {
@@ -43,7 +42,8 @@ async function doctor(env, ...options) {
 
 beforeAll(async () => {
     await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    server = await startServer({ env: disk(5e10) });
+    roomyDisk.set({ freeMegabytes: 50_000 });
+    server = await startServer({ env: roomyDisk.env });
     home = await createHome(server);
     await writeEntry(home.employee, home.resident);
     withoutKey = await doctor(server.env);
@@ -78,7 +78,7 @@ test.each([
     ['certificate', 'does not cover other.test', () => ({ PUBLIC_URL: 'https://other.test' })],
     ['mail', 'Set it, or nobody gets', () => ({ SMTP_URL: '' })],
     ['mail', 'cannot be reached', async () => ({ SMTP_URL: `smtp://127.0.0.1:${await freePort()}` })],
-    ['disk', 'Free some space', () => disk(5e9)],
+    ['disk', 'Free some space', () => withFaults({ freeMegabytes: 5000 })],
     ['relay', 'public name', () => ({ TURN_URLS: 'turn:127.0.0.1:3478?transport=tcp' })],
 ])('%s alone fails with “%s”', async (check, advice, change) => {
     const report = await doctor({ ...(await wellSetUp()), ...(await change()) });

@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, inject, test } from 'vitest';
-import { emptyPlace, makeKey, refusedAs, serveFrom, succeeded, useScratch, withFaults } from '../support/TestBackups';
+import { emptyPlace, makeKey, refusedAs, serveFrom, succeeded, useScratch } from '../support/TestBackups';
+import { withFaults } from '../support/TestDisk';
 import { createClient, refusal } from '../support/TestClient';
 import { addMember, createHome, mailsTo, newAddress, openSession, signIn, writeEntry } from '../support/TestHome';
 import { carehome, startServer } from '../support/TestServer';
@@ -125,11 +126,12 @@ test.each([
     ['at its last step', 'rm .*/restoring$'],
 ])(
     'a restore killed %s is marked as unfinished, and has left no open home',
-    async (when, KILL_AT) => {
+    async (when, killAt) => {
         const env = await emptyPlace(scratch(when));
-        expect((await restore({ ...env, ...withFaults({ KILL_AT }) })).stdout).toBe('');
+        expect((await restore({ ...env, ...withFaults({ killAt }) })).stdout).toBe('');
         const mark = join(env.DATA_DIR, 'restoring');
         expect(existsSync(mark)).toBe(true);
+        await expect(serveFrom(env)).rejects.toThrow('has not finished');
 
         if (existsSync(join(env.DATA_DIR, 'keys'))) {
             expect(await restore(env)).toMatchObject(refusedAs('is not empty'));

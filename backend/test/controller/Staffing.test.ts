@@ -2,7 +2,7 @@ import { closeCodes } from '@carehome/contract/events';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createClient, refusal } from '../support/TestClient';
 import { addMember, createFacility, createHome, newAddress, openSession, signIn } from '../support/TestHome';
-import { runJob } from '../support/TestJobs';
+import { holdJob, runJob } from '../support/TestJobs';
 import { startServer } from '../support/TestServer';
 
 let server, home;
@@ -33,7 +33,7 @@ test('an admin sees a member’s devices and ends one, which is logged and leave
 
 describe('the end of access', () => {
     test('holds from its instant, before any timed job has run, and then is a removal', async () => {
-        await server.sql(`update job_runs set due_at = now() + interval '1 hour' where name = 'end-access'`);
+        await holdJob(server, 'end-access');
         const agency = await addMember(server, home.admin, 'employee');
         const socket = await agency.openSocket();
         await endAccess(agency, inSeconds(3600));

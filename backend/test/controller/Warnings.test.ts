@@ -1,27 +1,25 @@
-import { renameSync, writeFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { changeLastBackup, hoursAgo, makeKey, succeeded, useScratch, withFaults } from '../support/TestBackups';
+import { changeLastBackup, hoursAgo, makeKey, succeeded, useScratch } from '../support/TestBackups';
 import { createClient } from '../support/TestClient';
+import { faultyDisk } from '../support/TestDisk';
 import { addMember, createHome, mailsTo } from '../support/TestHome';
 import { runJob } from '../support/TestJobs';
 import { carehome, startServer } from '../support/TestServer';
 
-const GIGABYTE = 1024 ** 3;
 const scratch = useScratch();
 let server, home, deputy;
 
-function setDisk(free, total = 100) {
-    writeFileSync(scratch('next'), JSON.stringify({ free: free * GIGABYTE, total: total * GIGABYTE }));
-    renameSync(scratch('next'), scratch('disk'));
-}
+const disk = faultyDisk();
+/** In gigabytes. */
+const setDisk = (free, total = 100) => disk.set({ freeMegabytes: free * 1024, totalMegabytes: total * 1024 });
 
 beforeAll(async () => {
     setDisk(50);
-    server = await startServer({ env: withFaults({ DISK_FILE: scratch('disk') }) });
+    server = await startServer({ env: disk.env });
     home = await createHome(server);
     deputy = await addMember(server, home.admin, 'admin');
 });
-afterAll(() => server.stop());
+afterAll(() => server.stop().then(disk.mend));
 
 const warnings = async () => (await home.admin.must.get('/status')).warnings.filter((name) => name !== 'no_relay');
 const mailed = (member, subject) => mailsTo(server, member.email).filter((mail) => mail.includes(subject)).length;
@@ -66,7 +64,7 @@ test('a small disk counts as filling in its last fifth', async () => {
 test.skipIf(process.env.TEST_POSTGRES_URL)('a full disk fails the health check until there is room', async () => {
     const health = async () => (await createClient(server).get('/health')).status;
     setDisk(0.001);
-    expect(await health()).toBeGreaterThanOrEqual(500);
+    expect(await health()).toBe(507);
     expect(await warnings()).toContain('disk_full');
     setDisk(50);
     expect(await health()).toBe(200);

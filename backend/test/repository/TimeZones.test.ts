@@ -41,7 +41,7 @@ test('an upgrade gives every home the name that a new one would get, and lists t
         [`update job_runs set due_at = now() + interval '1 hour'`],
         ['drop table tagged_videos'],
         ['drop index media_by_uploader'],
-        [`delete from migrations where name = '021_videos_and_zones.sql'`],
+        [`delete from migrations where name = '019_videos_and_zones.sql'`],
     ]);
     await server.restart();
 

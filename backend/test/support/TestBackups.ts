@@ -42,12 +42,6 @@ export async function emptyPlace(DATA_DIR) {
 
 export const serveFrom = (env) => started({ dataDir: env.DATA_DIR, env });
 
-/** Settings under which a process is killed at a file operation, or sees a disk of another size. See failingFiles.mjs. */
-export const withFaults = (faults) => ({
-    NODE_OPTIONS: `--import ${join(import.meta.dirname, 'failingFiles.mjs')}`,
-    ...faults,
-});
-
 /** Changes what the server knows of its last good backup. */
 export function changeLastBackup(server, change) {
     const file = join(server.dataDir, 'media/last-backup.json');

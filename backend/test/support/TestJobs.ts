@@ -4,3 +4,7 @@ export const runJob = (server, name) =>
 
 /** Keeps every timed job from running until `runJob` asks for it. */
 export const holdJobs = (server) => server.sql(`update job_runs set due_at = now() + interval '1 hour'`);
+
+/** Keeps one timed job from running until `runJob` asks for it, whatever the clock does. */
+export const holdJob = (server, name) =>
+    server.sql(`update job_runs set due_at = now() + interval '100 years' where name = $1`, [name]);

@@ -20,7 +20,15 @@ fs.writeSync = (descriptor, ...rest) => {
     return writeSync(descriptor, ...rest);
 };
 fs.statfsSync = (path) => {
-    const { freeMegabytes } = faults();
-    return freeMegabytes === undefined ? statfsSync(path) : { bsize: 2 ** 20, blocks: 100_000, bavail: freeMegabytes };
+    const { freeMegabytes: bavail, totalMegabytes: blocks = 100_000 } = faults();
+    return bavail === undefined ? statfsSync(path) : { bsize: 2 ** 20, blocks, bavail };
 };
+for (const operation of ['mkdtemp', 'cp', 'rename', 'rm']) {
+    const real = fs.promises[operation];
+    fs.promises[operation] = (path, ...rest) => {
+        const { killAt } = faults();
+        if (killAt && new RegExp(`^${killAt}`).test(`${operation} ${path}`)) process.kill(process.pid, 'SIGKILL');
+        return real(path, ...rest);
+    };
+}
 syncBuiltinESMExports();

@@ -6,6 +6,7 @@ import { gzip } from 'node:zlib';
 import type { Db, Transaction } from '../../config/database/Database';
 import { embeddedFolder } from '../../config/database/EmbeddedDatabase';
 import { codeOf } from '../../config/DataFolder';
+import { checkDataFolder } from '../../config/HomeTraces';
 import { secretFile } from '../../config/Secret';
 import type { Settings } from '../../config/Settings';
 import { StartError } from '../../config/StartError';
@@ -35,6 +36,7 @@ export const noHome = ({ dataDir }: Settings) =>
 
 /** Under the wrong settings, opening the database would make an empty one. */
 export function needHome(settings: Settings): void {
+    checkDataFolder(settings);
     const { dataDir, mediaDir, databaseUrl, secret } = settings;
     const hasRun =
         existsSync(mediaDir) &&

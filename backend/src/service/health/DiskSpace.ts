@@ -1,14 +1,8 @@
-import { existsSync, statfsSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { roomOn } from '../../config/DiskRoom';
 import type { Settings } from '../../config/Settings';
 
 const GIGABYTE = 1024 ** 3;
-
-function roomOn(folder: string): { free: number; total: number } {
-    const { bavail, blocks, bsize } = statfsSync(folder);
-    return { free: bavail * bsize, total: blocks * bsize };
-}
-
-export const isDiskFull = ({ databaseUrl, dataDir }: Settings) => !databaseUrl && roomOn(dataDir).free < GIGABYTE / 32;
 
 export const describeBytes = (bytes: number) =>
     bytes < GIGABYTE ? `${Math.ceil(bytes / 1024 ** 2)} MB` : `${(bytes / GIGABYTE).toFixed(1)} GB`;

@@ -1,4 +1,4 @@
-import type { Logger } from '../../config/Logger';
+import { randomUUID } from 'node:crypto';
 import type { Settings } from '../../config/Settings';
 import { createMailRelay } from '../mail/MailRelay';
 
@@ -10,9 +10,5 @@ export async function sendTestMail(smtpUrl: string, settings: Settings, to: stri
         text: `Whoever runs ${settings.publicUrl} is checking that its mail arrives. You need do nothing.\n`,
         expiresAt: new Date(),
     };
-    let problem: string | undefined;
-    const relay = createMailRelay(smtpUrl, settings, { error: (line: string) => void (problem = line) } as Logger);
-    await relay.send(mail);
-    await relay.close();
-    return problem;
+    return (await createMailRelay(smtpUrl, settings).carry(mail, randomUUID()))?.message;
 }

@@ -4,7 +4,7 @@ import { claimWarningMails, firstHomeAt, releaseWarningMail } from '../../reposi
 import { hasRelay } from '../../security/CallRelayCredentials';
 import { isBackupOverdue, readBackupRecord } from '../backup/BackupRecord';
 import type { Core } from '../Core';
-import { isDiskFull, measureDisks } from './DiskSpace';
+import { measureDisks } from './DiskSpace';
 
 const MAIL_KEPT_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -22,15 +22,15 @@ const SUBJECTS: Record<ServerWarning, string> = {
 
 /** The gravest first. */
 export async function standingWarnings(core: Core, certificates: Certificates): Promise<ServerWarning[]> {
-    const { settings, database, mail } = core;
+    const { settings, database, disk, mail } = core;
     const backups = await readBackupRecord(settings);
     const warnings: ServerWarning[] = [];
-    if (isDiskFull(settings)) warnings.push('disk_full');
+    if (disk.isFull()) warnings.push('disk_full');
     if (backups.damage_found) warnings.push('database_damaged');
-    if (measureDisks(settings).some((disk) => disk.isFilling)) warnings.push('disk_filling');
+    if (measureDisks(settings).some(({ isFilling }) => isFilling)) warnings.push('disk_filling');
     if (isBackupOverdue(backups, await firstHomeAt(database.system))) warnings.push('backup_overdue');
     if (certificates.expiresSoon()) warnings.push('certificate_expiring');
-    warnings.push(...(await mail.warnings()));
+    warnings.push(...mail.warnings());
     if (!hasRelay(settings)) warnings.push('no_relay');
     return warnings;
 }
