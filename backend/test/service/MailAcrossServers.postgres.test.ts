@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createClient } from '../support/TestClient';
 import { createFacility, newAddress } from '../support/TestHome';
+import { holdJob } from '../support/TestJobs';
 import { startServer } from '../support/TestServer';
 import { createSmtp, nextMinute, startSmtp, waitingMail } from '../support/TestSmtp';
 
@@ -8,6 +9,7 @@ async function openTwo(env) {
     const first = await startServer({ env });
     const second = await startServer({ dataDir: first.dataDir, env: { ...env, DATABASE_URL: first.env.DATABASE_URL } });
     onTestFinished(() => Promise.all([first.stop(), second.stop()]));
+    await holdJob(first, 'mail-warnings');
     const { admin } = await createFacility(first);
     const admins = [admin, createClient(second, admin.tokens)];
     const invite = (_, index) => admins[index % 2].must.post('/invites', { email: newAddress(), role: 'employee' });
