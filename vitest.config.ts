@@ -36,7 +36,7 @@ export default defineConfig({
             project(
                 'long',
                 [
-                    '{backend,e2e}/**/{OutboxSimulation,Durability,DiaryRules,Backup,Restore,ServeCommand,WrongClock,MailQueue}.test.ts',
+                    '{backend,e2e/outbox}/**/{OutboxSimulation,Durability,DiaryRules,Backup,Restore,ServeCommand,WrongClock,MailQueue}.test.ts',
                 ],
                 {
                     provide: { long: true },

@@ -115,6 +115,7 @@ test.runIf(inject('long'))(
     async () => {
         const program = nextRelease({
             'rules/residents.sql': ['room', 'bedroom'],
+            'rules/history.sql': ['r.room', 'r.bedroom'],
             'migrations/999_next.sql': `
         alter table residents rename column room to bedroom;
         create table counted (id integer generated always as identity, rooms text, twice integer generated always as (id * 2) stored);
