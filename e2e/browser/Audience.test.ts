@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { newAddress, writeEntry } from '../../backend/test/support/TestHome';
+import { addMember, newAddress, writeEntry } from '../../backend/test/support/TestHome';
 import { countReadySockets, reopen } from '../support/device';
 import { confirm, press } from '../support/dialogs';
 import { button, shown } from '../support/diary';
@@ -40,6 +40,10 @@ test('the comment box says who will read it, and words begun for staff stay with
     expect(await app.page.getByTestId('comment').innerText()).toContain('Staff only');
     await shown(app, 'Staff, Edith Example and Robin Example will be able to read this').waitFor();
     await app.screenshot('comment-readers');
+    for (let more = 0; more < 2; more++)
+        await addMember(site.server, home.admin, 'relative', { residents: [home.resident] });
+    await app.page.reload();
+    await shown(app, 'Staff and 4 of the family will be able to read this').waitFor();
     const relative = await site.open(home.relative, { path: `/entry/${entry.id}` });
     await shown(relative, 'No comments yet.').waitFor();
     await shown(relative, 'all family who can read this entry will see your comment').waitFor();

@@ -12,7 +12,7 @@ async function look(app, name) {
     for (const size of [SIZES.tablet, { width: 1440, height: 900 }, SIZES.small, SIZES.phone]) {
         await app.page.setViewportSize(size);
         await expect.poll(() => layoutProblems(app.page)).toEqual([]);
-        if (process.env.SCREENSHOTS) await app.screenshot(`restore/${name}-${size.width}`);
+        await app.screenshot(`restore/${name}-${size.width}`);
     }
     expect(await axeProblems(app.page)).toEqual([]);
 }

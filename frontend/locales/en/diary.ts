@@ -50,6 +50,7 @@ export default {
         later: 'Staff will be able to read this, and so will family who join later.',
         named_one: 'Staff and {{last}} will be able to read this, and so will family who join later.',
         named_other: 'Staff, {{others}} and {{last}} will be able to read this, and so will family who join later.',
+        counted: 'Staff and {{count}} of the family will be able to read this, and so will family who join later.',
         unnamed: 'Staff and family will be able to read this, also family who join later.',
         forFamily: 'Staff and all family who can read this entry will see your comment.',
     },

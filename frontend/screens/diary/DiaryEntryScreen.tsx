@@ -28,6 +28,8 @@ import { DiaryMoveLink } from './DiaryMoveLink';
 
 /** Time for a new comment to be drawn before scrolling to it. */
 const LAYOUT_MS = 100;
+/** The comment box does not scroll, and must leave room for a keyboard. */
+const NAMES_IN_FOOTER = 3;
 
 export function DiaryEntryScreen({ id }: { id: string }) {
     const { t } = useTranslation('diary');
@@ -54,7 +56,7 @@ function OpenEntry({ entry }: { entry: Entry }) {
     const mayComment = mayContribute(me.role) && !entry.withdrawn_at && !resident?.archived;
     const comments = { endpoints: diaryCommentEndpoints, targetId: entry.id };
     const describeReaders = (narrowing: Narrowing) =>
-        isStaff(me.role) ? whoReads(resident, narrowing) : t('readers.forFamily');
+        isStaff(me.role) ? whoReads(resident, narrowing, NAMES_IN_FOOTER) : t('readers.forFamily');
     const content = useScrollContent();
     const scroll = useRef<ScrollView>(null);
     const showOwnComment = () => setTimeout(() => scroll.current?.scrollToEnd(), LAYOUT_MS);

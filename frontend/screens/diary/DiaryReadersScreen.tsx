@@ -62,8 +62,15 @@ export function DiaryReadersScreen({ id }: { id: string }) {
             <Screen {...heading}>{error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}</Screen>
         );
 
+    const footer = (
+        <>
+            <ErrorBanner error={print.error} onRetry={print.run} />
+            <Button label={t('had.print')} icon={Printer} busy={print.busy} disabled={!online} onPress={print.run} />
+            {savedName && <Banner tone="good" message={t('export.done', { name: savedName })} />}
+        </>
+    );
     return (
-        <Screen {...heading}>
+        <Screen {...heading} footer={footer}>
             <AppText variant="heading">{t('had.shared')}</AppText>
             {item.shared.length === 0 && <AppText>{t('had.never')}</AppText>}
             {item.shared.map((span) => (
@@ -77,9 +84,6 @@ export function DiaryReadersScreen({ id }: { id: string }) {
             <AppText variant="caption" tone="soft">
                 {t('had.caveat')}
             </AppText>
-            <ErrorBanner error={print.error} onRetry={print.run} />
-            <Button label={t('had.print')} icon={Printer} busy={print.busy} disabled={!online} onPress={print.run} />
-            {savedName && <Banner tone="good" message={t('export.done', { name: savedName })} />}
         </Screen>
     );
 }
