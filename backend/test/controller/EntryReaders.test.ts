@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { pdfText } from '../support/PdfText';
 import { addMember, createHome, writeEntry } from '../support/TestHome';
+import { holdJobs } from '../support/TestJobs';
 import { writeComment } from '../support/TestPosts';
 import { actingAs, startServer } from '../support/TestServer';
 
@@ -139,9 +140,10 @@ test('an export that was read before the withdrawal counts, though it is logged 
 });
 
 test('reading a diary, an entry or its readers writes nothing', async () => {
+    await holdJobs(server);
     const entry = await write();
     const tables = await server.sql(
-        `select tablename from pg_tables where schemaname = 'public' and tablename <> 'job_runs'`,
+        `select tablename from pg_tables where schemaname = 'public' and tablename not in ('job_runs', 'clock')`,
     );
     const rowVersions = () =>
         Promise.all(
