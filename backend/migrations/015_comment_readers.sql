@@ -23,3 +23,6 @@ update comments c set (staff_only, health_note) = (
         select version, staff_only, category from diary_entries where id = c.target_id
     ) said order by version limit 1)
 where target_type = 'diary';
+
+-- For an export, which lists the older entries that got a comment in its period.
+create index comments_by_time on comments (facility_id, created_at);

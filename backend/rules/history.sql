@@ -85,11 +85,10 @@ create function internal.linked_spans(resident uuid) returns table (member_id uu
 stable language sql
 begin atomic
     with steps as (
-        select * from audit_log where resident_id = resident and action in ('link_added', 'link_changed', 'link_removed')
+        select *, lead(created_at) over (partition by member_id order by created_at) as until
+        from audit_log where resident_id = resident and action in ('link_added', 'link_changed', 'link_removed')
     )
-    select member_id,
-        internal.span(created_at, (select min(created_at) from steps later where member_id = steps.member_id and created_at > steps.created_at)),
-        details ->> 'health_notes' is distinct from 'false'
+    select member_id, internal.span(created_at, until), details ->> 'health_notes' is distinct from 'false'
     from steps where action <> 'link_removed'
     union all
     -- A link that the log does not know of may always have been there.
@@ -149,13 +148,14 @@ begin
                     ) as opened_diary,
                     exists (select from comments where target_id = wanted and author_id = m.id) as commented,
                     internal.exports_holding(entry, m.id, spans) as exported_at
-                from members m cross join lateral (
-                    select range_agg(shared.span * linked.span) * internal.active_spans(m) as spans
+                from (
+                    select member_id as linked_id, range_agg(shared.span * linked.span) as linked_spans
                     from internal.shared_spans(entry) shared, internal.linked_spans(entry.resident_id) linked
-                    where linked.member_id = m.id and (linked.health_notes or not shared.health_note)
-                ) readable
-                where m.id in (select member_id from internal.linked_spans(entry.resident_id))
-                    and m.consent_at is not null and not isempty(spans)
+                    where linked.health_notes or not shared.health_note group by member_id
+                ) links
+                join members m on m.id = linked_id and m.consent_at is not null
+                cross join lateral (select linked_spans * internal.active_spans(m) as spans offset 0) readable
+                where not isempty(spans)
             ) reader),
         'next_cursor', null);
 end $$;

@@ -53,7 +53,7 @@ export const readExportScope = (db: Queryable, residentId: string, { from, to }:
                     select id from ${DIARY} where resident_id = ${residentId} and occurred_at < start and (
                         ${join(['created_at', 'edited_at', 'withdrawn_at'].map(within), ' or ')}
                         or version > 1 and exists (select from diary_versions where entry_id = diary_entries.id and ${within('ended_at')} offset 0)
-                        or id in (select target_id from comments, period where not hidden and ${within('created_at')}))
+                        or id in (select target_id from comments, period where facility_id = (select app.facility_id()) and not hidden and ${within('created_at')}))
                 ) as earlier
             from period`,
     );

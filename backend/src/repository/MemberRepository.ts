@@ -7,11 +7,14 @@ export const profileColumns = sql`
     id, facility_id, role, display_name, (select email from member_addresses where member_id = members.id) as email,
     avatar_key, status, consent_at, erased_at, access_ends_at`;
 
-/** For a row with an `author_id`: the name as it was at `moment`, and for staff today's if that is another. */
+/**
+ * For a row with an `author_id`: the name as it was at `moment`, and for staff today's if that is another.
+ * In `app.diary` that id is an expression, which row security keeps from the index unless it is worked out first.
+ */
 export const authorNames = (moment: Sql) => sql`
-    (select app.name_at(m, ${moment}) from members m where m.id = author_id) as author_name,
+    (select app.name_at(m, ${moment}) from members m where m.id = (select author_id)) as author_name,
     case when (select app.is_staff()) then (
-        select app.name_since(m, ${moment}) from members m where m.id = author_id
+        select app.name_since(m, ${moment}) from members m where m.id = (select author_id)
     ) end as author_name_now`;
 
 /** For staff, of the link `l`. */

@@ -27,9 +27,11 @@ export type MailChoice = { id: string } | { isCode: boolean };
 /** Every mail passes this on its way out, to a mail server or to the folder. One that fails it stays waiting. */
 const MAY_GO = sql`expires_at > now() and not exists (
     -- A closed home mails only its admins. It makes no other invites.
-    select from members where invite_id is null and internal.is_shut_out(facility_id, role) and id in (
-        select member_id from member_addresses where email = recipient
-        union all select member_id from mail_removals where email = recipient))`;
+    select from (
+        select facility_id, role from members where id = any (array(
+            select member_id from member_addresses where email = recipient
+            union all select member_id from mail_removals where email = recipient)) offset 0
+    ) holders where invite_id is null and internal.is_shut_out(facility_id, role))`;
 
 /** A minute, and a little for the difference between our count and the mail server's. */
 const RECENT_TRIES = sql`
