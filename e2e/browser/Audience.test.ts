@@ -3,11 +3,10 @@ import { addMember, newAddress, writeEntry } from '../../backend/test/support/Te
 import { countReadySockets, reopen } from '../support/device';
 import { confirm, press } from '../support/dialogs';
 import { button, shown } from '../support/diary';
-import { entriesOf, noteField, pendingCards, saveNote, textsOf } from '../support/editor';
+import { editPath, entriesOf, noteField, pendingCards, saveNote, textsOf } from '../support/editor';
 import { useSite } from '../support/Site';
 
 const site = useSite();
-const editPath = (entry) => `/write?resident=${entry.resident_id}&entry=${entry.id}`;
 const staffOnly = (app) => app.page.getByRole('switch', { name: 'Staff only' });
 const byAdmin = (home, entry, fields) =>
     home.admin.must.patch(`/diary/${entry.id}`, { version: entry.version, reason: 'Checked', ...fields });

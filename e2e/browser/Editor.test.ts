@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { ageEntry, writeEntry } from '../../backend/test/support/TestHome';
 import { button, entryCards, shown } from '../support/diary';
 import {
+    editPath,
     entriesOf,
     noteField,
     pendingCards,
@@ -14,7 +15,6 @@ import {
 import { useSite } from '../support/Site';
 
 const site = useSite();
-const editPath = (entry) => `/write?resident=${entry.resident_id}&entry=${entry.id}`;
 
 test('acceptance check 3: a meal entry reaches the relative, and its edit 25 hours later is blocked', async () => {
     const home = await site.createHome();

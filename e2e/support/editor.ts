@@ -1,6 +1,8 @@
 import type { App } from './App';
 import { button, shown } from './diary';
 
+export const editPath = (entry) => `/write?resident=${entry.resident_id}&entry=${entry.id}`;
+
 export const noteField = (app: App) => app.page.getByRole('textbox', { name: 'Note', exact: true });
 
 /** From the diary: add, category, type. */

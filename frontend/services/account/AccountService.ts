@@ -15,7 +15,8 @@ import { changeRoster, closeUser, emptyRoster, onRosterChange, userOf, type Rost
 export const IDLE_LOCK_MS = 5 * 60_000;
 
 const offsetOf = (me: Me) => Date.parse(me.server_time) - Date.now();
-const openIds = ({ users }: Roster) => users.filter((user) => user.standing === 'open').map((user) => user.me.id);
+const openMembers = ({ users }: Roster) => users.filter((user) => user.standing === 'open').map((user) => user.me);
+const openIds = (roster: Roster) => openMembers(roster).map(({ id }) => id);
 
 /** A member without a PIN has no way back in but an e-mail code. */
 function lockRoster(roster: Roster): void {
@@ -55,7 +56,7 @@ export class AccountService {
 
     /** In use or locked. */
     signedIn(): Me[] {
-        return this.roster.users.filter((user) => user.standing === 'open').map((user) => user.me);
+        return openMembers(this.roster);
     }
 
     of(id: string): Account {
